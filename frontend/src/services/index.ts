@@ -1,0 +1,26 @@
+import type { ComponentType } from 'react';
+
+import type { TokenStorage } from './tokenStorage';
+
+/** The dependencies that differ between the production entry, the dev entry and the tests. */
+export interface Services {
+  /** Base URL of the API server, without a trailing slash. */
+  apiUrl: string;
+  fetch: (request: Request) => Promise<Response>;
+  tokenStorage: TokenStorage;
+  /** Further sign-in methods, rendered below the email form. */
+  ExtraSignInOptions?: ComponentType;
+}
+
+let currentServices: Services | undefined;
+
+/** Called once by the entry point, before the first render. */
+export function setServices(services: Services): void {
+  currentServices = services;
+}
+
+/** Returns the entry point's services. Call it where they are used, never at module scope. */
+export function getServices(): Services {
+  if (!currentServices) throw new Error('getServices was called before setServices');
+  return currentServices;
+}
