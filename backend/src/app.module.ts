@@ -1,0 +1,37 @@
+import { type DynamicModule, Module } from '@nestjs/common';
+
+import type { Adapters } from './adapters.js';
+import { AttemptsModule } from './attempts/attempts.module.js';
+import { AuthModule } from './auth/auth.module.js';
+import { CatalogModule } from './catalog/catalog.module.js';
+import { CommonModule } from './common/common.module.js';
+import type { Config } from './common/config/config.js';
+import { HealthController } from './health/health.controller.js';
+import { PurchasesModule } from './purchases/purchases.module.js';
+import { QuestionImportsModule } from './question-imports/question-imports.module.js';
+import { QuestionsModule } from './questions/questions.module.js';
+import { ResultsModule } from './results/results.module.js';
+import { RichTextModule } from './rich-text/rich-text.module.js';
+import { UploadsModule } from './uploads/uploads.module.js';
+import { UsersModule } from './users/users.module.js';
+
+@Module({
+  imports: [
+    AttemptsModule,
+    AuthModule,
+    CatalogModule,
+    PurchasesModule,
+    QuestionImportsModule,
+    QuestionsModule,
+    ResultsModule,
+    RichTextModule,
+    UploadsModule,
+    UsersModule,
+  ],
+  controllers: [HealthController],
+})
+export class AppModule {
+  static register(config: Config, adapters: Adapters): DynamicModule {
+    return { module: AppModule, imports: [CommonModule.register(config, adapters.clock)] };
+  }
+}

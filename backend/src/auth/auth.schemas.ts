@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+import { displayNameSchema, emailSchema, userSchema } from '../users/users.schemas.js';
+
+const passwordSchema = z
+  .string({ error: 'must be a string' })
+  .max(200, 'must have at most 200 characters');
+
+export const registrationSchema = z
+  .object({
+    email: emailSchema,
+    password: passwordSchema.min(8, 'must have at least 8 characters'),
+    displayName: displayNameSchema,
+  })
+  .meta({ id: 'Registration' });
+export type Registration = z.infer<typeof registrationSchema>;
+
+export const credentialsSchema = z
+  .object({ email: emailSchema, password: passwordSchema })
+  .meta({ id: 'Credentials' });
+export type Credentials = z.infer<typeof credentialsSchema>;
+
+export const loginSchema = z.object({ token: z.string(), user: userSchema }).meta({ id: 'Login' });
+export type Login = z.infer<typeof loginSchema>;

@@ -1,0 +1,54 @@
+import { Injectable } from '@nestjs/common';
+import { hash, verify } from '@node-rs/argon2';
+
+import { Database } from '../common/database/database.js';
+import { ApiError } from '../common/errors/api-error.js';
+import { RateLimiter } from '../common/rate-limits/rate-limiter.js';
+import { UsersService } from '../users/users.service.js';
+import {
+  FAILED_LOGINS_PER_ADDRESS,
+  FAILED_LOGINS_PER_EMAIL,
+  REGISTRATIONS_PER_ADDRESS,
+} from './auth.rate-limits.js';
+import type { Credentials, Login, Registration } from './auth.schemas.js';
+import { CredentialsRepository } from './credentials.repository.js';
+import { SessionsService } from './sessions.service.js';
+
+@Injectable()
+export class AuthService {
+  constructor(
+    private readonly database: Database,
+    private readonly credentialsRepository: CredentialsRepository,
+    private readonly sessionsService: SessionsService,
+    private readonly usersService: UsersService,
+    private readonly rateLimiter: RateLimiter,
+  ) {}
+
+  async registerUser(registration: Registration, ipAddress: string): Promise<Login> {
+    await this.rateLimiter.consume(REGISTRATIONS_PER_ADDRESS, ipAddress);
+    const { email, password, displayName } = registration;
+    const passwordHash = await hash(password);
+
+    return this.database.transaction(async (transaction) => {
+      const user = await this.usersService.createUser(transaction, email, displayName);
+      await this.credentialsRepository.insertPasswordHash(transaction, user.id, passwordHash);
+      return { token: await this.sessionsService.createSession(transaction, user.id), user };
+    });
+  }
+
+  async logIn({ email, password }: Credentials, ipAddress: string): Promise<Login> {
+    // Counted before the check and refunded on success, so parallel guesses cannot pass the limit.
+    await this.rateLimiter.consume(FAILED_LOGINS_PER_ADDRESS, ipAddress);
+    await this.rateLimiter.consume(FAILED_LOGINS_PER_EMAIL, email);
+
+    const user = await this.usersService.findUserByEmail(email);
+    const passwordHash = user && (await this.credentialsRepository.findPasswordHash(user.id));
+    if (!user || !passwordHash || !(await verify(passwordHash, password))) {
+      throw new ApiError(401, 'invalidCredentials', 'email and password do not match an account');
+    }
+
+    await this.rateLimiter.refund(FAILED_LOGINS_PER_ADDRESS, ipAddress);
+    await this.rateLimiter.refund(FAILED_LOGINS_PER_EMAIL, email);
+    return { token: await this.sessionsService.createSession(this.database, user.id), user };
+  }
+}

@@ -1,0 +1,39 @@
+import { Injectable } from '@nestjs/common';
+import { eq } from 'drizzle-orm';
+
+import { Database, type Executor } from '../common/database/database.js';
+import { type NewUserRow, type UserRow, users } from './users.tables.js';
+
+@Injectable()
+export class UsersRepository {
+  constructor(private readonly database: Database) {}
+
+  /** Returns undefined when the link code is taken; a taken email violates its constraint. */
+  async insertUser(executor: Executor, user: NewUserRow): Promise<UserRow | undefined> {
+    const [row] = await executor
+      .insert(users)
+      .values(user)
+      .onConflictDoNothing({ target: users.linkCode })
+      .returning();
+    return row;
+  }
+
+  async findById(id: string): Promise<UserRow | undefined> {
+    const [row] = await this.database.select().from(users).where(eq(users.id, id));
+    return row;
+  }
+
+  async findByEmail(email: string): Promise<UserRow | undefined> {
+    const [row] = await this.database.select().from(users).where(eq(users.email, email));
+    return row;
+  }
+
+  async updateUser(id: string, changes: Partial<NewUserRow>): Promise<UserRow | undefined> {
+    const [row] = await this.database
+      .update(users)
+      .set(changes)
+      .where(eq(users.id, id))
+      .returning();
+    return row;
+  }
+}
