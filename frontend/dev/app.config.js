@@ -7,6 +7,7 @@ module.exports = {
   scheme: production.scheme,
   platforms: [...production.platforms, 'web'],
   userInterfaceStyle: production.userInterfaceStyle,
+  icon: '../assets/icon.png',
   android: { package: `${production.android.package}.dev` },
   ios: { ...production.ios, bundleIdentifier: `${production.ios.bundleIdentifier}.dev` },
   experiments: production.experiments,

@@ -1,7 +1,7 @@
 import debounce from 'lodash.debounce';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing, useTheme } from '@/theme';
@@ -24,17 +24,15 @@ const MAX_SEARCH_LENGTH = 100;
 export function SearchField({ placeholder, onSearch, initialText = '' }: Props): ReactElement {
   const { colors } = useTheme();
   const [text, setText] = useState(initialText);
-  const [searchText, setSearchText] = useState(initialText);
-  const [setSearchTextLater] = useState(() => debounce(setSearchText, DEBOUNCE_MS));
-  const reportSearch = useEffectEvent(onSearch);
+  const search = useMemo(() => debounce(onSearch, DEBOUNCE_MS), [onSearch]);
 
-  useEffect(() => reportSearch(searchText), [searchText]);
-  useEffect(() => () => setSearchTextLater.cancel(), [setSearchTextLater]);
+  // A pending search is delivered, not lost, when `onSearch` changes or the field unmounts.
+  useEffect(() => () => search.flush(), [search]);
 
   function changeText(nextText: string): void {
     setText(nextText);
-    setSearchTextLater(nextText.trim());
-    if (nextText === '') setSearchTextLater.flush();
+    search(nextText.trim());
+    if (nextText === '') search.flush();
   }
 
   return (
@@ -46,7 +44,7 @@ export function SearchField({ placeholder, onSearch, initialText = '' }: Props):
         placeholder={placeholder}
         value={text}
         onChangeText={changeText}
-        onSubmitEditing={() => setSearchTextLater.flush()}
+        onSubmitEditing={() => search.flush()}
         maxLength={MAX_SEARCH_LENGTH}
         enterKeyHint="search"
         autoCapitalize="none"

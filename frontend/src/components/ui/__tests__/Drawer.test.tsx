@@ -1,0 +1,51 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
+
+import { Drawer } from '../Drawer';
+import { Text } from '../Text';
+
+function TwoDrawers({
+  openTitle,
+  onClose = jest.fn(),
+}: {
+  openTitle: string;
+  onClose?: () => void;
+}): ReactElement[] {
+  return ['Submit', 'Palette'].map((title) => (
+    <Drawer key={title} title={title} isOpen={title === openTitle} onClose={onClose}>
+      <Text>{title} content</Text>
+    </Drawer>
+  ));
+}
+
+describe('Drawer', () => {
+  beforeEach(() => jest.useFakeTimers());
+
+  it('shows its content only while open', () => {
+    render(<TwoDrawers openTitle="Palette" />);
+    expect(screen.getByText('Palette content')).toBeOnTheScreen();
+    expect(screen.queryByText('Submit content')).toBeNull();
+  });
+
+  it('asks to close on a press outside it', () => {
+    const onClose = jest.fn();
+    render(<TwoDrawers openTitle="Palette" onClose={onClose} />);
+    fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  it('asks to close on the Android back button', () => {
+    const onClose = jest.fn();
+    render(<TwoDrawers openTitle="Palette" onClose={onClose} />);
+    fireEvent(screen.getByText('Palette content'), 'requestClose');
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  it('opens only after a closing drawer has left the screen', () => {
+    render(<TwoDrawers openTitle="Palette" />);
+    screen.rerender(<TwoDrawers openTitle="Submit" />);
+    expect(screen.queryByText('Submit content')).toBeNull();
+    act(() => jest.runOnlyPendingTimers());
+    expect(screen.getByText('Submit content')).toBeOnTheScreen();
+  });
+});
