@@ -1,9 +1,12 @@
+CREATE TYPE "public"."test_kind" AS ENUM('chapter', 'subject', 'combination', 'mock', 'previousYear');--> statement-breakpoint
 CREATE TYPE "public"."class_level" AS ENUM('XI', 'XII', 'dropper');--> statement-breakpoint
 CREATE TYPE "public"."difficulty" AS ENUM('simple', 'intermediate', 'difficult');--> statement-breakpoint
 CREATE TYPE "public"."exam" AS ENUM('jeeMain', 'jeeAdvanced', 'neet', 'mhtCet', 'boards');--> statement-breakpoint
 CREATE TYPE "public"."question_type" AS ENUM('singleMCQ', 'multiMCQ', 'numeric');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('student', 'mentor', 'editor');--> statement-breakpoint
 CREATE TYPE "public"."subject" AS ENUM('Physics', 'Chemistry', 'Mathematics', 'Biology');--> statement-breakpoint
+CREATE TYPE "public"."purchase_status" AS ENUM('pending', 'paid', 'failed');--> statement-breakpoint
+CREATE TYPE "public"."question_status" AS ENUM('draft', 'published');--> statement-breakpoint
 CREATE TABLE "login_sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -17,10 +20,121 @@ CREATE TABLE "password_credentials" (
 	"password_hash" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "series" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"ordinal" bigint GENERATED ALWAYS AS IDENTITY (sequence name "series_ordinal_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"title" text NOT NULL,
+	"exam" "exam" NOT NULL,
+	"kind" "test_kind" NOT NULL,
+	"price_inr" integer NOT NULL,
+	"store_product_id" text,
+	"published" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "series_store_product_id_unique" UNIQUE("store_product_id")
+);
+--> statement-breakpoint
+CREATE TABLE "test_questions" (
+	"test_id" uuid NOT NULL,
+	"question_id" uuid NOT NULL,
+	"section_position" smallint NOT NULL,
+	"position" smallint NOT NULL,
+	CONSTRAINT "test_questions_test_id_question_id_pk" PRIMARY KEY("test_id","question_id")
+);
+--> statement-breakpoint
+CREATE TABLE "test_sections" (
+	"test_id" uuid NOT NULL,
+	"position" smallint NOT NULL,
+	"name" text NOT NULL,
+	"question_type" "question_type" NOT NULL,
+	"question_count" smallint NOT NULL,
+	"marks_correct" numeric(5, 2) NOT NULL,
+	"marks_wrong" numeric(5, 2) NOT NULL,
+	"has_partial_marking" boolean NOT NULL,
+	"max_answered_count" smallint,
+	"phase_index" smallint,
+	CONSTRAINT "test_sections_test_id_position_pk" PRIMARY KEY("test_id","position"),
+	CONSTRAINT "test_sections_marks_sign" CHECK ("test_sections"."marks_correct" > 0 and "test_sections"."marks_wrong" <= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "tests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"ordinal" bigint GENERATED ALWAYS AS IDENTITY (sequence name "tests_ordinal_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"series_id" uuid,
+	"owner_id" uuid,
+	"position" integer DEFAULT 0 NOT NULL,
+	"title" text NOT NULL,
+	"kind" "test_kind" NOT NULL,
+	"exam" "exam" NOT NULL,
+	"duration_min" smallint NOT NULL,
+	"phase_durations_min" smallint[] NOT NULL,
+	"published" boolean NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"content_version" integer DEFAULT 0 NOT NULL,
+	"question_count" smallint DEFAULT 0 NOT NULL,
+	"max_score" numeric(8, 2) DEFAULT 0 NOT NULL,
+	"simple_count" smallint DEFAULT 0 NOT NULL,
+	"intermediate_count" smallint DEFAULT 0 NOT NULL,
+	"difficult_count" smallint DEFAULT 0 NOT NULL,
+	"subjects" "subject"[] DEFAULT '{}' NOT NULL,
+	"main_subject" "subject",
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "tests_has_series_or_owner" CHECK (num_nonnulls("tests"."series_id", "tests"."owner_id") = 1)
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limit_counters" (
 	"key_hash" text PRIMARY KEY NOT NULL,
 	"request_count" integer NOT NULL,
 	"window_ends_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "purchases" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid,
+	"series_id" uuid NOT NULL,
+	"order_id" text NOT NULL,
+	"amount_inr" integer NOT NULL,
+	"status" "purchase_status" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "purchases_order_id_unique" UNIQUE("order_id")
+);
+--> statement-breakpoint
+CREATE TABLE "questions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"ordinal" bigint GENERATED ALWAYS AS IDENTITY (sequence name "questions_ordinal_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"type" "question_type" NOT NULL,
+	"topic_id" uuid,
+	"difficulty" "difficulty" NOT NULL,
+	"source_year" smallint,
+	"status" "question_status" NOT NULL,
+	"is_open_for_practice" boolean NOT NULL,
+	"missing_fields" text[] NOT NULL,
+	"correct_options" smallint[] NOT NULL,
+	"numeric_ranges" jsonb NOT NULL,
+	"grading_override" jsonb,
+	"version" integer DEFAULT 1 NOT NULL,
+	"content_hash" text NOT NULL,
+	"import_id" uuid,
+	"import_row_number" integer,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"excerpt" text NOT NULL,
+	"search_text" text NOT NULL,
+	"text" text NOT NULL,
+	"image_url" text,
+	"options" text[] NOT NULL,
+	"explanation" text NOT NULL,
+	"text_document" jsonb NOT NULL,
+	"option_documents" jsonb NOT NULL,
+	"explanation_document" jsonb NOT NULL,
+	CONSTRAINT "questions_published_is_complete" CHECK ("questions"."status" = 'draft' or cardinality("questions"."missing_fields") = 0)
+);
+--> statement-breakpoint
+CREATE TABLE "topics" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"exams" "exam"[] NOT NULL,
+	"subject" "subject" NOT NULL,
+	"chapter" text NOT NULL,
+	"name" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "glyphs" (
@@ -55,6 +169,27 @@ CREATE TABLE "users" (
 --> statement-breakpoint
 ALTER TABLE "login_sessions" ADD CONSTRAINT "login_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "password_credentials" ADD CONSTRAINT "password_credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "test_questions" ADD CONSTRAINT "test_questions_test_id_tests_id_fk" FOREIGN KEY ("test_id") REFERENCES "public"."tests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "test_questions" ADD CONSTRAINT "test_questions_question_id_questions_id_fk" FOREIGN KEY ("question_id") REFERENCES "public"."questions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "test_sections" ADD CONSTRAINT "test_sections_test_id_tests_id_fk" FOREIGN KEY ("test_id") REFERENCES "public"."tests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tests" ADD CONSTRAINT "tests_series_id_series_id_fk" FOREIGN KEY ("series_id") REFERENCES "public"."series"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tests" ADD CONSTRAINT "tests_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_series_id_series_id_fk" FOREIGN KEY ("series_id") REFERENCES "public"."series"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "questions" ADD CONSTRAINT "questions_topic_id_topics_id_fk" FOREIGN KEY ("topic_id") REFERENCES "public"."topics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "login_sessions_user_id_index" ON "login_sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "series_ordinal_index" ON "series" USING btree ("ordinal");--> statement-breakpoint
+CREATE INDEX "test_questions_question_index" ON "test_questions" USING btree ("question_id","test_id");--> statement-breakpoint
+CREATE INDEX "tests_series_index" ON "tests" USING btree ("series_id","position");--> statement-breakpoint
+CREATE INDEX "tests_owner_index" ON "tests" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "tests_ordinal_index" ON "tests" USING btree ("ordinal") WHERE "tests"."series_id" is not null;--> statement-breakpoint
+CREATE INDEX "purchases_user_index" ON "purchases" USING btree ("user_id","series_id");--> statement-breakpoint
+CREATE INDEX "purchases_series_index" ON "purchases" USING btree ("series_id");--> statement-breakpoint
+CREATE INDEX "questions_ordinal_index" ON "questions" USING btree ("ordinal","topic_id","status","type","difficulty","source_year","is_open_for_practice","id");--> statement-breakpoint
+CREATE INDEX "questions_topic_index" ON "questions" USING btree ("topic_id","status","type","is_open_for_practice","difficulty","id");--> statement-breakpoint
+CREATE INDEX "questions_content_hash_index" ON "questions" USING btree ("content_hash");--> statement-breakpoint
+CREATE INDEX "questions_import_index" ON "questions" USING btree ("import_id","import_row_number");--> statement-breakpoint
+CREATE INDEX "questions_search_index" ON "questions" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE UNIQUE INDEX "topics_name_unique" ON "topics" USING btree ("subject",lower("chapter"),lower("name"));--> statement-breakpoint
 CREATE INDEX "uploads_owner_id_index" ON "uploads" USING btree ("owner_id");

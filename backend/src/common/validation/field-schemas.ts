@@ -36,3 +36,14 @@ export function boundedInteger(min: number, max: number): z.ZodInt {
     `must be between ${min} and ${max}, received ${String(issue.input)}`;
   return z.int({ error: 'must be an integer' }).min(min, { error }).max(max, { error });
 }
+
+/** A number within the bounds that has at most 2 decimals. */
+export function boundedHundredths(min: number, max: number): z.ZodNumber {
+  const error = (issue: { input?: unknown }): string =>
+    `must be between ${min} and ${max} with at most 2 decimals, received ${String(issue.input)}`;
+  return z
+    .number({ error: 'must be a number' })
+    .min(min, { error })
+    .max(max, { error })
+    .refine((value) => Number(value.toFixed(2)) === value, { error });
+}
