@@ -12,6 +12,7 @@ import {
   withDatabaseName,
 } from './databases.js';
 import { loadDevConfig } from './dev-config.js';
+import { createFakeAdapters } from './fake-adapters.js';
 import { createTestLogins, TEST_PASSWORD } from './test-logins.js';
 
 const { values: options } = parseArgs({
@@ -38,7 +39,7 @@ async function prepareDatabase(): Promise<Config> {
 
 await runCommand(async () => {
   const config = await prepareDatabase();
-  const app = await createApp(config, { clock: new SystemClock() });
+  const app = await createApp(config, createFakeAdapters(config, new SystemClock()));
   // The browser preview is served from another port; the phone app needs no CORS.
   app.enableCors({ methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
   await app.init();

@@ -1,6 +1,8 @@
 import type { INestApplicationContext } from '@nestjs/common';
 
 import { AuthService } from '../src/auth/auth.service.js';
+import { CredentialsRepository } from '../src/auth/credentials.repository.js';
+import { Database } from '../src/common/database/database.js';
 import type { Role } from '../src/common/enums.js';
 import type { User } from '../src/users/users.schemas.js';
 import { UsersService } from '../src/users/users.service.js';
@@ -36,5 +38,11 @@ async function createTestLogin(
   }
   const registration = { email, password: TEST_PASSWORD, displayName };
   const { user } = await app.get(AuthService).registerUser(registration, '127.0.0.1');
+  // Linked in advance, because a first Google sign-in would remove the unverified password.
+  await app.get(CredentialsRepository).insertGoogleIdentity(app.get(Database), {
+    subject: email,
+    userId: user.id,
+    isEmailVerified: true,
+  });
   return assignRole(app, user, role);
 }

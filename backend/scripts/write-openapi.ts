@@ -4,6 +4,7 @@ import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter } from '@nestjs/platform-fastify';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 
+import { createFakeAdapters } from '../dev/fake-adapters.js';
 import { AppModule } from '../src/app.module.js';
 import { SystemClock } from '../src/common/clock.js';
 import { loadConfig } from '../src/common/config/config.js';
@@ -15,7 +16,7 @@ const OUTPUT_PATH = 'openapi.json';
 async function buildOpenApiJson(): Promise<string> {
   // Preview mode reads route metadata without instantiating providers, so nothing connects.
   const config = loadConfig({ DATABASE_URL: 'postgres://localhost/unused' });
-  const appModule = AppModule.register(config, { clock: new SystemClock() });
+  const appModule = AppModule.register(config, createFakeAdapters(config, new SystemClock()));
   const app = await NestFactory.create(appModule, new FastifyAdapter(), {
     preview: true,
     logger: ['error'],

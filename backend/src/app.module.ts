@@ -1,12 +1,13 @@
 import { type DynamicModule, Module } from '@nestjs/common';
 
-import type { Adapters } from './adapters.js';
+import { type Adapters, AdaptersModule } from './adapters.js';
 import { AttemptsModule } from './attempts/attempts.module.js';
 import { AuthModule } from './auth/auth.module.js';
 import { CatalogModule } from './catalog/catalog.module.js';
 import { CommonModule } from './common/common.module.js';
 import type { Config } from './common/config/config.js';
 import { HealthController } from './health/health.controller.js';
+import { NotificationsModule } from './notifications/notifications.module.js';
 import { PurchasesModule } from './purchases/purchases.module.js';
 import { QuestionImportsModule } from './question-imports/question-imports.module.js';
 import { QuestionsModule } from './questions/questions.module.js';
@@ -20,6 +21,7 @@ import { UsersModule } from './users/users.module.js';
     AttemptsModule,
     AuthModule,
     CatalogModule,
+    NotificationsModule,
     PurchasesModule,
     QuestionImportsModule,
     QuestionsModule,
@@ -32,6 +34,9 @@ import { UsersModule } from './users/users.module.js';
 })
 export class AppModule {
   static register(config: Config, adapters: Adapters): DynamicModule {
-    return { module: AppModule, imports: [CommonModule.register(config, adapters.clock)] };
+    return {
+      module: AppModule,
+      imports: [CommonModule.register(config, adapters.clock), AdaptersModule.register(adapters)],
+    };
   }
 }

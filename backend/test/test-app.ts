@@ -9,8 +9,10 @@ import {
   getDatabaseName,
   withDatabaseName,
 } from '../dev/databases.js';
+import { createFakeAdapters } from '../dev/fake-adapters.js';
 import { FakeClock } from '../dev/fake-clock.js';
 import { assignRole } from '../dev/test-logins.js';
+import type { Adapters } from '../src/adapters.js';
 import { SessionsService } from '../src/auth/sessions.service.js';
 import type { Config } from '../src/common/config/config.js';
 import { Database } from '../src/common/database/database.js';
@@ -25,11 +27,18 @@ import { type ApiClient, createApiClient } from './api-client.js';
 /** A signed-in user together with a client that sends their token. */
 export type TestUser = User & ApiClient & { token: string };
 
+/** Builds the real adapters that a test file uses in place of the fakes. */
+type AdapterOverridesFactory = (clock: FakeClock) => Promise<Partial<Adapters>>;
+
 /** The real server on its own database, with a fake clock and no background work. */
 export class TestApp {
   readonly clock = new FakeClock(new Date('2027-01-13T06:30:00Z'));
   nest!: NestFastifyApplication;
   private config!: Config;
+
+  constructor(
+    private readonly createAdapterOverrides: AdapterOverridesFactory = async () => ({}),
+  ) {}
 
   get anonymous(): ApiClient {
     return this.createClient();
@@ -64,7 +73,10 @@ export class TestApp {
     const databaseName = `${templateName}_${randomBytes(4).toString('hex')}`;
     this.config = withDatabaseName(templateConfig, databaseName);
     await createDatabaseIfMissing(this.config, templateName);
-    this.nest = await createApp(this.config, { clock: this.clock });
+    this.nest = await createApp(this.config, {
+      ...createFakeAdapters(this.config, this.clock),
+      ...(await this.createAdapterOverrides(this.clock)),
+    });
     await this.nest.listen(0, '127.0.0.1');
   }
 
@@ -75,8 +87,8 @@ export class TestApp {
 }
 
 /** Starts an app for the enclosing file or describe block. Its tests share the database. */
-export function useTestApp(): TestApp {
-  const app = new TestApp();
+export function useTestApp(createAdapterOverrides?: AdapterOverridesFactory): TestApp {
+  const app = new TestApp(createAdapterOverrides);
   beforeAll(() => app.start());
   afterAll(() => app.stop());
   return app;

@@ -102,6 +102,42 @@ describe('POST /auth/login', () => {
   });
 });
 
+describe('PUT /auth/password', () => {
+  const newPassword = 'battery staple';
+
+  async function logIn(email: string) {
+    const { body } = await app.anonymous.post('/auth/login', { email, password });
+    return app.createClient(body.token);
+  }
+
+  it('makes the new password work', async () => {
+    const email = await registerAccount();
+    const phone = await logIn(email);
+
+    await phone.put('/auth/password', { currentPassword: password, newPassword }).expect(204);
+
+    await app.anonymous.post('/auth/login', { email, password: newPassword }).expect(200);
+  });
+
+  it('refuses a wrong current password', async () => {
+    const phone = await logIn(await registerAccount());
+
+    const { body } = await phone.put('/auth/password', { currentPassword: 'wrong', newPassword });
+
+    expect(body.errors).toMatchObject([{ field: 'currentPassword', code: 'wrongPassword' }]);
+  });
+
+  it('signs out only the other devices', async () => {
+    const email = await registerAccount();
+    const [phone, tablet] = [await logIn(email), await logIn(email)];
+
+    await phone.put('/auth/password', { currentPassword: password, newPassword });
+
+    await phone.get('/me').expect(200);
+    await tablet.get('/me').expect(401);
+  });
+});
+
 describe('login sessions', () => {
   it('refuses a request without a token', async () => {
     const { body } = await app.anonymous.get('/me').expect(401);

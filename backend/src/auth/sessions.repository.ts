@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { eq, lte, sql } from 'drizzle-orm';
+import { and, eq, lte, ne, sql } from 'drizzle-orm';
 
 import { Database, type Executor } from '../common/database/database.js';
 import type { AuthUser } from '../common/http/access.js';
@@ -38,6 +38,13 @@ export class SessionsRepository {
 
   async deleteSession(id: string): Promise<void> {
     await this.database.delete(loginSessions).where(eq(loginSessions.id, id));
+  }
+
+  async deleteUserSessions(executor: Executor, userId: string, exceptId?: string): Promise<void> {
+    const isNotExcepted = exceptId === undefined ? undefined : ne(loginSessions.id, exceptId);
+    await executor
+      .delete(loginSessions)
+      .where(and(eq(loginSessions.userId, userId), isNotExcepted));
   }
 
   async deleteExpiredSessions(now: Date): Promise<void> {

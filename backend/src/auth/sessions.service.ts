@@ -50,6 +50,10 @@ export class SessionsService implements OnModuleInit {
     return session.user;
   }
 
+  async endUserSessions(executor: Executor, userId: string, exceptId?: string): Promise<void> {
+    await this.repository.deleteUserSessions(executor, userId, exceptId);
+  }
+
   async endSession(sessionId: string): Promise<void> {
     await this.repository.deleteSession(sessionId);
   }

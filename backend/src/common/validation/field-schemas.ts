@@ -3,7 +3,10 @@ import { z } from 'zod';
 /** PostgreSQL compares UUIDs without case; lower-casing makes JavaScript agree with it. */
 export const idSchema = z.uuid({ error: 'must be a UUID' }).toLowerCase();
 
-export const dateTimeSchema = z.iso.datetime();
+/** ISO 8601 has a year 0000, which PostgreSQL refuses. */
+export const dateTimeSchema = z.iso
+  .datetime('must be an ISO 8601 time in UTC')
+  .refine((text) => !text.startsWith('0000'), 'must be after the year 0000');
 
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
