@@ -1,3 +1,7 @@
+CREATE TYPE "public"."attempt_status" AS ENUM('inProgress', 'submitted', 'abandoned');--> statement-breakpoint
+CREATE TYPE "public"."exit_action" AS ENUM('suspend', 'navigate', 'submit', 'markAndNext', 'saveAndNext');--> statement-breakpoint
+CREATE TYPE "public"."submission_kind" AS ENUM('student', 'timer', 'server', 'late');--> statement-breakpoint
+CREATE TYPE "public"."unranked_reason" AS ENUM('retake', 'editor', 'lateSubmission');--> statement-breakpoint
 CREATE TYPE "public"."test_kind" AS ENUM('chapter', 'subject', 'combination', 'mock', 'previousYear');--> statement-breakpoint
 CREATE TYPE "public"."class_level" AS ENUM('XI', 'XII', 'dropper');--> statement-breakpoint
 CREATE TYPE "public"."difficulty" AS ENUM('simple', 'intermediate', 'difficult');--> statement-breakpoint
@@ -5,8 +9,55 @@ CREATE TYPE "public"."exam" AS ENUM('jeeMain', 'jeeAdvanced', 'neet', 'mhtCet', 
 CREATE TYPE "public"."question_type" AS ENUM('singleMCQ', 'multiMCQ', 'numeric');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('student', 'mentor', 'editor');--> statement-breakpoint
 CREATE TYPE "public"."subject" AS ENUM('Physics', 'Chemistry', 'Mathematics', 'Biology');--> statement-breakpoint
+CREATE TYPE "public"."outcome" AS ENUM('correct', 'partial', 'wrong', 'skipped', 'bonus', 'overLimit');--> statement-breakpoint
 CREATE TYPE "public"."purchase_status" AS ENUM('pending', 'paid', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."question_status" AS ENUM('draft', 'published');--> statement-breakpoint
+CREATE TABLE "attempt_answers" (
+	"attempt_id" uuid NOT NULL,
+	"question_id" uuid NOT NULL,
+	"value" jsonb,
+	"value_changed_at_ms" integer,
+	"marked" boolean NOT NULL,
+	"marked_changed_at_ms" integer,
+	CONSTRAINT "attempt_answers_attempt_id_question_id_pk" PRIMARY KEY("attempt_id","question_id")
+);
+--> statement-breakpoint
+CREATE TABLE "attempt_value_changes" (
+	"attempt_id" uuid NOT NULL,
+	"question_id" uuid NOT NULL,
+	"changed_at_ms" integer NOT NULL,
+	"value" jsonb,
+	CONSTRAINT "attempt_value_changes_attempt_id_question_id_changed_at_ms_pk" PRIMARY KEY("attempt_id","question_id","changed_at_ms")
+);
+--> statement-breakpoint
+CREATE TABLE "attempt_visits" (
+	"attempt_id" uuid NOT NULL,
+	"question_id" uuid NOT NULL,
+	"start_ms" integer NOT NULL,
+	"end_ms" integer NOT NULL,
+	"exit_action" "exit_action",
+	CONSTRAINT "attempt_visits_attempt_id_question_id_start_ms_pk" PRIMARY KEY("attempt_id","question_id","start_ms")
+);
+--> statement-breakpoint
+CREATE TABLE "attempts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"test_id" uuid NOT NULL,
+	"attempt_number" integer NOT NULL,
+	"status" "attempt_status" NOT NULL,
+	"unranked_reason" "unranked_reason",
+	"is_key_known" boolean NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"submitted_at" timestamp (3) with time zone,
+	"submission_kind" "submission_kind",
+	"time_used_ms" integer,
+	"key_served_at" timestamp (3) with time zone,
+	"visit_count" integer DEFAULT 0 NOT NULL,
+	"value_change_count" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "attempts_submitted_has_submission" CHECK (num_nonnulls("attempts"."submitted_at", "attempts"."submission_kind", "attempts"."time_used_ms") = case "attempts"."status" when 'submitted' then 3 else 0 end)
+);
+--> statement-breakpoint
 CREATE TABLE "google_identities" (
 	"subject" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -168,6 +219,63 @@ CREATE TABLE "topics" (
 	"name" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "attempt_results" (
+	"attempt_id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"test_id" uuid NOT NULL,
+	"exam" "exam" NOT NULL,
+	"content_version" integer NOT NULL,
+	"submitted_at" timestamp (3) with time zone NOT NULL,
+	"is_counted" boolean NOT NULL,
+	"is_ranked" boolean NOT NULL,
+	"mastery_weight" numeric NOT NULL,
+	"score" numeric(10, 4) NOT NULL,
+	"max_score" numeric(10, 4) NOT NULL,
+	"question_count" smallint NOT NULL,
+	"correct_count" smallint NOT NULL,
+	"partial_count" smallint NOT NULL,
+	"wrong_count" smallint NOT NULL,
+	"skipped_count" smallint NOT NULL,
+	"bonus_count" smallint NOT NULL,
+	"accuracy" double precision,
+	"time_sec" integer NOT NULL,
+	"time_used_sec" integer NOT NULL,
+	"sections" jsonb NOT NULL,
+	"subjects" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "graded_responses" (
+	"attempt_id" uuid NOT NULL,
+	"question_id" uuid NOT NULL,
+	"topic_id" uuid NOT NULL,
+	"outcome" "outcome" NOT NULL,
+	"time_ms" integer NOT NULL,
+	"marked" boolean NOT NULL,
+	"visited" boolean NOT NULL,
+	"marks" numeric(10, 4) NOT NULL,
+	"value" jsonb,
+	CONSTRAINT "graded_responses_attempt_id_question_id_pk" PRIMARY KEY("attempt_id","question_id")
+);
+--> statement-breakpoint
+CREATE TABLE "score_histograms" (
+	"test_id" uuid NOT NULL,
+	"score" numeric(10, 4) NOT NULL,
+	"ranked_count" integer NOT NULL,
+	"attempt_count" integer NOT NULL,
+	CONSTRAINT "score_histograms_test_id_score_pk" PRIMARY KEY("test_id","score")
+);
+--> statement-breakpoint
+CREATE TABLE "topic_stats" (
+	"user_id" uuid NOT NULL,
+	"topic_id" uuid NOT NULL,
+	"attempted" integer NOT NULL,
+	"correct" integer NOT NULL,
+	"time_ms" bigint NOT NULL,
+	"weighted_attempted" numeric NOT NULL,
+	"weighted_correct" numeric NOT NULL,
+	CONSTRAINT "topic_stats_user_id_topic_id_pk" PRIMARY KEY("user_id","topic_id")
+);
+--> statement-breakpoint
 CREATE TABLE "glyphs" (
 	"id" text PRIMARY KEY NOT NULL,
 	"outline" text NOT NULL
@@ -198,6 +306,11 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_student_has_exam_and_class" CHECK ("users"."role" <> 'student' or ("users"."target_exam" is not null and "users"."class_level" is not null))
 );
 --> statement-breakpoint
+ALTER TABLE "attempt_answers" ADD CONSTRAINT "attempt_answers_attempt_id_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."attempts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attempt_value_changes" ADD CONSTRAINT "attempt_value_changes_attempt_id_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."attempts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attempt_visits" ADD CONSTRAINT "attempt_visits_attempt_id_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."attempts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attempts" ADD CONSTRAINT "attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attempts" ADD CONSTRAINT "attempts_test_id_tests_id_fk" FOREIGN KEY ("test_id") REFERENCES "public"."tests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "google_identities" ADD CONSTRAINT "google_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "login_sessions" ADD CONSTRAINT "login_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "password_credentials" ADD CONSTRAINT "password_credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -213,7 +326,14 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" 
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_series_id_series_id_fk" FOREIGN KEY ("series_id") REFERENCES "public"."series"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "questions" ADD CONSTRAINT "questions_topic_id_topics_id_fk" FOREIGN KEY ("topic_id") REFERENCES "public"."topics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attempt_results" ADD CONSTRAINT "attempt_results_attempt_id_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."attempts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "score_histograms" ADD CONSTRAINT "score_histograms_test_id_tests_id_fk" FOREIGN KEY ("test_id") REFERENCES "public"."tests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "topic_stats" ADD CONSTRAINT "topic_stats_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "attempts_number_unique" ON "attempts" USING btree ("user_id","test_id","attempt_number");--> statement-breakpoint
+CREATE UNIQUE INDEX "attempts_in_progress_unique" ON "attempts" USING btree ("user_id","test_id") WHERE "attempts"."status" = 'inProgress';--> statement-breakpoint
+CREATE INDEX "attempts_deadline_index" ON "attempts" USING btree ("ends_at") WHERE "attempts"."status" = 'inProgress';--> statement-breakpoint
+CREATE INDEX "attempts_test_index" ON "attempts" USING btree ("test_id","id");--> statement-breakpoint
 CREATE INDEX "google_identities_user_id_index" ON "google_identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "login_sessions_user_id_index" ON "login_sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "series_ordinal_index" ON "series" USING btree ("ordinal");--> statement-breakpoint
@@ -231,4 +351,6 @@ CREATE INDEX "questions_content_hash_index" ON "questions" USING btree ("content
 CREATE INDEX "questions_import_index" ON "questions" USING btree ("import_id","import_row_number");--> statement-breakpoint
 CREATE INDEX "questions_search_index" ON "questions" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "topics_name_unique" ON "topics" USING btree ("subject",lower("chapter"),lower("name"));--> statement-breakpoint
+CREATE INDEX "attempt_results_user_index" ON "attempt_results" USING btree ("user_id","submitted_at");--> statement-breakpoint
+CREATE INDEX "graded_responses_question_index" ON "graded_responses" USING btree ("question_id");--> statement-breakpoint
 CREATE INDEX "uploads_owner_id_index" ON "uploads" USING btree ("owner_id");

@@ -6,3 +6,8 @@ export const DAY_MS = 24 * HOUR_MS;
 export function addMs(date: Date, durationMs: number): Date {
   return new Date(date.getTime() + durationMs);
 }
+
+/** Rounds to whole seconds. */
+export function toSeconds(durationMs: number): number {
+  return Math.round(durationMs / SECOND_MS);
+}

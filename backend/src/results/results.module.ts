@@ -1,4 +1,7 @@
 import { Module } from '@nestjs/common';
 
-@Module({})
+import { ResultsRepository } from './results.repository.js';
+import { ResultsService } from './results.service.js';
+
+@Module({ providers: [ResultsService, ResultsRepository], exports: [ResultsService] })
 export class ResultsModule {}

@@ -1,0 +1,119 @@
+import {
+  bigint,
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  numeric,
+  pgTable,
+  primaryKey,
+  smallint,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import { attempts } from '../attempts/attempts.tables.js';
+import { tests } from '../catalog/catalog.tables.js';
+import { instant } from '../common/database/columns.js';
+import { examEnum } from '../common/database/enums.tables.js';
+import type { Subject } from '../common/enums.js';
+import type { ScoreSummary } from '../grading/grading.schemas.js';
+import { answerValue, outcomeEnum } from '../grading/grading.tables.js';
+import { users } from '../users/users.tables.js';
+import type { SectionResult } from './results.schemas.js';
+
+const MARKS = { precision: 10, scale: 4, mode: 'number' } as const;
+
+export type SubjectResult = ScoreSummary & { subject: Subject };
+
+/** One row per submitted attempt, with the totals that reports read. */
+export const attemptResults = pgTable(
+  'attempt_results',
+  {
+    attemptId: uuid()
+      .primaryKey()
+      .references(() => attempts.id, { onDelete: 'cascade' }),
+    userId: uuid().notNull(),
+    testId: uuid().notNull(),
+    exam: examEnum().notNull(),
+    /** The version of the test whose key graded this attempt. */
+    contentVersion: integer().notNull(),
+    submittedAt: instant().notNull(),
+    /** False for an editor's attempt, which enters no statistic. */
+    isCounted: boolean().notNull(),
+    isRanked: boolean().notNull(),
+    /** Kept so that a removal subtracts exactly what was added to the topic statistics. */
+    masteryWeight: numeric().notNull(),
+    score: numeric(MARKS).notNull(),
+    maxScore: numeric(MARKS).notNull(),
+    questionCount: smallint().notNull(),
+    correctCount: smallint().notNull(),
+    partialCount: smallint().notNull(),
+    wrongCount: smallint().notNull(),
+    skippedCount: smallint().notNull(),
+    bonusCount: smallint().notNull(),
+    accuracy: doublePrecision(),
+    /** The time on questions. `timeUsedSec` is the time from start to submit. */
+    timeSec: integer().notNull(),
+    timeUsedSec: integer().notNull(),
+    sections: jsonb().$type<SectionResult[]>().notNull(),
+    subjects: jsonb().$type<SubjectResult[]>().notNull(),
+  },
+  (table) => [index('attempt_results_user_index').on(table.userId, table.submittedAt)],
+);
+
+/**
+ * One row per question of a submitted attempt. It has no foreign keys, whose checks would run for
+ * each question of each submit; ResultsRepository deletes the rows together with their result.
+ */
+export const gradedResponses = pgTable(
+  'graded_responses',
+  {
+    attemptId: uuid().notNull(),
+    questionId: uuid().notNull(),
+    topicId: uuid().notNull(),
+    outcome: outcomeEnum().notNull(),
+    timeMs: integer().notNull(),
+    marked: boolean().notNull(),
+    visited: boolean().notNull(),
+    marks: numeric(MARKS).notNull(),
+    value: answerValue(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.attemptId, table.questionId] }),
+    index('graded_responses_question_index').on(table.questionId),
+  ],
+);
+
+export const scoreHistograms = pgTable(
+  'score_histograms',
+  {
+    testId: uuid()
+      .notNull()
+      .references(() => tests.id, { onDelete: 'cascade' }),
+    score: numeric(MARKS).notNull(),
+    rankedCount: integer().notNull(),
+    attemptCount: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.testId, table.score] })],
+);
+
+/** Mastery is `weightedCorrect / weightedAttempted`, at any time; see mastery-weight.ts. */
+export const topicStats = pgTable(
+  'topic_stats',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    topicId: uuid().notNull(),
+    attempted: integer().notNull(),
+    correct: integer().notNull(),
+    timeMs: bigint({ mode: 'number' }).notNull(),
+    weightedAttempted: numeric().notNull(),
+    weightedCorrect: numeric().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.topicId] })],
+);
+
+export type AttemptResultRow = typeof attemptResults.$inferSelect;
+export type GradedResponseRow = typeof gradedResponses.$inferSelect;
