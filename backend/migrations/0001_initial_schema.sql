@@ -347,6 +347,8 @@ CREATE INDEX "purchases_user_index" ON "purchases" USING btree ("user_id","serie
 CREATE INDEX "purchases_series_index" ON "purchases" USING btree ("series_id");--> statement-breakpoint
 CREATE INDEX "questions_ordinal_index" ON "questions" USING btree ("ordinal","topic_id","status","type","difficulty","source_year","is_open_for_practice","id");--> statement-breakpoint
 CREATE INDEX "questions_topic_index" ON "questions" USING btree ("topic_id","status","type","is_open_for_practice","difficulty","id");--> statement-breakpoint
+CREATE INDEX "questions_incomplete_index" ON "questions" USING btree ("ordinal") WHERE cardinality("questions"."missing_fields") > 0;--> statement-breakpoint
+CREATE INDEX "questions_regraded_index" ON "questions" USING btree ("id") WHERE "questions"."grading_override" is not null;--> statement-breakpoint
 CREATE INDEX "questions_content_hash_index" ON "questions" USING btree ("content_hash");--> statement-breakpoint
 CREATE INDEX "questions_import_index" ON "questions" USING btree ("import_id","import_row_number");--> statement-breakpoint
 CREATE INDEX "questions_search_index" ON "questions" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint

@@ -1,4 +1,40 @@
 import { Module } from '@nestjs/common';
 
-@Module({})
+import { RichTextModule } from '../rich-text/rich-text.module.js';
+import { ContentLock } from './content-lock.js';
+import { QuestionBankRepository } from './question-bank.repository.js';
+import { QuestionBankService } from './question-bank.service.js';
+import { QuestionBulkService } from './question-bulk.service.js';
+import { QuestionChangeNotifier } from './question-change-notifier.js';
+import { QuestionTypesetter } from './question-typesetter.js';
+import { QuestionUsageRepository } from './question-usage.repository.js';
+import { QuestionsController } from './questions.controller.js';
+import { QuestionsRepository } from './questions.repository.js';
+import { QuestionsService } from './questions.service.js';
+import { TopicsController } from './topics.controller.js';
+import { TopicsRepository } from './topics.repository.js';
+import { TopicsService } from './topics.service.js';
+
+const exportedProviders = [
+  ContentLock,
+  QuestionBankService,
+  QuestionBulkService,
+  QuestionChangeNotifier,
+  QuestionsService,
+  TopicsService,
+];
+
+@Module({
+  imports: [RichTextModule],
+  controllers: [QuestionsController, TopicsController],
+  providers: [
+    ...exportedProviders,
+    QuestionBankRepository,
+    QuestionsRepository,
+    QuestionTypesetter,
+    QuestionUsageRepository,
+    TopicsRepository,
+  ],
+  exports: exportedProviders,
+})
 export class QuestionsModule {}

@@ -22,6 +22,8 @@ export const missingFieldSchema = z
   .meta({ id: 'MissingField' });
 export type MissingField = z.infer<typeof missingFieldSchema>;
 
+export const sourceYearSchema = boundedInteger(1950, 2100);
+
 const rangeBoundSchema = boundedHundredths(-MAX_NUMERIC_KEY, MAX_NUMERIC_KEY);
 const numericRangeSchema = z
   .object({ min: rangeBoundSchema, max: rangeBoundSchema })
@@ -62,7 +64,7 @@ const questionFieldsSchema = z.object({
   explanation: boundedText(0, 20_000).default(''),
   topicId: idSchema.nullable().default(null),
   difficulty: difficultySchema.default('intermediate'),
-  sourceYear: boundedInteger(1950, 2100).nullable().default(null),
+  sourceYear: sourceYearSchema.nullable().default(null),
   status: questionStatusSchema.default('draft'),
   isOpenForPractice: z.boolean().default(false),
 });
@@ -124,7 +126,7 @@ export const questionSchema = z
   .meta({ id: 'Question' });
 export type Question = z.infer<typeof questionSchema>;
 
-export const questionDocumentsSchema = z.object({
+const questionDocumentsSchema = z.object({
   textDocument: richDocumentSchema,
   optionDocuments: z.array(richDocumentSchema),
   explanationDocument: richDocumentSchema,
@@ -140,3 +142,13 @@ export const questionDetailSchema = questionSchema
   })
   .meta({ id: 'QuestionDetail' });
 export type QuestionDetail = z.infer<typeof questionDetailSchema>;
+
+export const questionPreviewSchema = z
+  .object({
+    questions: z.array(
+      questionSchema.extend(questionDocumentsSchema.shape).meta({ id: 'PreviewQuestion' }),
+    ),
+    glyphs: glyphTableSchema,
+  })
+  .meta({ id: 'QuestionPreview' });
+export type QuestionPreview = z.infer<typeof questionPreviewSchema>;

@@ -31,6 +31,8 @@ import {
 
 export const questionStatusEnum = pgEnum('question_status', questionStatusSchema.enum);
 
+export const QUESTION_TOPIC_CONSTRAINT = 'questions_topic_id_topics_id_fk';
+
 export const topics = pgTable(
   'topics',
   {
@@ -104,6 +106,12 @@ export const questions = pgTable(
       table.difficulty,
       table.id,
     ),
+    index('questions_incomplete_index')
+      .on(table.ordinal)
+      .where(sql`cardinality(${table.missingFields}) > 0`),
+    index('questions_regraded_index')
+      .on(table.id)
+      .where(sql`${table.gradingOverride} is not null`),
     index('questions_content_hash_index').on(table.contentHash),
     index('questions_import_index').on(table.importId, table.importRowNumber),
     index('questions_search_index').using('gin', table.searchText.op('gin_trgm_ops')),

@@ -19,6 +19,20 @@ export class ValidationError extends ApiError {
   }
 }
 
+/** A validation failure of one field; `requirement` starts with "must". */
+export class InvalidFieldError extends ValidationError {
+  constructor(field: string, code: string, requirement: string) {
+    super([{ field, code, message: `${field} ${requirement}` }]);
+  }
+}
+
+/** Another write changed the resource after the client loaded it. */
+export class VersionConflictError extends ApiError {
+  constructor(currentVersion: number, receivedVersion: number) {
+    super(409, 'versionConflict', `version must be ${currentVersion}, received ${receivedVersion}`);
+  }
+}
+
 /** Also the reply for a resource that exists but that the user may not know of. */
 export class NotFoundError extends ApiError {
   constructor(resourceName: string, id: string) {
