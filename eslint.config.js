@@ -58,6 +58,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // Query options take their types from the generated API types.
+    files: ['frontend/src/api/*.ts'],
+    rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
+  },
+  {
     files: ['frontend/src/lib/logger.ts'],
     rules: { 'no-console': 'off' },
   },

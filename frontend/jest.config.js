@@ -33,7 +33,7 @@ function createProject(platform, testMatch) {
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@test/(.*)$': '<rootDir>/test/$1',
     },
-    setupFilesAfterEnv: ['<rootDir>/test/setupNativeMocks.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/setupNativeMocks.ts', '<rootDir>/test/setupAppState.ts'],
   };
 }
 

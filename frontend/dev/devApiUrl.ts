@@ -1,13 +1,14 @@
 import { NativeModules, Platform } from 'react-native';
 
-/**
- * Returns the dev server's address. The server runs on the computer that serves the bundle.
- * A phone connects to its port; a browser preview connects to the same port on the page's host.
- */
+const API_PORT = process.env.EXPO_PUBLIC_API_PORT ?? '3000';
+
+/** Returns the address of the dev server, which runs on the computer that serves the bundle. */
 export function getDevApiUrl(): string {
-  const bundleUrl: string =
-    Platform.OS === 'web'
-      ? window.location.href
-      : NativeModules.SourceCode.getConstants().scriptURL;
-  return `http://${new URL(bundleUrl).hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? 3000}`;
+  if (Platform.OS !== 'web') {
+    const bundleUrl = new URL(NativeModules.SourceCode.getConstants().scriptURL);
+    return `http://${bundleUrl.hostname}:${API_PORT}`;
+  }
+  // The end-to-end tests name the port in the page, so that one export works with any server.
+  const portTag = document.querySelector<HTMLMetaElement>('meta[name="api-port"]');
+  return `http://${window.location.hostname}:${portTag?.content ?? API_PORT}`;
 }

@@ -1,1 +1,2 @@
-export { Slot as default } from 'expo-router';
+export { RootLayout as default } from '@/components/navigation/RootLayout';
+export { CrashScreen as ErrorBoundary } from '@/screens/fallback/CrashScreen';

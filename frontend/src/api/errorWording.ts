@@ -1,0 +1,22 @@
+/** The user's wording for each problem code. The server's own messages are never shown. */
+export const WORDING_BY_CODE: Record<string, string> = {
+  network: 'We could not reach Kasoti. Check your connection and try again.',
+  timeout: 'This is taking too long. Check your connection and try again.',
+  validationFailed: 'Some details are not right. Check them and try again.',
+
+  invalidCredentials: 'That email and password do not match an account.',
+  emailTaken: 'This email already has an account. Sign in instead.',
+  roleAlreadyChosen: 'This account is already set up with another role.',
+};
+
+/** Covers the codes that have no wording of their own. */
+export const WORDING_BY_STATUS: Record<number, string> = {
+  401: 'You were signed out. Sign in again to continue.',
+  403: 'Your account does not have access to this.',
+  404: 'We could not find this. It may have been removed.',
+  409: 'This has changed since you opened it. Refresh and try again.',
+  413: 'That is too large to send.',
+  429: 'Too many tries. Wait a few minutes and try again.',
+};
+
+export const DEFAULT_WORDING = 'Something went wrong on our side. Please try again.';

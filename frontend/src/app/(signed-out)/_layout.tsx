@@ -1,0 +1,3 @@
+export { GroupLayout as default } from '@/components/navigation/GroupLayout';
+
+export const unstable_settings = { anchor: 'sign-in' };

@@ -1,0 +1,41 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { type ReactElement, useEffect } from 'react';
+
+import { startProfileRefresh } from '@/api/me';
+import { startReconnectionMonitor } from '@/api/reconnection';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { restoreSession, useAuthStore } from '@/store/authStore';
+import { fontAssets } from '@/theme';
+
+import { AppProviders } from './AppProviders';
+import { RootStack } from './RootStack';
+import { SystemTheme } from './SystemTheme';
+
+/** Keeps the splash screen up until the fonts and the stored session are loaded. */
+export function RootLayout(): ReactElement | null {
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const isSessionRestored = useAuthStore((state) => state.isRestored);
+  const userId = useAuthStore((state) => state.session?.user.id);
+  // A font that fails to load falls back to the system font.
+  const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (!isSessionRestored) void restoreSession();
+  }, [isSessionRestored]);
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+  useEffect(() => startReconnectionMonitor(), []);
+  useEffect(() => (userId ? startProfileRefresh() : undefined), [userId]);
+
+  if (!isReady) return null;
+  return (
+    <AppProviders>
+      <SystemTheme>
+        <RootStack />
+        <ToastHost />
+      </SystemTheme>
+    </AppProviders>
+  );
+}

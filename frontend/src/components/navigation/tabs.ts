@@ -1,0 +1,21 @@
+import House from 'lucide-react-native/icons/house';
+import Layers from 'lucide-react-native/icons/layers';
+import UserRound from 'lucide-react-native/icons/user-round';
+
+import type { IconComponent } from '@/components/ui/Icon';
+import type { User } from '@/store/authStore';
+
+interface Tab {
+  /** The route file's name in src/app/(tabs). */
+  name: string;
+  title: string;
+  icon: IconComponent;
+  roles: User['role'][];
+}
+
+/** Every tab, in display order. Each role starts on its first one. */
+export const TABS: Tab[] = [
+  { name: 'index', title: 'Home', icon: House, roles: ['student'] },
+  { name: 'series', title: 'Series', icon: Layers, roles: ['student'] },
+  { name: 'profile', title: 'Profile', icon: UserRound, roles: ['student', 'mentor', 'editor'] },
+];

@@ -1,0 +1,90 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Lock from 'lucide-react-native/icons/lock';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { type ReactElement, useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { registerAccount } from '@/api/auth';
+import { setServerErrors } from '@/api/formErrors';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Text } from '@/components/ui/Text';
+import {
+  ACCOUNT_FIELD_WORDING,
+  DISPLAY_NAME_HINT,
+  displayNameSchema,
+  emailSchema,
+  NEW_PASSWORD_HINT,
+  newPasswordSchema,
+} from '@/lib/accountFields';
+
+import { clearCredentialsDraft, useCredentialsDraftStore } from './credentialsDraftStore';
+import { EmailField } from './EmailField';
+
+const registrationSchema = z.object({
+  displayName: displayNameSchema,
+  email: emailSchema,
+  password: newPasswordSchema,
+});
+
+export function RegisterScreen(): ReactElement {
+  const draft = useCredentialsDraftStore();
+  const form = useForm({
+    resolver: zodResolver(registrationSchema),
+    defaultValues: { displayName: '', ...draft },
+  });
+  const { errors, isSubmitting } = form.formState;
+  useEffect(() => clearCredentialsDraft, []);
+
+  const submit = form.handleSubmit(async (registration) => {
+    try {
+      await registerAccount(registration);
+    } catch (error) {
+      setServerErrors(form, error, ACCOUNT_FIELD_WORDING);
+    }
+  });
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Create an account" />}
+      footer={<Button label="Create account" isLoading={isSubmitting} onPress={() => submit()} />}
+    >
+      <Text variant="title">Your first test is a minute away</Text>
+      {errors.root?.server?.message && <Banner tone="error" title={errors.root.server.message} />}
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label="Name"
+        hint={DISPLAY_NAME_HINT}
+        icon={UserRound}
+        placeholder="Your name"
+        autoComplete="given-name"
+        autoCapitalize="words"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('email')}
+      />
+      <EmailField
+        control={form.control}
+        name="email"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormTextField
+        control={form.control}
+        name="password"
+        label="Password"
+        hint={NEW_PASSWORD_HINT}
+        icon={Lock}
+        placeholder="Choose a password"
+        isPassword
+        autoComplete="new-password"
+        returnKeyType="go"
+        onSubmitEditing={() => !isSubmitting && submit()}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,95 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+
+import { signIn } from '@/api/auth';
+import { getErrorMessage, hasErrorCode } from '@/api/errors';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Text } from '@/components/ui/Text';
+import { TextLink } from '@/components/ui/TextLink';
+import { emailSchema } from '@/lib/accountFields';
+import { playHaptic } from '@/lib/haptics';
+import { getServices } from '@/services';
+import { spacing } from '@/theme';
+
+import { useCredentialsDraftStore } from './credentialsDraftStore';
+import { EmailField } from './EmailField';
+
+const signInSchema = z.object({
+  email: emailSchema,
+  password: z.string().min(1, 'Enter your password.'),
+});
+
+export function SignInForm(): ReactElement {
+  const { ExtraSignInOptions } = getServices();
+  const form = useForm({
+    resolver: zodResolver(signInSchema),
+    defaultValues: { email: '', password: '' },
+  });
+  const signInMutation = useMutation({ mutationFn: signIn, onError: () => playHaptic('error') });
+  const submit = form.handleSubmit((credentials) => {
+    if (!signInMutation.isPending) signInMutation.mutate(credentials);
+  });
+
+  function openRegistration(): void {
+    useCredentialsDraftStore.setState(form.getValues());
+    router.push('/register');
+  }
+
+  return (
+    <>
+      <EmailField
+        control={form.control}
+        name="email"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormTextField
+        control={form.control}
+        name="password"
+        label="Password"
+        icon={Lock}
+        placeholder="Your password"
+        isPassword
+        autoComplete="current-password"
+        returnKeyType="go"
+        onSubmitEditing={() => submit()}
+      />
+      {signInMutation.isError && (
+        <Banner tone="error" title={getErrorMessage(signInMutation.error)} />
+      )}
+      <Button label="Sign in" isLoading={signInMutation.isPending} onPress={() => submit()} />
+      {hasErrorCode(signInMutation.error, 'invalidCredentials') ? (
+        <Button
+          label="Create an account with this email"
+          variant="outline"
+          onPress={openRegistration}
+        />
+      ) : (
+        <View style={styles.registrationPrompt}>
+          <Text variant="row" color="textMuted">
+            New here?
+          </Text>
+          <TextLink label="Create an account" onPress={openRegistration} />
+        </View>
+      )}
+      {ExtraSignInOptions && <ExtraSignInOptions />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  registrationPrompt: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.xs,
+  },
+});

@@ -1,0 +1,16 @@
+import { create } from 'zustand';
+
+interface CredentialsDraft {
+  email: string;
+  password: string;
+}
+
+/** Carries what was typed from Sign-in to registration. A route parameter would expose it. */
+export const useCredentialsDraftStore = create<CredentialsDraft>(() => ({
+  email: '',
+  password: '',
+}));
+
+export function clearCredentialsDraft(): void {
+  useCredentialsDraftStore.setState(useCredentialsDraftStore.getInitialState());
+}

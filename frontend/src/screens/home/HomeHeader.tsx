@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Text } from '@/components/ui/Text';
+import { useNow } from '@/hooks/useNow';
+import { useCurrentUser } from '@/store/authStore';
+import { layout, spacing } from '@/theme';
+
+import { getGreeting } from './greeting';
+
+const GREETING_INTERVAL_MS = 60_000;
+
+export function HomeHeader(): ReactElement {
+  const { displayName } = useCurrentUser();
+  const now = useNow(GREETING_INTERVAL_MS);
+  return (
+    <View style={styles.header}>
+      <Avatar name={displayName} size={44} />
+      <View style={styles.text}>
+        <Text variant="caption" color="textMuted">
+          {getGreeting(new Date(now).getHours())}
+        </Text>
+        <Text variant="header" role="heading" numberOfLines={1}>
+          {displayName}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: layout.gutter,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  text: { flex: 1 },
+});

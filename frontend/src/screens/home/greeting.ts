@@ -1,0 +1,6 @@
+/** Returns the greeting for an hour of the local day, 0 to 23. */
+export function getGreeting(hour: number): string {
+  if (hour >= 4 && hour < 12) return 'Good morning';
+  if (hour >= 12 && hour < 17) return 'Good afternoon';
+  return 'Good evening';
+}

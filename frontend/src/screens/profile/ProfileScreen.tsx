@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Motif } from '@/components/illustrations/Motif';
+import { HeroSheetScreen } from '@/components/navigation/HeroSheetScreen';
+import { Avatar } from '@/components/ui/Avatar';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Text } from '@/components/ui/Text';
+import { APP_VERSION } from '@/config/env';
+import { useCurrentUser } from '@/store/authStore';
+import { layout, spacing } from '@/theme';
+
+import { PreferenceRows } from './PreferenceRows';
+import { ProfileDetailRows } from './ProfileDetailRows';
+import { SignOutRow } from './SignOutRow';
+
+function ProfileHero(): ReactElement {
+  const { displayName, email } = useCurrentUser();
+  return (
+    <View style={styles.hero}>
+      <Motif name="atom" size={150} opacity={0.2} style={styles.motif} />
+      <Avatar name={displayName} size={64} />
+      <View style={styles.identity}>
+        <Text variant="heroTitle" color="onHero" role="heading" numberOfLines={2}>
+          {displayName}
+        </Text>
+        <Text variant="meta" color="onHeroMuted" numberOfLines={1}>
+          {email}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function ProfileScreen(): ReactElement {
+  return (
+    <HeroSheetScreen hero={<ProfileHero />} hasTabBar>
+      <ProfileDetailRows />
+      <PreferenceRows />
+      <RowGroup title="Account">
+        <SignOutRow />
+      </RowGroup>
+      <Text variant="caption" color="textMuted" align="center">
+        Kasoti {APP_VERSION}
+      </Text>
+    </HeroSheetScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingHorizontal: layout.gutter,
+    paddingVertical: spacing.xxxl,
+  },
+  motif: { position: 'absolute', top: -spacing.md, right: -spacing.xxxl },
+  identity: { flex: 1, gap: 2 },
+});

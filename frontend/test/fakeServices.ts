@@ -1,0 +1,21 @@
+import type { Services } from '@/services';
+import type { TokenStorage } from '@/services/tokenStorage';
+
+import { FAKE_API_URL, fakeApi } from './fakeApi';
+
+function createMemoryTokenStorage(): TokenStorage {
+  let storedToken: string | null = null;
+  return {
+    readToken: async () => storedToken,
+    writeToken: async (token) => {
+      storedToken = token;
+    },
+    deleteToken: async () => {
+      storedToken = null;
+    },
+  };
+}
+
+export function createFakeServices(): Services {
+  return { apiUrl: FAKE_API_URL, fetch: fakeApi.fetch, tokenStorage: createMemoryTokenStorage() };
+}
