@@ -1,4 +1,33 @@
 import { Module } from '@nestjs/common';
 
-@Module({})
+import { PurchasesModule } from '../purchases/purchases.module.js';
+import { QuestionsModule } from '../questions/questions.module.js';
+import { ResultsModule } from '../results/results.module.js';
+import { CatalogController } from './catalog.controller.js';
+import { CatalogRepository } from './catalog.repository.js';
+import { CatalogService } from './catalog.service.js';
+import { QuestionChangeListener } from './question-change-listener.js';
+import { SeriesEditorController } from './series-editor.controller.js';
+import { SeriesEditorService } from './series-editor.service.js';
+import { SeriesRepository } from './series.repository.js';
+import { TestAccessService } from './test-access.service.js';
+import { TestEditorController } from './test-editor.controller.js';
+import { TestEditorService } from './test-editor.service.js';
+import { TestsRepository } from './tests.repository.js';
+
+@Module({
+  imports: [PurchasesModule, QuestionsModule, ResultsModule],
+  controllers: [CatalogController, SeriesEditorController, TestEditorController],
+  providers: [
+    CatalogRepository,
+    CatalogService,
+    QuestionChangeListener,
+    SeriesEditorService,
+    SeriesRepository,
+    TestAccessService,
+    TestEditorService,
+    TestsRepository,
+  ],
+  exports: [SeriesEditorService, TestAccessService, TestEditorService],
+})
 export class CatalogModule {}

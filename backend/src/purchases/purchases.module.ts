@@ -1,4 +1,10 @@
 import { Module } from '@nestjs/common';
 
-@Module({})
+import { EntitlementsRepository } from './entitlements.repository.js';
+import { EntitlementsService } from './entitlements.service.js';
+
+@Module({
+  providers: [EntitlementsService, EntitlementsRepository],
+  exports: [EntitlementsService],
+})
 export class PurchasesModule {}

@@ -7,7 +7,11 @@ import {
   subjectSchema,
 } from '../common/enums.js';
 import { createPageSchema, pageQuerySchema } from '../common/pagination.js';
-import { boundedText, idSchema } from '../common/validation/field-schemas.js';
+import {
+  booleanParameterSchema,
+  boundedText,
+  idSchema,
+} from '../common/validation/field-schemas.js';
 import {
   missingFieldSchema,
   questionSchema,
@@ -38,11 +42,6 @@ const questionFilterSchema = z
   .partial()
   .meta({ id: 'QuestionFilter' });
 export type QuestionFilter = z.infer<typeof questionFilterSchema>;
-
-const booleanParameterSchema = z
-  .enum(['true', 'false'], 'must be true or false')
-  .transform((value) => value === 'true')
-  .optional();
 
 export const questionFilterQuerySchema = z.object({
   ...questionFilterSchema.shape,

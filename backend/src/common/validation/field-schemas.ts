@@ -50,3 +50,9 @@ export function boundedHundredths(min: number, max: number): z.ZodNumber {
     .max(max, { error })
     .refine((value) => Number(value.toFixed(2)) === value, { error });
 }
+
+/** An optional boolean in a query string. */
+export const booleanParameterSchema = z
+  .enum(['true', 'false'], 'must be true or false')
+  .transform((value) => value === 'true')
+  .optional();
