@@ -42,6 +42,25 @@ export const questionTypeLabels = {
   numeric: 'Numeric',
 };
 
+export const outcomeLabels = {
+  correct: 'Correct',
+  partial: 'Partly correct',
+  wrong: 'Wrong',
+  skipped: 'Skipped',
+  bonus: 'Bonus marks',
+  overLimit: 'Not counted',
+};
+export type Outcome = keyof typeof outcomeLabels;
+
+export const outcomeTones: Record<Outcome, Tone> = {
+  correct: 'success',
+  partial: 'warning',
+  wrong: 'error',
+  skipped: 'neutral',
+  bonus: 'info',
+  overLimit: 'neutral',
+};
+
 export const subjectTones = {
   Physics: 'physics',
   Chemistry: 'chemistry',
@@ -66,4 +85,12 @@ export function toSelectOptions<Value extends string>(
   labels: Record<Value, string>,
 ): SelectOption<Value>[] {
   return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
+}
+
+/** Narrows untrusted text, such as a route parameter, to a key of `labels`. */
+export function parseLabelKey<Key extends string>(
+  labels: Record<Key, string>,
+  text: string | undefined,
+): Key | undefined {
+  return toSelectOptions(labels).find((option) => option.value === text)?.value;
 }

@@ -94,11 +94,13 @@ export type Theme = {
 export const lightTheme: Theme = { isDark: false, colors: lightColors, tones: lightTones };
 export const darkTheme: Theme = { isDark: true, colors: darkColors, tones: darkTones };
 
-/** Start and end colours, the same in both themes. */
+export type Gradient = readonly [start: string, end: string];
+
+/** The same in both themes. White text keeps a contrast of 4.5 on each. */
 export const gradients = {
   hero: ['#4741C4', '#1E1A66'],
   physics: ['#2F5BC7', '#1A3283'],
   chemistry: ['#BF3F7F', '#7C1F50'],
-  mathematics: ['#D36A1A', '#8A3A06'],
-  biology: ['#2C9150', '#14522B'],
+  mathematics: ['#BF570F', '#803505'],
+  biology: ['#268446', '#14522B'],
 } as const;

@@ -1,9 +1,9 @@
 import type { Subject } from '@/lib/labels';
-import { gradients } from '@/theme';
+import { gradients, type Gradient } from '@/theme';
 
 import type { MotifName } from './Motif';
 
-type CoverArt = { gradient: readonly [string, string]; motif: MotifName };
+type CoverArt = { gradient: Gradient; motif: MotifName };
 
 const subjectArt: Record<Subject, CoverArt> = {
   Physics: { gradient: gradients.physics, motif: 'atom' },

@@ -2,9 +2,9 @@ import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { gradients } from '@/theme';
+import { gradients, type Gradient } from '@/theme';
 
-type Props = { colors?: readonly [start: string, end: string] };
+type Props = { colors?: Gradient };
 
 /** Fills its parent with a diagonal gradient. The parent clips it with `overflow: 'hidden'`. */
 export function GradientFill({ colors = gradients.hero }: Props): ReactElement {

@@ -5,9 +5,9 @@ import { spacing } from '@/theme';
 
 type Props = { children: ReactNode; columnCount?: number };
 
-const MIN_CELL_WIDTH = 76;
+const MIN_CELL_WIDTH = 88;
 
-/** Equal columns of tiles. It uses fewer columns when the font scale needs the width. */
+/** Equal columns of tiles. It uses fewer columns on a narrow screen or at a large font scale. */
 export function StatGrid({ children, columnCount = 3 }: Props): ReactElement {
   const { fontScale } = useWindowDimensions();
   const cellSize: ViewStyle = {

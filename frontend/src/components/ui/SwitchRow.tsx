@@ -18,6 +18,8 @@ type Props = {
 
 export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: Props): ReactElement {
   const { colors } = useTheme();
+  // react-native-web reads `activeThumbColor` for the on state.
+  const thumbColors = { thumbColor: colors.onAccent, activeThumbColor: colors.onAccent };
 
   function changeValue(nextValue: boolean): void {
     playHaptic('selection');
@@ -34,7 +36,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: Props): 
           onValueChange={changeValue}
           disabled={isDisabled}
           trackColor={{ false: colors.inputBorder, true: colors.accent }}
-          thumbColor={colors.onAccent}
+          {...thumbColors}
         />
       }
     />

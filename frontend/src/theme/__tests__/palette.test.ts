@@ -52,3 +52,8 @@ describe.each([
     expect(listLowContrastPairs(textColors, gradients.hero)).toEqual([]);
   });
 });
+
+it('keeps white text readable on every cover gradient', () => {
+  const gradientColors = Object.values(gradients).flat();
+  expect(listLowContrastPairs([lightTheme.colors.onHero], gradientColors)).toEqual([]);
+});
