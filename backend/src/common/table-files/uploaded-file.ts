@@ -1,0 +1,43 @@
+import { createWriteStream } from 'node:fs';
+import { join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+
+import type { FastifyRequest } from 'fastify';
+
+import { ValidationError } from '../errors/api-error.js';
+import { createFileTooLargeError, MAX_FILE_BYTES } from './table-file-error.js';
+import { withTemporaryDirectory } from './temporary-directory.js';
+
+const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
+const MAX_FILE_NAME_LENGTH = 200;
+
+export interface LocalFile {
+  path: string;
+  name: string;
+}
+
+/** Streams the multipart field `file` to disk, where it stays while `use` runs. */
+export async function withUploadedFile<Result>(
+  request: FastifyRequest,
+  use: (file: LocalFile) => Promise<Result>,
+): Promise<Result> {
+  if (Number(request.headers['content-length']) > MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES) {
+    throw createFileTooLargeError();
+  }
+  const part = request.isMultipart()
+    ? await request.file({ limits: { fileSize: MAX_FILE_BYTES }, throwFileSizeLimit: false })
+    : undefined;
+  if (!part) {
+    const message = 'file must be a part of a multipart/form-data body';
+    throw new ValidationError([{ field: 'file', code: 'required', message }]);
+  }
+  return withTemporaryDirectory(async (directory) => {
+    const path = join(directory, 'upload');
+    await pipeline(part.file, createWriteStream(path));
+    if (part.file.truncated) {
+      throw createFileTooLargeError();
+    }
+    const name = part.filename.slice(0, MAX_FILE_NAME_LENGTH).toWellFormed().replaceAll('\0', '');
+    return use({ path, name });
+  });
+}
