@@ -11,6 +11,7 @@ CREATE TYPE "public"."role" AS ENUM('student', 'mentor', 'editor');--> statement
 CREATE TYPE "public"."subject" AS ENUM('Physics', 'Chemistry', 'Mathematics', 'Biology');--> statement-breakpoint
 CREATE TYPE "public"."outcome" AS ENUM('correct', 'partial', 'wrong', 'skipped', 'bonus', 'overLimit');--> statement-breakpoint
 CREATE TYPE "public"."purchase_status" AS ENUM('pending', 'paid', 'failed');--> statement-breakpoint
+CREATE TYPE "public"."import_status" AS ENUM('reading', 'ready', 'running', 'completed', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."question_status" AS ENUM('draft', 'published');--> statement-breakpoint
 CREATE TABLE "attempt_answers" (
 	"attempt_id" uuid NOT NULL,
@@ -180,6 +181,52 @@ CREATE TABLE "purchases" (
 	CONSTRAINT "purchases_order_id_unique" UNIQUE("order_id")
 );
 --> statement-breakpoint
+CREATE TABLE "question_imports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"file_name" text NOT NULL,
+	"status" "import_status" NOT NULL,
+	"publish" boolean DEFAULT false NOT NULL,
+	"open_for_practice" boolean DEFAULT false NOT NULL,
+	"row_count" integer DEFAULT 0 NOT NULL,
+	"published_count" integer DEFAULT 0 NOT NULL,
+	"draft_count" integer DEFAULT 0 NOT NULL,
+	"duplicate_count" integer DEFAULT 0 NOT NULL,
+	"rejected_count" integer DEFAULT 0 NOT NULL,
+	"summary" jsonb,
+	"checkpoint_row_number" integer DEFAULT 0 NOT NULL,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"lease_expires_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "question_import_rejections" (
+	"import_id" uuid NOT NULL,
+	"row_number" integer NOT NULL,
+	"column_name" text,
+	"code" text NOT NULL,
+	"value" text NOT NULL,
+	"detail" text NOT NULL,
+	CONSTRAINT "question_import_rejections_import_id_row_number_pk" PRIMARY KEY("import_id","row_number")
+);
+--> statement-breakpoint
+CREATE TABLE "question_import_images" (
+	"import_id" uuid NOT NULL,
+	"reference" text NOT NULL,
+	"path" text NOT NULL,
+	"bytes" "bytea" NOT NULL,
+	CONSTRAINT "question_import_images_import_id_reference_pk" PRIMARY KEY("import_id","reference")
+);
+--> statement-breakpoint
+CREATE TABLE "question_import_rows" (
+	"import_id" uuid NOT NULL,
+	"row_number" integer NOT NULL,
+	"is_sample" boolean NOT NULL,
+	"is_draft_only" boolean NOT NULL,
+	"topic" jsonb,
+	"input" jsonb NOT NULL,
+	CONSTRAINT "question_import_rows_import_id_row_number_pk" PRIMARY KEY("import_id","row_number")
+);
+--> statement-breakpoint
 CREATE TABLE "questions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"ordinal" bigint GENERATED ALWAYS AS IDENTITY (sequence name "questions_ordinal_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -325,6 +372,9 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" F
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_series_id_series_id_fk" FOREIGN KEY ("series_id") REFERENCES "public"."series"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "question_import_rejections" ADD CONSTRAINT "question_import_rejections_import_id_question_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."question_imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "question_import_images" ADD CONSTRAINT "question_import_images_import_id_question_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."question_imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "question_import_rows" ADD CONSTRAINT "question_import_rows_import_id_question_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."question_imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "questions" ADD CONSTRAINT "questions_topic_id_topics_id_fk" FOREIGN KEY ("topic_id") REFERENCES "public"."topics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attempt_results" ADD CONSTRAINT "attempt_results_attempt_id_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."attempts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "score_histograms" ADD CONSTRAINT "score_histograms_test_id_tests_id_fk" FOREIGN KEY ("test_id") REFERENCES "public"."tests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -345,6 +395,8 @@ CREATE INDEX "notifications_inbox_index" ON "notifications" USING btree ("user_i
 CREATE INDEX "notifications_actor_id_index" ON "notifications" USING btree ("actor_id");--> statement-breakpoint
 CREATE INDEX "purchases_user_index" ON "purchases" USING btree ("user_id","series_id");--> statement-breakpoint
 CREATE INDEX "purchases_series_index" ON "purchases" USING btree ("series_id");--> statement-breakpoint
+CREATE INDEX "question_imports_created_index" ON "question_imports" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "question_imports_lease_index" ON "question_imports" USING btree ("lease_expires_at") WHERE "question_imports"."status" = 'running';--> statement-breakpoint
 CREATE INDEX "questions_ordinal_index" ON "questions" USING btree ("ordinal","topic_id","status","type","difficulty","source_year","is_open_for_practice","id");--> statement-breakpoint
 CREATE INDEX "questions_topic_index" ON "questions" USING btree ("topic_id","status","type","is_open_for_practice","difficulty","id");--> statement-breakpoint
 CREATE INDEX "questions_incomplete_index" ON "questions" USING btree ("ordinal") WHERE cardinality("questions"."missing_fields") > 0;--> statement-breakpoint

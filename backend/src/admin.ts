@@ -3,11 +3,12 @@ import { NestFactory } from '@nestjs/core';
 import type { AdminCommand } from './admin/admin-command.js';
 import { AdminModule } from './admin/admin.module.js';
 import { grantEditorCommand } from './admin/grant-editor.command.js';
+import { importQuestionsCommand } from './admin/import-questions.command.js';
 import { loadConfig } from './common/config/config.js';
 import { ConnectionPool } from './common/database/connection-pool.js';
 import { CommandError, runCommand } from './common/errors/command-error.js';
 
-const COMMANDS: AdminCommand[] = [grantEditorCommand];
+const COMMANDS: AdminCommand[] = [grantEditorCommand, importQuestionsCommand];
 
 await runCommand(async () => {
   const [commandName, ...args] = process.argv.slice(2);

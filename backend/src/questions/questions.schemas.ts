@@ -126,7 +126,7 @@ export const questionSchema = z
   .meta({ id: 'Question' });
 export type Question = z.infer<typeof questionSchema>;
 
-const questionDocumentsSchema = z.object({
+export const questionDocumentsSchema = z.object({
   textDocument: richDocumentSchema,
   optionDocuments: z.array(richDocumentSchema),
   explanationDocument: richDocumentSchema,

@@ -1,9 +1,10 @@
 import { Controller, Get, HttpStatus, Post, Req, Res } from '@nestjs/common';
-import { ApiBody, ApiConsumes, ApiOkResponse } from '@nestjs/swagger';
+import { ApiOkResponse } from '@nestjs/swagger';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import { ValidationError } from '../common/errors/api-error.js';
 import { type AuthUser, CurrentUser, Public, SignedIn } from '../common/http/access.js';
+import { AcceptsFile } from '../common/http/file-routes.js';
 import { IdParam, Returns } from '../common/http/route-decorators.js';
 import { createByteLimitError, MAX_IMAGE_BYTES } from './encode-image.js';
 import { type UploadedImage, uploadedImageSchema } from './uploads.schemas.js';
@@ -17,8 +18,7 @@ export class UploadsController {
 
   @Post()
   @SignedIn()
-  @ApiConsumes('multipart/form-data')
-  @ApiBody({ schema: { type: 'object', required: ['file'], properties: { file: BINARY_SCHEMA } } })
+  @AcceptsFile()
   @Returns(uploadedImageSchema, HttpStatus.CREATED)
   async uploadImage(
     @CurrentUser() user: AuthUser,

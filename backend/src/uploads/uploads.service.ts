@@ -31,9 +31,18 @@ export class UploadsService {
 
   /** Equal bytes of one owner give the same URL, so a repeated import gives equal sources. */
   async storeImage(bytes: Buffer, ownerId: string | null): Promise<UploadedImage> {
-    const key = `${ownerId}:${createHash('sha256').update(bytes).digest('base64url')}`;
-    const storedImage = await this.repository.findByDeduplicationKey(key);
-    return storedImage ? toUploadedImage(storedImage) : this.insertImage(bytes, ownerId, key);
+    const storedImage = await this.findStoredImage(bytes, ownerId);
+    return storedImage ?? this.insertImage(bytes, ownerId, getDeduplicationKey(bytes, ownerId));
+  }
+
+  /** Returns what an earlier `storeImage` call with these arguments stored. */
+  async findStoredImage(bytes: Buffer, ownerId: string | null): Promise<UploadedImage | undefined> {
+    const image = await this.repository.findByDeduplicationKey(getDeduplicationKey(bytes, ownerId));
+    return image && toUploadedImage(image);
+  }
+
+  findImageBytes(id: string): Promise<Buffer | undefined> {
+    return this.repository.findBytes(id);
   }
 
   async getOwnedImage(id: string, ownerId: string): Promise<UploadedImage> {
@@ -43,7 +52,7 @@ export class UploadsService {
   }
 
   async getImageBytes(id: string): Promise<Buffer> {
-    const bytes = await this.repository.findBytes(id);
+    const bytes = await this.findImageBytes(id);
     if (!bytes) throw new NotFoundError('Image', id);
     return bytes;
   }
@@ -61,6 +70,10 @@ export class UploadsService {
     const upload = { ...image, ownerId, deduplicationKey, createdAt: this.clock.now() };
     return toUploadedImage(await this.repository.insertImage(upload));
   }
+}
+
+function getDeduplicationKey(bytes: Buffer, ownerId: string | null): string {
+  return `${ownerId}:${createHash('sha256').update(bytes).digest('base64url')}`;
 }
 
 function toUploadedImage({ id, width, height }: ImageRow): UploadedImage {

@@ -1,9 +1,7 @@
-import { customType, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
-import { instant } from '../common/database/columns.js';
+import { bytea, instant } from '../common/database/columns.js';
 import { users } from '../users/users.tables.js';
-
-const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
 export const uploads = pgTable(
   'uploads',

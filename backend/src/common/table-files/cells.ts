@@ -29,7 +29,8 @@ const CONVERTED_DATE_PATTERN = new RegExp(
   ].join('|')})$`,
   'i',
 );
-const ERROR_VALUE_PATTERN = /^(?:#(?:NAME\?|VALUE!|REF!|DIV\/0!|NUM!|NULL!|N\/A|ERROR!)|Err:\d{3})$/;
+const ERROR_VALUE_PATTERN =
+  /^(?:#(?:NAME\?|VALUE!|REF!|DIV\/0!|NUM!|NULL!|N\/A|ERROR!)|Err:\d{3})$/;
 const FORMULA_START_PATTERN = /^\s*[=+\-@＝＋－＠]/;
 /** A sign in quotation marks, as in `'+' means`, whose apostrophe is not an escape. */
 const QUOTED_SIGN_PATTERN = /^'[=+\-@]'(?:\s|$)/;

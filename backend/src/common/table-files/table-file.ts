@@ -13,7 +13,12 @@ import {
   TableFileError,
   toDamagedFileError,
 } from './table-file-error.js';
-import { assertUsableHeader, findHeader, type TableFormat, type TableHeader } from './table-header.js';
+import {
+  assertUsableHeader,
+  findHeader,
+  type TableFormat,
+  type TableHeader,
+} from './table-header.js';
 import { readTableRows, type TableRow } from './table-rows.js';
 import { withTemporaryDirectory } from './temporary-directory.js';
 import { readXlsxRecords } from './xlsx-records.js';
@@ -90,8 +95,13 @@ function readArchivedTable<Column extends string, Result>(
     await pipeline(await archive.openFile(tablePath), createWriteStream(extractedPath)).catch(
       (error: unknown) => Promise.reject(toDamagedFileError(error)),
     );
-    const otherBytes = archive.totalBytes - archive.getFileSize(tablePath);
-    return readFile(extractedPath, format, (table) => consume({ ...table, attachments }), otherBytes);
+    const otherBytes = archive.getTotalSize() - archive.getFileSize(tablePath);
+    return readFile(
+      extractedPath,
+      format,
+      (table) => consume({ ...table, attachments }),
+      otherBytes,
+    );
   });
 }
 
@@ -113,7 +123,8 @@ async function openCsvTable<Column extends string>(
   const candidates: Candidate<Column>[] = [];
   let parseError: unknown;
   for (const delimiter of CSV_DELIMITERS) {
-    const readRecords = (): AsyncIterable<SheetRecord> => readCsvRecords(createReadStream(path), delimiter);
+    const readRecords = (): AsyncIterable<SheetRecord> =>
+      readCsvRecords(createReadStream(path), delimiter);
     try {
       candidates.push({ readRecords, header: await findHeader(readRecords(), format) });
     } catch (error) {

@@ -31,7 +31,11 @@ export async function findHeader<Column extends string>(
   format: TableFormat<Column>,
 ): Promise<TableHeader<Column>> {
   const columnsByName = indexColumns(format);
-  let best: TableHeader<Column> = { rowNumber: 0, cells: [], missingColumns: format.requiredColumns };
+  let best: TableHeader<Column> = {
+    rowNumber: 0,
+    cells: [],
+    missingColumns: format.requiredColumns,
+  };
   for await (const record of records) {
     const cells = record.cells.map(({ text }) => ({
       title: text.toWellFormed().replaceAll('\0', '').slice(0, 100),
@@ -57,7 +61,9 @@ export function assertUsableHeader<Column extends string>(header: TableHeader<Co
     throw new TableFileError('missingColumns', detail, missingColumns);
   }
   for (const { column } of cells) {
-    const titles = cells.filter((cell) => column && cell.column === column).map(({ title }) => title);
+    const titles = cells
+      .filter((cell) => column && cell.column === column)
+      .map(({ title }) => title);
     if (titles.length > 1) {
       const detail = `headers ${titles.join(' and ')} both name the column ${column}; rename or remove one`;
       throw new TableFileError('repeatedColumn', detail, titles);

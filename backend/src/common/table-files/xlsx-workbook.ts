@@ -68,7 +68,8 @@ async function readNumberFormats(archive: ZipArchive): Promise<string[]> {
     openElement(name, { numFmtId, formatCode }) {
       if (name === 'numFmt') formatsById.set(numFmtId, formatCode);
       if (name === 'cellXfs') isInCellStyles = true;
-      if (name === 'xf' && isInCellStyles) numberFormats.push(formatsById.get(numFmtId) ?? 'General');
+      if (name === 'xf' && isInCellStyles)
+        numberFormats.push(formatsById.get(numFmtId) ?? 'General');
     },
   });
   return numberFormats;

@@ -40,7 +40,11 @@ export async function* streamXml(
 }
 
 /** Feeds a whole XML file to `handler`; a file that the archive lacks counts as empty. */
-export async function readXml(archive: ZipArchive, path: string, handler: XmlHandler): Promise<void> {
+export async function readXml(
+  archive: ZipArchive,
+  path: string,
+  handler: XmlHandler,
+): Promise<void> {
   if (!archive.hasFile(path)) {
     return;
   }

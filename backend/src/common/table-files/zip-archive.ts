@@ -10,26 +10,24 @@ const IGNORED_ENTRY_PATTERN = /\/$|(?:^|\/)(?:__MACOSX\/|\.(?!\/)|~\$)/;
 
 /** Random access to the files of a ZIP archive whose decompressed size is within a limit. */
 export class ZipArchive {
-  private readonly entries = new Map<string, Entry>();
-  private decompressedBytes = 0;
+  private constructor(
+    private readonly zipFile: ZipFile,
+    private readonly entries: Map<string, Entry>,
+  ) {}
 
-  private constructor(private readonly zipFile: ZipFile) {}
-
-  /** Checks the declared sizes; yauzl fails a stream that exceeds its declared size. */
   static async open(path: string, maxDecompressedBytes: number): Promise<ZipArchive> {
-    let archive: ZipArchive | undefined;
+    let zipFile: ZipFile | undefined;
     try {
-      archive = new ZipArchive(await openPromise(path, { autoClose: false }));
-      await archive.readDirectory(maxDecompressedBytes);
-      return archive;
+      zipFile = await openPromise(path, { autoClose: false });
+      return new ZipArchive(zipFile, await readEntries(zipFile, maxDecompressedBytes));
     } catch (error) {
-      archive?.close();
+      zipFile?.close();
       throw toDamagedFileError(error);
     }
   }
 
-  get totalBytes(): number {
-    return this.decompressedBytes;
+  getTotalSize(): number {
+    return [...this.entries.values()].reduce((sum, entry) => sum + entry.uncompressedSize, 0);
   }
 
   listPaths(): string[] {
@@ -54,22 +52,6 @@ export class ZipArchive {
     this.zipFile.close();
   }
 
-  private async readDirectory(maxDecompressedBytes: number): Promise<void> {
-    if (this.zipFile.entryCount > MAX_ENTRY_COUNT) {
-      const detail = `archive must have at most ${MAX_ENTRY_COUNT} files, received ${this.zipFile.entryCount}`;
-      throw new TableFileError('fileTooLarge', detail);
-    }
-    for await (const entry of this.zipFile.eachEntry()) {
-      this.decompressedBytes += entry.uncompressedSize;
-      if (this.decompressedBytes > maxDecompressedBytes) {
-        throw createFileTooLargeError();
-      }
-      if (!IGNORED_ENTRY_PATTERN.test(entry.fileName)) {
-        this.entries.set(entry.fileName, entry);
-      }
-    }
-  }
-
   private getEntry(path: string): Entry {
     const entry = this.entries.get(path);
     if (!entry) {
@@ -77,4 +59,24 @@ export class ZipArchive {
     }
     return entry;
   }
+}
+
+/** Checks the declared sizes; yauzl fails a stream that exceeds its declared size. */
+async function readEntries(zipFile: ZipFile, maxBytes: number): Promise<Map<string, Entry>> {
+  if (zipFile.entryCount > MAX_ENTRY_COUNT) {
+    const detail = `archive must have at most ${MAX_ENTRY_COUNT} files, received ${zipFile.entryCount}`;
+    throw new TableFileError('fileTooLarge', detail);
+  }
+  const entries = new Map<string, Entry>();
+  let totalBytes = 0;
+  for await (const entry of zipFile.eachEntry()) {
+    totalBytes += entry.uncompressedSize;
+    if (totalBytes > maxBytes) {
+      throw createFileTooLargeError();
+    }
+    if (!IGNORED_ENTRY_PATTERN.test(entry.fileName)) {
+      entries.set(entry.fileName, entry);
+    }
+  }
+  return entries;
 }

@@ -53,7 +53,15 @@ export const difficulties = new Vocabulary<Difficulty>('difficulty', {
 /** A bare "MCQ" means one correct option in some banks and several in others. */
 export const questionTypes = new Vocabulary<QuestionType | 'anyMCQ'>('type', {
   singleMCQ: ['singleMCQ', 'single', 'single correct', 'single choice', 'SCQ', 'MCQ (single)'],
-  multiMCQ: ['multiMCQ', 'multi', 'multiple', 'multi correct', 'multiple correct', 'MSQ', 'MCQ (multiple)'],
+  multiMCQ: [
+    'multiMCQ',
+    'multi',
+    'multiple',
+    'multi correct',
+    'multiple correct',
+    'MSQ',
+    'MCQ (multiple)',
+  ],
   numeric: ['numeric', 'numerical', 'numerical value', 'integer', 'NAT'],
   anyMCQ: ['MCQ', 'multiple choice'],
 });

@@ -11,15 +11,22 @@ const MAX_KEY_LENGTH = 400;
 /** Reads `6`, `-0.5`, `5.22 to 5.24` or `8 or 6`. Throws RowError for anything else. */
 export function parseNumericKey(answer: string): NumericRange[] {
   if (/\d\s*,\s*\d/.test(answer)) {
-    const detail = 'a comma in a numeric answer can be a decimal mark, a thousands separator or a list; write 1.5, 1500 or 1 or 5';
+    const detail =
+      'a comma in a numeric answer can be a decimal mark, a thousands separator or a list; write 1.5, 1500 or 1 or 5';
     throw new RowError('ambiguousNumericAnswer', 'answer', detail, answer);
   }
   if (answer.length > MAX_KEY_LENGTH) {
     throw createInvalidKeyError(answer);
   }
-  const text = answer.toLowerCase().replace(/[−–]/g, '-').replace(/\$|\\[()]/g, '');
+  const text = answer
+    .toLowerCase()
+    .replace(/[−–]/g, '-')
+    .replace(/\$|\\[()]/g, '');
   return text.split(/\bor\b/).map((alternative) => {
-    const bareRange = alternative.trim().replace(/^\[(.*)\]$/, '$1').trim();
+    const bareRange = alternative
+      .trim()
+      .replace(/^\[(.*)\]$/, '$1')
+      .trim();
     const [, lower, upper = lower] = RANGE_PATTERN.exec(bareRange) ?? [];
     if (lower === undefined || upper === undefined || Number(lower) > Number(upper)) {
       throw createInvalidKeyError(answer);
@@ -44,6 +51,7 @@ function toHundredths(decimal: string): NumericRange {
 }
 
 function createInvalidKeyError(answer: string): RowError {
-  const detail = 'answer must be a number, an ascending range such as 5.22 to 5.24, or several joined by "or"';
+  const detail =
+    'answer must be a number, an ascending range such as 5.22 to 5.24, or several joined by "or"';
   return new RowError('invalidNumericAnswer', 'answer', detail, answer);
 }

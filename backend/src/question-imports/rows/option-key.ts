@@ -28,8 +28,18 @@ export function parseOptionKey(answer: string, options: string[]): OptionKey {
   }
   if (!key) {
     throw matchingIndexes.length > 0
-      ? new RowError('answerIsOptionText', 'answer', 'answer must be the letter of an option, not its text', answer)
-      : new RowError('invalidOptionAnswer', 'answer', 'answer must be letters A to D or numbers 1 to 4', answer);
+      ? new RowError(
+          'answerIsOptionText',
+          'answer',
+          'answer must be the letter of an option, not its text',
+          answer,
+        )
+      : new RowError(
+          'invalidOptionAnswer',
+          'answer',
+          'answer must be letters A to D or numbers 1 to 4',
+          answer,
+        );
   }
   const otherIndex = matchingIndexes.find((index) => key.indexes.join() !== String(index));
   if (otherIndex !== undefined) {
@@ -51,7 +61,8 @@ export function formatOptionKey(indexes: number[], options: string[]): string {
 }
 
 export function createZeroBasedKeyError(answer: string): RowError {
-  const detail = 'the file has an answer 0, so its option numbers may count from 0; use letters A to D';
+  const detail =
+    'the file has an answer 0, so its option numbers may count from 0; use letters A to D';
   return new RowError('zeroBasedAnswers', 'answer', detail, answer);
 }
 
@@ -60,8 +71,11 @@ function readTokens(tokens: string[]): OptionKey | undefined {
   const indexes = isNumbered
     ? tokens.map((token) => Number(token) - 1)
     : Array.from(tokens.join(''), (letter) => LETTERS.indexOf(letter));
-  const isValid = indexes.length > 0 && !indexes.includes(-1) && new Set(indexes).size === indexes.length;
-  return isValid ? { indexes: indexes.toSorted((left, right) => left - right), isNumbered } : undefined;
+  const isValid =
+    indexes.length > 0 && !indexes.includes(-1) && new Set(indexes).size === indexes.length;
+  return isValid
+    ? { indexes: indexes.toSorted((left, right) => left - right), isNumbered }
+    : undefined;
 }
 
 function findOptionsWithText(answer: string, options: string[]): number[] {

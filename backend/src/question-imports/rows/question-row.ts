@@ -12,8 +12,10 @@ import { parseRowAnswer, requireCell, type RowTexts } from './row-answer.js';
 import { RowError } from './row-error.js';
 
 const DAMAGE_DETAILS: Record<CellDamage, string> = {
-  dateCell: 'a spreadsheet turned the cell into a date or time; format the column as Text and type it again',
-  errorCell: 'a spreadsheet took the cell for a formula; format the column as Text and type it again',
+  dateCell:
+    'a spreadsheet turned the cell into a date or time; format the column as Text and type it again',
+  errorCell:
+    'a spreadsheet took the cell for a formula; format the column as Text and type it again',
   unclosedQuote: 'a quotation mark is not closed, so the cell has absorbed the following rows',
 };
 /** Stands in for the row's image during validation, which precedes storing it. */
@@ -46,15 +48,19 @@ export function parseQuestionRow(row: TableRow<QuestionColumn>): ParsedRow {
     isDraft,
     isJeeAdvanced: exams.includes('jeeAdvanced'),
   });
-  const input = validate(questionInputSchema, {
-    ...answer,
-    status,
-    text: texts.question,
-    explanation: texts.explanation,
-    imageUrl: texts.image === '' ? null : PENDING_IMAGE_URL,
-    difficulty: texts.difficulty === '' ? undefined : difficulties.parseValue(texts.difficulty),
-    sourceYear: parseYear(texts.source_year),
-  }, texts);
+  const input = validate(
+    questionInputSchema,
+    {
+      ...answer,
+      status,
+      text: texts.question,
+      explanation: texts.explanation,
+      imageUrl: texts.image === '' ? null : PENDING_IMAGE_URL,
+      difficulty: texts.difficulty === '' ? undefined : difficulties.parseValue(texts.difficulty),
+      sourceYear: parseYear(texts.source_year),
+    },
+    texts,
+  );
   const hasNoTopic = isDraft && texts.subject + texts.chapter + texts.topic === '';
   return {
     input: { ...input, imageUrl: texts.image || null },
@@ -72,12 +78,18 @@ function readTexts({ cells, hasExtraCells }: TableRow<QuestionColumn>): RowTexts
     }
     // U+FFFD replaces a character that an earlier conversion between encodings has lost.
     if (!isStorableText(text) || text.includes('\uFFFD')) {
-      throw new RowError('unreadableText', column, `${column} has a NUL or replacement character`, text);
+      throw new RowError(
+        'unreadableText',
+        column,
+        `${column} has a NUL or replacement character`,
+        text,
+      );
     }
     texts[column] = text;
   }
   if (hasExtraCells) {
-    const detail = 'row has more cells than the header; quote each cell that contains the delimiter';
+    const detail =
+      'row has more cells than the header; quote each cell that contains the delimiter';
     throw new RowError('extraCells', null, detail);
   }
   return texts as RowTexts;
@@ -88,7 +100,12 @@ function parseYear(text: string): number | null {
     return null;
   }
   if (!/^\d,?\d{3}(?:\.0+)?$/.test(text)) {
-    throw new RowError('unknownValue', 'source_year', 'source_year must be a year such as 2024', text);
+    throw new RowError(
+      'unknownValue',
+      'source_year',
+      'source_year must be a year such as 2024',
+      text,
+    );
   }
   return Number(text.replace(',', ''));
 }

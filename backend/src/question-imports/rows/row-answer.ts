@@ -16,7 +16,10 @@ interface RowContext {
   isJeeAdvanced: boolean;
 }
 
-interface RowAnswer extends Pick<QuestionInput, 'type' | 'options' | 'correctOptions' | 'numericRanges'> {
+interface RowAnswer extends Pick<
+  QuestionInput,
+  'type' | 'options' | 'correctOptions' | 'numericRanges'
+> {
   hasNumberedKey: boolean;
 }
 
@@ -26,18 +29,34 @@ export function parseRowAnswer(texts: RowTexts, context: RowContext): RowAnswer 
   const options = OPTION_COLUMNS.map((column) => texts[column]);
   const hasOptions = !options.every((option) => NO_OPTION_PATTERN.test(option));
   if (!NO_OPTION_PATTERN.test(texts.option_e)) {
-    throw new RowError('tooManyOptions', 'option_e', 'a question must have 4 options', texts.option_e);
+    throw new RowError(
+      'tooManyOptions',
+      'option_e',
+      'a question must have 4 options',
+      texts.option_e,
+    );
   }
   if (!context.isDraft) {
     requireCell(texts, 'answer');
   }
   if (statedType === 'numeric' && hasOptions) {
-    throw new RowError('typeMismatch', 'type', 'a numeric question must have no options', texts.type);
+    throw new RowError(
+      'typeMismatch',
+      'type',
+      'a numeric question must have no options',
+      texts.type,
+    );
   }
   const hasLetterKey = /^\(?[a-d]{1,4}\)?$/i.test(texts.answer);
   if (statedType === 'numeric' || (!statedType && !hasOptions && !hasLetterKey)) {
     const numericRanges = texts.answer === '' ? [] : parseNumericKey(texts.answer);
-    return { type: 'numeric', options: [], correctOptions: [], numericRanges, hasNumberedKey: false };
+    return {
+      type: 'numeric',
+      options: [],
+      correctOptions: [],
+      numericRanges,
+      hasNumberedKey: false,
+    };
   }
 
   if (!context.isDraft) {
@@ -75,7 +94,8 @@ function resolveChoiceType(
     return 'multiMCQ';
   }
   if (statedType !== 'singleMCQ' && isJeeAdvanced) {
-    const detail = 'type must be singleMCQ or multiMCQ for a JEE Advanced question with one correct option';
+    const detail =
+      'type must be singleMCQ or multiMCQ for a JEE Advanced question with one correct option';
     throw new RowError('typeRequired', 'type', detail, texts.type);
   }
   return 'singleMCQ';

@@ -24,3 +24,21 @@ export class RowError extends Error {
 function toStorableText(text: string): string {
   return text.toWellFormed().replaceAll('\0', '');
 }
+
+/** Maps rows one after another; a row whose `convert` throws RowError becomes a rejection. */
+export async function convertRows<Row extends { rowNumber: number }, Converted>(
+  rows: Row[],
+  convert: (row: Row) => Converted | Promise<Converted>,
+): Promise<{ converted: Converted[]; rejections: RowRejection[] }> {
+  const converted: Converted[] = [];
+  const rejections: RowRejection[] = [];
+  for (const row of rows) {
+    try {
+      converted.push(await convert(row));
+    } catch (error) {
+      if (!(error instanceof RowError)) throw error;
+      rejections.push(error.toRejection(row.rowNumber));
+    }
+  }
+  return { converted, rejections };
+}
