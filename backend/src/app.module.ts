@@ -7,6 +7,7 @@ import { CatalogModule } from './catalog/catalog.module.js';
 import { CommonModule } from './common/common.module.js';
 import type { Config } from './common/config/config.js';
 import { HealthController } from './health/health.controller.js';
+import { HomeModule } from './home/home.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
 import { PurchasesModule } from './purchases/purchases.module.js';
 import { QuestionImportsModule } from './question-imports/question-imports.module.js';
@@ -21,6 +22,7 @@ import { UsersModule } from './users/users.module.js';
     AttemptsModule,
     AuthModule,
     CatalogModule,
+    HomeModule,
     NotificationsModule,
     PurchasesModule,
     QuestionImportsModule,

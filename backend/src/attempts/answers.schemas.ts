@@ -35,13 +35,12 @@ export const visitSchema = z
   .meta({ id: 'Visit' });
 export type Visit = z.infer<typeof visitSchema>;
 
-/** The documented body. Requests are validated item by item, against the envelope below. */
-export const answerBatchSchema = z
+const answerBatchSchema = z
   .object({ answers: z.array(answerChangeSchema), visits: z.array(visitSchema) })
   .meta({ id: 'AnswerBatch' });
 export type AnswerBatch = z.infer<typeof answerBatchSchema>;
 
-export const submissionSchema = answerBatchSchema
+const submissionSchema = answerBatchSchema
   .extend({
     submittedAtMs: stampSchema
       .optional()
@@ -54,13 +53,24 @@ const itemsSchema = z
   .max(MAX_BATCH_ITEM_COUNT, `must have at most ${MAX_BATCH_ITEM_COUNT} items`)
   .default([]);
 
-export const batchEnvelopeSchema = z.object({ answers: itemsSchema, visits: itemsSchema });
+const batchEnvelopeSchema = z.object({ answers: itemsSchema, visits: itemsSchema });
 export type BatchEnvelope = z.infer<typeof batchEnvelopeSchema>;
 
-export const submissionEnvelopeSchema = batchEnvelopeSchema
+const submissionEnvelopeSchema = batchEnvelopeSchema
   .extend({ submittedAtMs: stampSchema.optional().catch(undefined) })
   .prefault({});
 export type SubmissionEnvelope = z.infer<typeof submissionEnvelopeSchema>;
+
+/** Documents the items in OpenAPI, but checks only the envelope; `parseBatch` checks each item. */
+function createBodySchema(
+  documented: z.ZodType,
+  envelope: z.ZodType,
+): Pick<z.ZodType, '~standard'> {
+  return { '~standard': { ...documented['~standard'], validate: envelope['~standard'].validate } };
+}
+
+export const batchBodySchema = createBodySchema(answerBatchSchema, batchEnvelopeSchema);
+export const submissionBodySchema = createBodySchema(submissionSchema, submissionEnvelopeSchema);
 
 export const rejectedItemSchema = z
   .object({

@@ -1,0 +1,164 @@
+import { Injectable } from '@nestjs/common';
+import { and, desc, eq, getTableColumns, gt, isNull, lte, type SQL, sql } from 'drizzle-orm';
+
+import { tests } from '../catalog/catalog.tables.js';
+import { isAnyOf } from '../common/database/any-of.js';
+import { Database, type Executor, type Transaction } from '../common/database/database.js';
+import { PreparedStatement } from '../common/database/prepared-statement.js';
+import type { Submission } from './attempt-rules.js';
+import { type AttemptRow, attempts, type NewAttemptRow } from './attempts.tables.js';
+
+/** An attempt together with the current content version of its test. */
+export type VersionedAttempt = AttemptRow & { contentVersion: number };
+
+const versionedColumns = { ...getTableColumns(attempts), contentVersion: tests.contentVersion };
+const hasTest = eq(tests.id, attempts.testId);
+const isOwned = and(
+  eq(attempts.id, sql.placeholder('id')),
+  eq(attempts.userId, sql.placeholder('userId')),
+);
+
+/** A literal, because a generic plan cannot match a parameter with a partial index. */
+export const isInProgress = sql`${attempts.status} = 'inProgress'`;
+
+const updateSubmission = new PreparedStatement<Submission & { id: string }>(
+  'update_submission',
+  sql`
+    update attempts set
+      status = ${sql.placeholder('status')},
+      submitted_at = ${sql.placeholder('submittedAt')},
+      submission_kind = ${sql.placeholder('submissionKind')},
+      time_used_ms = ${sql.placeholder('timeUsedMs')},
+      unranked_reason = ${sql.placeholder('unrankedReason')}
+    where id = ${sql.placeholder('id')}`,
+);
+
+@Injectable()
+export class AttemptsRepository {
+  private readonly findOwnedQuery;
+  private readonly findLatestQuery;
+
+  constructor(private readonly database: Database) {
+    this.findOwnedQuery = database
+      .select(versionedColumns)
+      .from(attempts)
+      .innerJoin(tests, hasTest)
+      .where(isOwned)
+      .prepare('find_owned_attempt');
+    this.findLatestQuery = database
+      .select(versionedColumns)
+      .from(attempts)
+      .innerJoin(tests, hasTest)
+      .where(
+        and(
+          eq(attempts.userId, sql.placeholder('userId')),
+          eq(attempts.testId, sql.placeholder('testId')),
+        ),
+      )
+      .orderBy(desc(attempts.attemptNumber))
+      .limit(1)
+      .prepare('find_latest_attempt');
+  }
+
+  async findOwned(userId: string, id: string): Promise<VersionedAttempt | undefined> {
+    const [row] = await this.findOwnedQuery.execute({ userId, id });
+    return row;
+  }
+
+  async findLatest(userId: string, testId: string): Promise<VersionedAttempt | undefined> {
+    const [row] = await this.findLatestQuery.execute({ userId, testId });
+    return row;
+  }
+
+  /** Returns undefined when a concurrent start has taken the attempt number. */
+  async insertAttempt(
+    transaction: Transaction,
+    attempt: NewAttemptRow,
+  ): Promise<AttemptRow | undefined> {
+    const [row] = await transaction
+      .insert(attempts)
+      .values(attempt)
+      .onConflictDoNothing()
+      .returning();
+    return row;
+  }
+
+  async lockOwned(
+    transaction: Transaction,
+    userId: string,
+    id: string,
+  ): Promise<VersionedAttempt | undefined> {
+    const [row] = await transaction
+      .select(versionedColumns)
+      .from(attempts)
+      .innerJoin(tests, hasTest)
+      .where(isOwned)
+      .for('no key update', { of: attempts })
+      .prepare('lock_owned_attempt')
+      .execute({ userId, id });
+    return row;
+  }
+
+  lockByIds(transaction: Transaction, ids: string[]): Promise<VersionedAttempt[]> {
+    return this.lockMatching(transaction, isAnyOf(attempts.id, ids));
+  }
+
+  lockByUser(transaction: Transaction, userId: string): Promise<VersionedAttempt[]> {
+    return this.lockMatching(transaction, eq(attempts.userId, userId));
+  }
+
+  /** Skips the attempts that another transaction is saving or submitting. */
+  lockOverdue(transaction: Transaction, now: Date, limit: number): Promise<VersionedAttempt[]> {
+    return transaction
+      .select(versionedColumns)
+      .from(attempts)
+      .innerJoin(tests, hasTest)
+      .where(and(isInProgress, lte(attempts.endsAt, now)))
+      .orderBy(attempts.endsAt)
+      .limit(limit)
+      .for('no key update', { of: attempts, skipLocked: true });
+  }
+
+  async updateSubmission(
+    transaction: Transaction,
+    id: string,
+    submission: Submission,
+  ): Promise<void> {
+    await updateSubmission.execute(transaction, { ...submission, id });
+  }
+
+  async abandonRunning(userId: string, id: string, now: Date): Promise<void> {
+    await this.database
+      .update(attempts)
+      .set({ status: 'abandoned' })
+      .where(
+        and(
+          eq(attempts.id, id),
+          eq(attempts.userId, userId),
+          isInProgress,
+          gt(attempts.endsAt, now),
+        ),
+      );
+  }
+
+  /** Has no effect once a device has submitted, since the answers are then final. */
+  async recordKeyServed(executor: Executor, attempt: AttemptRow, now: Date): Promise<void> {
+    if (attempt.submissionKind === 'server') {
+      await executor
+        .update(attempts)
+        .set({ keyServedAt: now })
+        .where(and(eq(attempts.id, attempt.id), isNull(attempts.keyServedAt)));
+    }
+  }
+
+  /** Locks in id order, as every transaction that waits for several attempts does. */
+  private lockMatching(transaction: Transaction, condition: SQL): Promise<VersionedAttempt[]> {
+    return transaction
+      .select(versionedColumns)
+      .from(attempts)
+      .innerJoin(tests, hasTest)
+      .where(condition)
+      .orderBy(attempts.id)
+      .for('no key update', { of: attempts });
+  }
+}

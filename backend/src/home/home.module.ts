@@ -1,0 +1,13 @@
+import { Module } from '@nestjs/common';
+
+import { AttemptsModule } from '../attempts/attempts.module.js';
+import { HomeController } from './home.controller.js';
+import { HomeRepository } from './home.repository.js';
+import { HomeService } from './home.service.js';
+
+@Module({
+  imports: [AttemptsModule],
+  controllers: [HomeController],
+  providers: [HomeService, HomeRepository],
+})
+export class HomeModule {}
