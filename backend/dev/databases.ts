@@ -31,6 +31,22 @@ export async function dropDatabase(config: Config): Promise<void> {
   await queryServer(config, `drop database if exists ${database} with (force)`);
 }
 
+/** Atomically gives the database of `replacement` the name of that of `config`, which is dropped. */
+export async function replaceDatabase(config: Config, replacement: Config): Promise<void> {
+  const obsolete = withDatabaseName(config, `${getDatabaseName(config)}_obsolete`);
+  const [name, replacementName, obsoleteName] = [config, replacement, obsolete]
+    .map(getDatabaseName)
+    .map(escapeIdentifier);
+  await dropDatabase(obsolete);
+  // The statements of one query run in one transaction.
+  await queryServer(
+    config,
+    `alter database ${name} rename to ${obsoleteName};
+     alter database ${replacementName} rename to ${name}`,
+  );
+  await dropDatabase(obsolete);
+}
+
 async function queryServer(config: Config, text: string, values?: string[]): Promise<QueryResult> {
   const pool = new ConnectionPool(withDatabaseName(config, 'postgres'));
   try {

@@ -13,6 +13,7 @@ import {
 } from './databases.js';
 import { loadDevConfig } from './dev-config.js';
 import { createFakeAdapters } from './fake-adapters.js';
+import { ensureSampleData } from './sample-data/ensure-sample-data.js';
 import { createTestLogins, TEST_PASSWORD } from './test-logins.js';
 
 const { values: options } = parseArgs({
@@ -34,6 +35,9 @@ async function prepareDatabase(): Promise<Config> {
   }
   await createDatabaseIfMissing(config);
   await migrateDatabase(config);
+  if (!options.empty) {
+    await ensureSampleData(config);
+  }
   return config;
 }
 

@@ -1,0 +1,42 @@
+import type { INestApplicationContext } from '@nestjs/common';
+
+import { addMs, DAY_MS } from '../../src/common/durations.js';
+import type { Role } from '../../src/common/enums.js';
+import type { User } from '../../src/users/users.schemas.js';
+import type { FakeClock } from '../fake-clock.js';
+import { createTestLogins } from '../test-logins.js';
+import { generateContent } from './generate-content.js';
+import { loadCatalog, type SampleTest } from './load-catalog.js';
+import { loadCohort } from './load-cohort.js';
+import { loadQuestions, type SampleQuestion } from './load-questions.js';
+
+/** What the load stored, for the sample data of other features to refer to. */
+export interface SampleData {
+  testLogins: Record<Role, User>;
+  cohort: User[];
+  questions: SampleQuestion[];
+  tests: SampleTest[];
+}
+
+const CONTENT_AGE_MS = 60 * DAY_MS;
+
+/**
+ * Loads model-written content and a cohort through the services of `app`, which must
+ * use `clock`. The history ends at the clock's initial time, and the clock is left there.
+ */
+export async function loadSampleData(
+  app: INestApplicationContext,
+  clock: FakeClock,
+): Promise<SampleData> {
+  const now = clock.now();
+  clock.setTime(addMs(now, -CONTENT_AGE_MS));
+  const testLogins = await createTestLogins(app);
+  const cohort = await loadCohort(app);
+
+  const content = generateContent();
+  const storedQuestions = await loadQuestions(app, content);
+  const tests = await loadCatalog(app, content, storedQuestions);
+
+  clock.setTime(now);
+  return { testLogins, cohort, questions: [...storedQuestions.values()], tests };
+}
