@@ -20,7 +20,7 @@ const MAX_TABLE_ROW_COUNT = 100;
 const IMAGE = String.raw`!\[(?<description>[^[\]\n${PLACEHOLDER_END}]*)\]\((?<url>[^()\s${PLACEHOLDER_END}]+)\)`;
 const IMAGE_PATTERN = new RegExp(IMAGE, 'g');
 const BLOCK_BOUNDARY_PATTERN = new RegExp(
-  String.raw`\n\s*\n|${IMAGE}|${DISPLAY_PLACEHOLDER_START}(?<display>\d+${PLACEHOLDER_END}[.,]?)`,
+  String.raw`\n\s*\n|${IMAGE}|${DISPLAY_PLACEHOLDER_START}(?<display>\d+${PLACEHOLDER_END})(?:\s*(?<punctuation>[.,;?])(?=\s|$))?`,
   'g',
 );
 
@@ -48,9 +48,9 @@ function buildParagraph(source: string, context: DocumentContext): RichCellBlock
 }
 
 function buildBoundaryBlock(match: RegExpExecArray, context: DocumentContext): RichCellBlock[] {
-  const { display, url, description = '' } = match.groups ?? {};
+  const { display, punctuation = '', url, description = '' } = match.groups ?? {};
   if (display) {
-    const inlines = parseInlines(INLINE_PLACEHOLDER_START + display, context);
+    const inlines = parseInlines(INLINE_PLACEHOLDER_START + display + punctuation, context);
     return [{ type: 'paragraph', inlines, isCentered: true }];
   }
   if (!url) return [];

@@ -58,6 +58,13 @@ function markNativeText(node: MmlNode): void {
   }
 }
 
+/** A line that starts with one of these splits a number such as 6.6 × 10³, or `f : A`. */
+function preventBreakBefore(node: MmlNode): void {
+  if (node.isKind('mo') && ['×', ':'].includes(getTokenText(node))) {
+    node.attributes.set('linebreak', 'nobreak');
+  }
+}
+
 RegisterHTMLHandler(liteAdaptor());
 
 let lastLabel = '';
@@ -72,6 +79,7 @@ const input = new TeX({
 input.postFilters.add(() => {
   const { root } = input.parseOptions;
   root.walkTree(markNativeText);
+  root.walkTree(preventBreakBefore);
   lastLabel = getFormulaLabel(root);
 });
 

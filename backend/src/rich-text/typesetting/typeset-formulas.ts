@@ -8,6 +8,9 @@ import { prepareTex } from './prepare-tex.js';
 
 /** Parts are joined up to this width, so `x = 1` never wraps and the app draws fewer views. */
 const MAX_JOINED_WIDTH = 6500;
+/** A lone symbol stays with what follows it, up to the width of an option on a small phone. */
+const LONE_SYMBOL_WIDTH = 1500;
+const MAX_JOINED_WIDTH_AFTER_LONE_SYMBOL = 11_000;
 const MAX_OUTPUT_LENGTH = 150_000;
 
 export type FormulaResult = { inlines: RichInline[] } | { error: string };
@@ -46,7 +49,8 @@ function groupNarrowParts(parts: Drawing[]): Drawing[][] {
   const groups: Drawing[][] = [];
   let groupWidth = Infinity;
   for (const part of parts) {
-    if (groupWidth + part.width > MAX_JOINED_WIDTH) {
+    const maxWidth = groupWidth < LONE_SYMBOL_WIDTH ? MAX_JOINED_WIDTH_AFTER_LONE_SYMBOL : MAX_JOINED_WIDTH;
+    if (groupWidth + part.width > maxWidth) {
       groups.push([]);
       groupWidth = 0;
     }

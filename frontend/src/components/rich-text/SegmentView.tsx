@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { getUnitSize } from './paragraphLayout';
 import type { FormulaSegment } from './richDocument';
 import { buildSegmentPath } from './segmentPath';
-import type { TextAppearance } from './textAppearance';
+import { getTextAscent, type TextAppearance } from './textAppearance';
 
 // In segment units. A native Svg clips at its edges, so it extends past the layout box.
 const BLEED = 60;
@@ -20,8 +20,9 @@ const NATIVE_BASELINE_EM = 1.13;
 type Props = { segment: FormulaSegment; appearance: TextAppearance; hasTrailingSpace: boolean };
 
 /** Returns the distance in dp from the top of a segment's view to its baseline. */
-export function getSegmentHeight({ ascent }: FormulaSegment, fontSize: number): number {
-  return (ascent + LINE_GAP) * getUnitSize(fontSize);
+export function getSegmentHeight(segment: FormulaSegment, appearance: TextAppearance): number {
+  const inkHeight = (segment.ascent + LINE_GAP) * getUnitSize(appearance.fontSize);
+  return Math.max(inkHeight, getTextAscent(appearance));
 }
 
 /** The view ends at the baseline, which is where flexbox aligns a view without in-flow children. */
@@ -29,21 +30,23 @@ export function SegmentView({ segment, appearance, hasTrailingSpace }: Props): R
   const { color, glyphs, fontSize } = appearance;
   const { width, ascent, descent, nativeTexts = [] } = segment;
   const unit = getUnitSize(fontSize);
-  const canvasWidth = width + 2 * BLEED;
-  const canvasHeight = ascent + descent + 2 * BLEED;
+  const height = getSegmentHeight(segment, appearance);
+  // react-native-svg truncates a fractional size, which would rescale the drawing.
+  const canvasWidth = Math.ceil((width + 2 * BLEED) * unit);
+  const canvasHeight = Math.ceil((ascent + descent + 2 * BLEED) * unit);
   const boxStyle = {
     width: width * unit,
-    height: getSegmentHeight(segment, fontSize),
+    height,
     marginRight: hasTrailingSpace ? SPACE_WIDTH * unit : 0,
     marginBottom: (descent + LINE_GAP) * unit,
   };
   return (
     <View testID="formula-segment" style={[styles.box, boxStyle]}>
       <Svg
-        width={canvasWidth * unit}
-        height={canvasHeight * unit}
-        viewBox={`${-BLEED} ${-ascent - BLEED} ${canvasWidth} ${canvasHeight}`}
-        style={[styles.overlay, { left: -BLEED * unit, top: (LINE_GAP - BLEED) * unit }]}
+        width={canvasWidth}
+        height={canvasHeight}
+        viewBox={`${-BLEED} ${-ascent - BLEED} ${canvasWidth / unit} ${canvasHeight / unit}`}
+        style={[styles.overlay, { left: -BLEED * unit, top: height - (ascent + BLEED) * unit }]}
       >
         <Path
           d={buildSegmentPath(segment, glyphs)}
@@ -61,7 +64,7 @@ export function SegmentView({ segment, appearance, hasTrailingSpace }: Props): R
           lineHeight: size * NATIVE_LINE_HEIGHT_EM * unit,
           width: textWidth * unit,
           left: (centerX - textWidth / 2) * unit,
-          top: (LINE_GAP + ascent + baselineY - size * NATIVE_BASELINE_EM) * unit,
+          top: height + (baselineY - size * NATIVE_BASELINE_EM) * unit,
         };
         return (
           <Text

@@ -3,12 +3,11 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import { listSegments, type Word } from './paragraphLayout';
 import { getSegmentHeight, SegmentView } from './SegmentView';
-import { getTextStyle, type TextAppearance } from './textAppearance';
+import { getTextAscent, getTextStyle, type TextAppearance } from './textAppearance';
 
 /** Unlike a plain space, it is measured at the end of a Text on every platform. */
 const NO_BREAK_SPACE = '\u00A0';
-/** The distance from the top of a line of text to its baseline, as a share of the line height. */
-const TEXT_ASCENT_RATIO = 0.72;
+
 
 type Props = { word: Word; appearance: TextAppearance };
 
@@ -34,8 +33,8 @@ export function WordView({ word, appearance }: Props): ReactElement {
   // Yoga takes a row's baseline from its first child, and while measuring assumes that this child
   // starts at the top. A first child as tall as the row's ascent makes that true.
   const strutHeight = Math.max(
-    appearance.lineHeight * TEXT_ASCENT_RATIO,
-    ...listSegments(word).map((segment) => getSegmentHeight(segment, appearance.fontSize)),
+    getTextAscent(appearance),
+    ...listSegments(word).map((segment) => getSegmentHeight(segment, appearance)),
   );
   return (
     <View style={styles.word}>

@@ -2,6 +2,8 @@ import type { TextStyle } from 'react-native';
 
 import type { GlyphTable, RichTextInline } from './richDocument';
 
+/** Holds for the system fonts of Android and iOS, within a pixel. */
+const TEXT_ASCENT_RATIO = 0.72;
 const SCRIPT_SCALE = 0.72;
 const SCRIPT_OFFSETS_EM = { sub: 0.2, sup: -0.38 };
 
@@ -13,6 +15,11 @@ export type TextAppearance = {
   isBold: boolean;
   glyphs: GlyphTable;
 };
+
+/** Returns the distance from the top of a line of text to its baseline. */
+export function getTextAscent({ lineHeight }: TextAppearance): number {
+  return lineHeight * TEXT_ASCENT_RATIO;
+}
 
 export function getTextStyle(appearance: TextAppearance, inline?: RichTextInline): TextStyle {
   const { fontSize, lineHeight, color } = appearance;
