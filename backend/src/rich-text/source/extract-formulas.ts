@@ -1,6 +1,8 @@
 import { truncateText } from '../rich-document.js';
 
 const MAX_FORMULA_COUNT = 1000;
+/** Each unclosed delimiter costs a search of the remaining text. */
+const MAX_UNCLOSED_COUNT = 10;
 const MAX_QUOTE_LENGTH = 120;
 /** Bounds the search for a delimiter outside braces, which is quadratic on unbalanced input. */
 const MAX_BALANCED_SEARCH_LENGTH = 4100;
@@ -108,7 +110,8 @@ export function extractFormulas(rawSource: string): ExtractedSource {
   for (let match = OPENING_PATTERN.exec(source); match; match = OPENING_PATTERN.exec(source)) {
     const { 0: opening, index: start } = match;
     if (opening === '\\\\' || opening === '\\$') continue;
-    if (formulas.length + errors.length === MAX_FORMULA_COUNT) {
+    if (errors.length === MAX_UNCLOSED_COUNT) break;
+    if (formulas.length === MAX_FORMULA_COUNT) {
       errors.push(`The text has more than ${MAX_FORMULA_COUNT} formulas`);
       break;
     }

@@ -42,7 +42,7 @@ const MARKUP_PATTERN = new RegExp(
   [
     String.raw`${INLINE_PLACEHOLDER_START}(?<formulaIndex>\d+)${PLACEHOLDER_END}`,
     // A word boundary outside the asterisks keeps 2*3*4 and π*2p literal.
-    String.raw`(?<=^|[\s(["'“‘])(?<stars>\*\*|\*(?!\*))(?<starred>\S(?:.*?\S)??)\k<stars>(?=$|[\s.,;:!?)\]"'”’<])`,
+    String.raw`(?<=^|[\s(["'“‘])(?<stars>\*\*|\*(?!\*))(?<starred>\S(?:.{0,1000}?\S)??)\k<stars>(?=$|[\s.,;:!?)\]"'”’<])`,
     String.raw`<(?<tag>b|i|sub|sup)>(?<tagged>[^]*?)</\k<tag>>`,
     String.raw`\\(?<styleCommand>text(?:bf|it|rm|subscript|superscript)?|emph)\{(?<argument>(?:[^{}]|\{[^{}]*\})*)\}`,
     String.raw`(?<lineBreak><br ?/?>|\\\\)\n?`,

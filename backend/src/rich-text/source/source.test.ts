@@ -72,24 +72,42 @@ describe('formulas', () => {
   });
 
   it('reports TeX outside a formula', () => {
-    expect(parseSource(String.raw`2 \times 3`).errors).toEqual([String.raw`"\times" is not supported outside a formula`]);
+    expect(parseSource(String.raw`2 \times 3`).errors).toEqual([
+      String.raw`"\times" is not supported outside a formula`,
+    ]);
   });
 
   it('reports more than 1,000 formulas', () => {
-    expect(parseSource('$x$ '.repeat(1001)).errors).toEqual(['The text has more than 1000 formulas']);
+    expect(parseSource('$x$ '.repeat(1001)).errors).toEqual([
+      'The text has more than 1000 formulas',
+    ]);
   });
 });
 
 describe('text', () => {
-  it.each(['- 4', '>7', '# 1', '1. a', '2*3*4', 'π*2p and σ*2s', 'is ____ and ____', '(a+b)*c*(d+e)', '2 * 3 * 4', '|x| = 2', 'a<b and b>c', '<script>x</script>', '&lt;', '[A](B)', String.raw`A\B`, 'line 1\nline 2'])(
-    'keeps %j literal',
-    (text) => {
-      expect(parseSource(text)).toEqual({
-        document: { blocks: [{ type: 'paragraph', inlines: [{ type: 'text', text }] }] },
-        errors: [],
-      });
-    },
-  );
+  it.each([
+    '- 4',
+    '>7',
+    '# 1',
+    '1. a',
+    '2*3*4',
+    'π*2p and σ*2s',
+    'is ____ and ____',
+    '(a+b)*c*(d+e)',
+    '2 * 3 * 4',
+    '|x| = 2',
+    'a<b and b>c',
+    '<script>x</script>',
+    '&lt;',
+    '[A](B)',
+    String.raw`A\B`,
+    'line 1\nline 2',
+  ])('keeps %j literal', (text) => {
+    expect(parseSource(text)).toEqual({
+      document: { blocks: [{ type: 'paragraph', inlines: [{ type: 'text', text }] }] },
+      errors: [],
+    });
+  });
 
   it.each([
     ['**a b**', { text: 'a b', isBold: true }],
@@ -101,7 +119,9 @@ describe('text', () => {
     ['a<br>b', { text: 'a\nb' }],
     [String.raw`50\% of \$2`, { text: '50% of $2' }],
   ])('converts %s', (source, expectedInline) => {
-    expect(getBlocks(source)).toEqual([{ type: 'paragraph', inlines: [{ type: 'text', ...expectedInline }] }]);
+    expect(getBlocks(source)).toEqual([
+      { type: 'paragraph', inlines: [{ type: 'text', ...expectedInline }] },
+    ]);
   });
 
   it('starts a paragraph at a blank line', () => {
@@ -119,7 +139,16 @@ describe('text', () => {
   });
 
   it('gives any mixture of markup a storable document without placeholders', () => {
-    const token = fc.constantFrom(...String.raw`$ $$ \[ \] \ce{ { } * ** <sub> </sub> | |-|-| & \\ \item[ ] ![ ](/uploads/1) \textbf{ \quad \foo{ \begin{tabular}{c} \end{tabular} x`.split(' '), ' ', '\n', '\0', '\uD800', '\uFDD0');
+    const token = fc.constantFrom(
+      ...String.raw`$ $$ \[ \] \ce{ { } * ** <sub> </sub> | |-|-| & \\ \item[ ] ![ ](/uploads/1) \textbf{ \quad \foo{ \begin{tabular}{c} \end{tabular} x`.split(
+        ' ',
+      ),
+      ' ',
+      '\n',
+      '\0',
+      '\uD800',
+      '\uFDD0',
+    );
 
     fc.assert(
       fc.property(fc.array(token, { maxLength: 30, size: 'max' }), (tokens) => {
@@ -135,7 +164,10 @@ describe('text', () => {
 
 describe('tables', () => {
   it('does not split a cell at the pipe of a formula', () => {
-    expect(getCellTexts('| I | II |\n|---|:-:|\n| $|x|$ | 2 |')).toEqual([['I', 'II'], ['|x|', '2']]);
+    expect(getCellTexts('| I | II |\n|---|:-:|\n| $|x|$ | 2 |')).toEqual([
+      ['I', 'II'],
+      ['|x|', '2'],
+    ]);
   });
 
   it('keeps the cells of a row that is longer than the header', () => {
@@ -147,13 +179,18 @@ describe('tables', () => {
   });
 
   it('allows an image in a cell', () => {
-    expect(getBlocks('| ![Ring](/uploads/1) |\n|---|')).toMatchObject([{ rows: [[{ blocks: [{ type: 'image', description: 'Ring' }] }]] }]);
+    expect(getBlocks('| ![Ring](/uploads/1) |\n|---|')).toMatchObject([
+      { rows: [[{ blocks: [{ type: 'image', description: 'Ring' }] }]] },
+    ]);
   });
 
   it('converts a centred tabular', () => {
     const source = String.raw`\begin{center}\begin{tabular}{|c|p{2cm}|}\hline a & $x & y$ \\ \hline b \& c & 2 \\ \hline\end{tabular}\end{center}`;
 
-    expect(getCellTexts(source)).toEqual([['a', 'x & y'], ['b & c', '2']]);
+    expect(getCellTexts(source)).toEqual([
+      ['a', 'x & y'],
+      ['b & c', '2'],
+    ]);
   });
 
   it('gives a multicolumn cell its span', () => {
@@ -163,6 +200,8 @@ describe('tables', () => {
   });
 
   it('reports a table with more than 20 columns', () => {
-    expect(parseSource(`${'|a'.repeat(21)}|\n|---|`).errors).toEqual([expect.stringContaining('received 1 and 21')]);
+    expect(parseSource(`${'|a'.repeat(21)}|\n|---|`).errors).toEqual([
+      expect.stringContaining('received 1 and 21'),
+    ]);
   });
 });

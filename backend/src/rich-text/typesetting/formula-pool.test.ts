@@ -15,6 +15,9 @@ describe('FormulaPool', () => {
 
     const [batch] = await Promise.allSettled([pool.typesetBatch(['x']), pool.close()]);
 
-    expect(batch).toMatchObject({ status: 'rejected', reason: { message: 'FormulaPool is closed' } });
+    expect(batch).toMatchObject({
+      status: 'rejected',
+      reason: { message: 'FormulaPool is closed' },
+    });
   });
 });

@@ -12,7 +12,9 @@ async function getInlines(tex: string): Promise<RichInline[]> {
 }
 
 async function getSegments(tex: string): Promise<FormulaSegment[]> {
-  return (await getInlines(tex)).flatMap((inline) => (inline.type === 'formula' ? inline.segments : []));
+  return (await getInlines(tex)).flatMap((inline) =>
+    inline.type === 'formula' ? inline.segments : [],
+  );
 }
 
 describe('typesetFormulas', () => {
@@ -43,7 +45,11 @@ describe('typesetFormulas', () => {
   });
 
   it('starts a line at a line break', async () => {
-    expect(await getInlines(String.raw`a \\ b`)).toMatchObject([{ type: 'formula' }, { text: '\n' }, { type: 'formula' }]);
+    expect(await getInlines(String.raw`a \\ b`)).toMatchObject([
+      { type: 'formula' },
+      { text: '\n' },
+      { type: 'formula' },
+    ]);
   });
 
   it('draws the rules of an array', async () => {

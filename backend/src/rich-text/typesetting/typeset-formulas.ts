@@ -49,7 +49,8 @@ function groupNarrowParts(parts: Drawing[]): Drawing[][] {
   const groups: Drawing[][] = [];
   let groupWidth = Infinity;
   for (const part of parts) {
-    const maxWidth = groupWidth < LONE_SYMBOL_WIDTH ? MAX_JOINED_WIDTH_AFTER_LONE_SYMBOL : MAX_JOINED_WIDTH;
+    const maxWidth =
+      groupWidth < LONE_SYMBOL_WIDTH ? MAX_JOINED_WIDTH_AFTER_LONE_SYMBOL : MAX_JOINED_WIDTH;
     if (groupWidth + part.width > maxWidth) {
       groups.push([]);
       groupWidth = 0;

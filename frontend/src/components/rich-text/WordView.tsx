@@ -8,7 +8,6 @@ import { getTextAscent, getTextStyle, type TextAppearance } from './textAppearan
 /** Unlike a plain space, it is measured at the end of a Text on every platform. */
 const NO_BREAK_SPACE = '\u00A0';
 
-
 type Props = { word: Word; appearance: TextAppearance };
 
 export function WordView({ word, appearance }: Props): ReactElement {

@@ -1,6 +1,4 @@
-import type { components } from '@kasoti/api-types';
-
-type Schemas = components['schemas'];
+import type { Schemas } from '@/api/types';
 
 export type RichDocument = Schemas['RichDocument'];
 export type GlyphTable = Schemas['GlyphTable'];
