@@ -1,0 +1,75 @@
+/** The longest time between two stored checkpoints of a running clock. */
+export const CHECKPOINT_INTERVAL_MS = 5000;
+
+export interface DeviceTime {
+  /** Runs during device sleep and across restarts, but the user or the network can move it. */
+  wallMs: number;
+  /** Cannot be moved, but may pause during device sleep and restarts with the process. */
+  monotonicMs: number;
+}
+
+export interface ClockCheckpoint {
+  /** Time since the attempt's `startedAt`, when the device's wall clock read `wallMs`. */
+  elapsedMs: number;
+  wallMs: number;
+}
+
+export interface ExamClock extends ClockCheckpoint, DeviceTime {
+  /**
+   * - `confirmed`: counted by the monotonic clock alone since a server response.
+   * - `suspended`: the app is in the background, where the device may sleep.
+   * - `estimated`: includes a suspension or a restart that the server has not confirmed.
+   */
+  mode: 'confirmed' | 'suspended' | 'estimated';
+}
+
+/** A server response's elapsed time, with the device time at both ends of the request. */
+export interface ServerReading {
+  elapsedMs: number;
+  sentAt: DeviceTime;
+  receivedAt: DeviceTime;
+}
+
+export function readDeviceTime(): DeviceTime {
+  return { wallMs: Date.now(), monotonicMs: Math.round(performance.now()) };
+}
+
+function getLongestIntervalMs(start: DeviceTime, end: DeviceTime): number {
+  return Math.max(end.monotonicMs - start.monotonicMs, end.wallMs - start.wallMs);
+}
+
+export function createClock({ elapsedMs, receivedAt }: ServerReading): ExamClock {
+  return { ...receivedAt, elapsedMs, mode: 'confirmed' };
+}
+
+/** Moves the clock to `now`. The wall clock counts only while the device may have slept. */
+export function advanceClock(clock: ExamClock, now: DeviceTime): ExamClock {
+  const intervalMs =
+    clock.mode === 'suspended'
+      ? getLongestIntervalMs(clock, now)
+      : now.monotonicMs - clock.monotonicMs;
+  return { ...now, elapsedMs: clock.elapsedMs + intervalMs, mode: clock.mode };
+}
+
+/**
+ * Rebuilds the clock in a new process. The previous process may have run for a whole checkpoint
+ * interval after `checkpoint`, so at least that much is added: the time left never increases.
+ */
+export function restoreClock(checkpoint: ClockCheckpoint, now: DeviceTime): ExamClock {
+  const intervalMs = Math.max(now.wallMs - checkpoint.wallMs, CHECKPOINT_INTERVAL_MS);
+  return { ...now, elapsedMs: checkpoint.elapsedMs + intervalMs, mode: 'estimated' };
+}
+
+/**
+ * The true elapsed time is between the server's reading and that reading plus the round trip.
+ * A clock within those bounds is kept, so that varying latency does not make the timer jump.
+ */
+export function correctClock(clock: ExamClock, reading: ServerReading): ExamClock {
+  const current = advanceClock(clock, reading.receivedAt);
+  const upperBoundMs = reading.elapsedMs + getLongestIntervalMs(reading.sentAt, reading.receivedAt);
+  return {
+    ...current,
+    elapsedMs: Math.min(Math.max(current.elapsedMs, reading.elapsedMs), upperBoundMs),
+    mode: clock.mode === 'suspended' ? 'suspended' : 'confirmed',
+  };
+}
