@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 
-import type { TimedAttempt } from '@/api/attemptSync';
+import type { Schemas } from '@/api/types';
 import { logger } from '@/lib/logger';
 import { showToast } from '@/lib/toast';
 import { useAuthStore } from '@/store/authStore';
@@ -13,6 +13,8 @@ import {
   correctClock,
   createClock,
   readDeviceTime,
+  toServerReading,
+  type Timed,
 } from './examClock';
 import { enforceDeadline, getStage, type LocalAttempt } from './localAttempt';
 import { mergeAnswers } from './mergeAnswers';
@@ -107,17 +109,20 @@ export function tickAttempt(attempt: LocalAttempt): void {
   if (isCheckpointDue || getStage(advanced) !== 'running') void persistAttempt(attempt.id);
 }
 
-function createLocalAttempt({ attempt, reading }: TimedAttempt, userId: string): LocalAttempt {
+function createLocalAttempt(response: Timed<Schemas['Attempt']>, userId: string): LocalAttempt {
+  const attempt = response.body;
+  const startedAtMs = Date.parse(attempt.startedAt);
   const mode = AppState.currentState === 'background' ? 'suspended' : 'confirmed';
   return {
     id: attempt.id,
     userId,
     testId: attempt.testId,
     title: attempt.testTitle,
-    durationMs: Date.parse(attempt.endsAt) - Date.parse(attempt.startedAt),
+    startedAtMs,
+    durationMs: Date.parse(attempt.endsAt) - startedAtMs,
     questionCount: 0,
     responseMarks: attempt.responseMarks,
-    clock: { ...createClock(reading), mode },
+    clock: { ...createClock(toServerReading(response, startedAtMs)), mode },
     changes: [],
     sentChangeCount: 0,
     visits: [],
@@ -131,8 +136,9 @@ function createLocalAttempt({ attempt, reading }: TimedAttempt, userId: string):
 }
 
 /** Merges the server's copy of a running attempt into the device's, creating that if needed. */
-export function adoptAttempt(response: TimedAttempt, userId: string): void {
-  const { attempt, reading } = response;
+export function adoptAttempt(response: Timed<Schemas['Attempt']>, userId: string): void {
+  const attempt = response.body;
+  const startedAtMs = Date.parse(attempt.startedAt);
   const { loadStatus, attempts } = useAttemptStore.getState();
   if (loadStatus !== 'ready') {
     throw new Error(`adoptAttempt requires loadStatus ready, received ${loadStatus}`);
@@ -140,7 +146,8 @@ export function adoptAttempt(response: TimedAttempt, userId: string): void {
   if (!attempts[attempt.id]) setAttempt(createLocalAttempt(response, userId));
   updateAttempt(attempt.id, (local) => ({
     ...mergeAnswers(local, attempt.answers),
-    clock: correctClock(local.clock, reading),
+    startedAtMs,
+    clock: correctClock(local.clock, toServerReading(response, startedAtMs)),
   }));
 }
 

@@ -8,7 +8,7 @@ export interface DeviceTime {
   monotonicMs: number;
 }
 
-export interface ClockCheckpoint {
+interface ClockCheckpoint {
   /** Time since the attempt's `startedAt`, when the device's wall clock read `wallMs`. */
   elapsedMs: number;
   wallMs: number;
@@ -23,15 +23,32 @@ export interface ExamClock extends ClockCheckpoint, DeviceTime {
   mode: 'confirmed' | 'suspended' | 'estimated';
 }
 
-/** A server response's elapsed time, with the device time at both ends of the request. */
-export interface ServerReading {
-  elapsedMs: number;
+interface RoundTrip {
   sentAt: DeviceTime;
   receivedAt: DeviceTime;
 }
 
+/** A response body with the device time at both ends of its request. */
+export type Timed<Body> = RoundTrip & { body: Body };
+
+/** The elapsed time that a server response reported. */
+type ServerReading = RoundTrip & { elapsedMs: number };
+
 export function readDeviceTime(): DeviceTime {
   return { wallMs: Date.now(), monotonicMs: Math.round(performance.now()) };
+}
+
+export async function timeRequest<Body>(send: () => Promise<Body>): Promise<Timed<Body>> {
+  const sentAt = readDeviceTime();
+  const body = await send();
+  return { body, sentAt, receivedAt: readDeviceTime() };
+}
+
+export function toServerReading(
+  { body, ...roundTrip }: Timed<{ serverTime: string }>,
+  startedAtMs: number,
+): ServerReading {
+  return { ...roundTrip, elapsedMs: Math.max(0, Date.parse(body.serverTime) - startedAtMs) };
 }
 
 function getLongestIntervalMs(start: DeviceTime, end: DeviceTime): number {

@@ -33,6 +33,8 @@ export interface LocalAttempt {
   userId: string;
   testId: string;
   title: string;
+  /** On the server's clock. */
+  startedAtMs: number;
   durationMs: number;
   /** 0 until the paper arrives. */
   questionCount: number;

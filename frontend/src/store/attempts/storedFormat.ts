@@ -16,6 +16,7 @@ const headerSchema = z.object({
   userId: z.string(),
   testId: z.string(),
   title: z.string(),
+  startedAtMs: z.number(),
   durationMs: z.number(),
   questionCount: z.number(),
   clock: z.object({ elapsedMs: z.number(), wallMs: z.number() }),
