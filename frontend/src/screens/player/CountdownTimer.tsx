@@ -9,7 +9,7 @@ import { showToast } from '@/lib/toast';
 import { useAttempt } from '@/store/attempts/attemptHooks';
 import { radii, spacing, useTheme } from '@/theme';
 
-import { getPhaseIndex } from './paperLayout';
+import { getPhaseIndex } from '@/components/attempt/paperLayout';
 import type { Player } from './playerActions';
 
 const WARNING_SEC = 5 * 60;

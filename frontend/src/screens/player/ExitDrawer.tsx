@@ -8,20 +8,13 @@ import { ConfirmDrawer } from '@/components/ui/ConfirmDrawer';
 import { Drawer } from '@/components/ui/Drawer';
 import { Text } from '@/components/ui/Text';
 import { navigateBack } from '@/lib/navigateBack';
-import { showToast } from '@/lib/toast';
 import { discardLocalAttempt } from '@/store/attempts/attemptLifecycle';
 
 type Props = { attemptId: string; isOpen: boolean; onClose: () => void };
 
 export function ExitDrawer({ attemptId, isOpen, onClose }: Props): ReactElement {
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const discard = useMutation({
-    mutationFn: () => discardLocalAttempt(attemptId),
-    onSuccess: () => {
-      showToast('Attempt discarded');
-      navigateBack();
-    },
-  });
+  const discard = useMutation({ mutationFn: () => discardLocalAttempt(attemptId) });
 
   function closeDrawers(): void {
     setIsConfirmingDiscard(false);

@@ -10,7 +10,7 @@ import type { AnswerValue } from '@/store/attempts/localAttempt';
 import { applyNumericKey, type NumericKey } from '@/store/attempts/numericInput';
 import { radii, spacing, useTheme } from '@/theme';
 
-import type { PlayerQuestion } from './paperLayout';
+import type { PlayerQuestion } from '@/components/attempt/paperLayout';
 import { changeValue, type Player } from './playerActions';
 
 type Props = { player: Player; question: PlayerQuestion };

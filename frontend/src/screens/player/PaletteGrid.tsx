@@ -13,7 +13,7 @@ import { PressableScale } from '@/components/ui/PressableScale';
 import { useAttempt } from '@/store/attempts/attemptHooks';
 import { layout, radii, spacing, useTheme } from '@/theme';
 
-import type { PlayerQuestion } from './paperLayout';
+import type { PlayerQuestion } from '@/components/attempt/paperLayout';
 
 type Props = {
   attemptId: string;

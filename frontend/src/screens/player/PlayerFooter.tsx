@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { spacing } from '@/theme';
 
-import { listOpenQuestions, type PlayerQuestion } from './paperLayout';
+import { listOpenQuestions, type PlayerQuestion } from '@/components/attempt/paperLayout';
 import { changeValue, leaveQuestion, openQuestion, type Player } from './playerActions';
 
 type Props = {

@@ -6,7 +6,7 @@ import { Screen } from '@/components/ui/Screen';
 
 import { ExitDrawer } from './ExitDrawer';
 import { PaletteGrid } from './PaletteGrid';
-import type { PlayerQuestion } from './paperLayout';
+import type { PlayerQuestion } from '@/components/attempt/paperLayout';
 import { openQuestion, type Player } from './playerActions';
 import { PlayerFooter } from './PlayerFooter';
 import { PlayerHeader } from './PlayerHeader';

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { questionTypeLabels } from '@/lib/labels';
 import { spacing } from '@/theme';
 
-import type { PlayerQuestion } from './paperLayout';
+import type { PlayerQuestion } from '@/components/attempt/paperLayout';
 
 type Props = { question: PlayerQuestion; questionCount: number };
 

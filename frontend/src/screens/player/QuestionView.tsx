@@ -11,7 +11,7 @@ import { useAttempt } from '@/store/attempts/attemptHooks';
 import { layout, spacing } from '@/theme';
 
 import { NumericAnswer } from './NumericAnswer';
-import type { PlayerQuestion } from './paperLayout';
+import type { PlayerQuestion } from '@/components/attempt/paperLayout';
 import { selectOption, type Player } from './playerActions';
 import { QuestionHeading } from './QuestionHeading';
 

@@ -6,7 +6,7 @@ import { usePaper } from '@/store/attempts/attemptHooks';
 import { updateAttempt } from '@/store/attempts/attemptStore';
 import type { LoadedPaper } from '@/store/attempts/paperFiles';
 
-import { createPaperLayout } from './paperLayout';
+import { createPaperLayout } from '@/components/attempt/paperLayout';
 import { PlayerFallback } from './PlayerFallback';
 import { PlayerNotice } from './PlayerNotice';
 import { PlayerView } from './PlayerView';

@@ -5,7 +5,7 @@ import { Tabs } from '@/components/ui/Tabs';
 import { Text } from '@/components/ui/Text';
 import { layout, spacing, useTheme } from '@/theme';
 
-import type { PaperTab, PlayerQuestion } from './paperLayout';
+import type { PaperTab, PlayerQuestion } from '@/components/attempt/paperLayout';
 import { openQuestion, type Player } from './playerActions';
 
 type Props = { player: Player; question: PlayerQuestion };

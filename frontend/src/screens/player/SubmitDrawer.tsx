@@ -19,7 +19,7 @@ import { updateAttempt } from '@/store/attempts/attemptStore';
 import { queueSubmission } from '@/store/attempts/localAttempt';
 import { spacing } from '@/theme';
 
-import type { PaperTab } from './paperLayout';
+import type { PaperTab } from '@/components/attempt/paperLayout';
 import type { Player } from './playerActions';
 
 type Props = { player: Player; phaseIndex: number; isOpen: boolean; onClose: () => void };

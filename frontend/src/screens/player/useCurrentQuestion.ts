@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 import { showToast } from '@/lib/toast';
 import { useAttempt } from '@/store/attempts/attemptHooks';
 
-import { getPhaseIndex, listOpenQuestions, type PlayerQuestion } from './paperLayout';
+import { getPhaseIndex, listOpenQuestions, type PlayerQuestion } from '@/components/attempt/paperLayout';
 import type { Player } from './playerActions';
 
 /** Returns the question last opened, or the first of the current phase once that one has closed. */

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { useAttempt } from '@/store/attempts/attemptHooks';
 
-import type { PlayerQuestion } from './paperLayout';
+import type { PlayerQuestion } from '@/components/attempt/paperLayout';
 import { openQuestion, pauseVisit, type Player } from './playerActions';
 
 /** Keeps a visit open while `question` is on screen. Pass undefined when none is. */

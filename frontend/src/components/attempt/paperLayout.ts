@@ -1,5 +1,6 @@
 import type { Schemas } from '@/api/types';
-import { groupSections } from '@/components/attempt/sectionGroups';
+
+import { groupSections } from './sectionGroups';
 
 export type PlayerQuestion = Schemas['PaperQuestion'] & {
   section: Schemas['PaperSection'];
