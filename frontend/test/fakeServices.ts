@@ -2,6 +2,7 @@ import type { Services } from '@/services';
 import type { TokenStorage } from '@/services/tokenStorage';
 
 import { FAKE_API_URL, fakeApi } from './fakeApi';
+import { createMemoryFileStorage } from './fakeFileStorage';
 
 function createMemoryTokenStorage(): TokenStorage {
   let storedToken: string | null = null;
@@ -17,5 +18,10 @@ function createMemoryTokenStorage(): TokenStorage {
 }
 
 export function createFakeServices(): Services {
-  return { apiUrl: FAKE_API_URL, fetch: fakeApi.fetch, tokenStorage: createMemoryTokenStorage() };
+  return {
+    apiUrl: FAKE_API_URL,
+    fetch: fakeApi.fetch,
+    fileStorage: createMemoryFileStorage(),
+    tokenStorage: createMemoryTokenStorage(),
+  };
 }

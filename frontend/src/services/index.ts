@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { FileStorage } from './fileStorage';
 import type { TokenStorage } from './tokenStorage';
 
 /** The dependencies that differ between the production entry, the dev entry and the tests. */
@@ -7,6 +8,7 @@ export interface Services {
   /** Base URL of the API server, without a trailing slash. */
   apiUrl: string;
   fetch: (request: Request) => Promise<Response>;
+  fileStorage: FileStorage;
   tokenStorage: TokenStorage;
   /** Further sign-in methods, rendered below the email form. */
   ExtraSignInOptions?: ComponentType;

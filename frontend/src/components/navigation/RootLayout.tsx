@@ -5,6 +5,7 @@ import { type ReactElement, useEffect } from 'react';
 import { startProfileRefresh } from '@/api/me';
 import { startReconnectionMonitor } from '@/api/reconnection';
 import { ToastHost } from '@/components/ui/ToastHost';
+import { startAttemptRuntime } from '@/store/attempts/attemptRuntime';
 import { restoreSession, useAuthStore } from '@/store/authStore';
 import { fontAssets } from '@/theme';
 
@@ -27,6 +28,7 @@ export function RootLayout(): ReactElement | null {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
   useEffect(() => startReconnectionMonitor(), []);
+  useEffect(() => startAttemptRuntime(), []);
   useEffect(() => (userId ? startProfileRefresh() : undefined), [userId]);
 
   if (!isReady) return null;

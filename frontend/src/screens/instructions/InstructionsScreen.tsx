@@ -19,7 +19,9 @@ export function InstructionsScreen(): ReactElement {
   const { testId } = useLocalSearchParams<{ testId: string }>();
   const query = useQuery(getTestQueryOptions(testId));
   const test = getVisibleData(query);
-  const isOnDevice = useOwnAttempts((attempts) => attempts.some((local) => local.testId === testId));
+  const isOnDevice = useOwnAttempts((attempts) =>
+    attempts.some((local) => local.testId === testId),
+  );
 
   return (
     <AttemptStorageGate title="Instructions">

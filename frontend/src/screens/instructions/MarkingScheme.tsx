@@ -12,7 +12,11 @@ import { radii, spacing, useTheme } from '@/theme';
 
 import { listSchemeNotes } from './instructionWording';
 
-export function MarkingScheme({ sections }: { sections: Schemas['SectionScheme'][] }): ReactElement {
+export function MarkingScheme({
+  sections,
+}: {
+  sections: Schemas['SectionScheme'][];
+}): ReactElement {
   return (
     <Card>
       {groupSections(sections).map((group, groupIndex) => (

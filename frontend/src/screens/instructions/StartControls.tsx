@@ -46,7 +46,9 @@ export function StartControls({ testId, test }: Props): ReactElement | null {
       {start.error && (
         <Banner
           tone="error"
-          title={isOfflineError(start.error) ? 'Starting needs a connection' : 'The test didn’t start'}
+          title={
+            isOfflineError(start.error) ? 'Starting needs a connection' : 'The test didn’t start'
+          }
           message={getErrorMessage(start.error)}
         />
       )}

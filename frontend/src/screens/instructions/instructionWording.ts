@@ -24,7 +24,9 @@ export function listSchemeNotes(section: Schemas['SectionScheme']): string[] {
 export function listPhases(test: Test): { title: string; sectionNames: string }[] {
   return test.phaseDurationsMin.map((durationMin, phaseIndex) => ({
     title: `Part ${phaseIndex + 1} · ${formatDuration(durationMin * 60)}`,
-    sectionNames: groupSections(test.sections.filter((section) => section.phaseIndex === phaseIndex))
+    sectionNames: groupSections(
+      test.sections.filter((section) => section.phaseIndex === phaseIndex),
+    )
       .map(({ name }) => name)
       .join(', '),
   }));

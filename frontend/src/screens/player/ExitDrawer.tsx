@@ -59,7 +59,9 @@ export function ExitDrawer({ attemptId, isOpen, onClose }: Props): ReactElement 
         {discard.error && (
           <Banner
             tone="error"
-            title={isOfflineError(discard.error) ? 'Discarding needs a connection' : 'Not discarded'}
+            title={
+              isOfflineError(discard.error) ? 'Discarding needs a connection' : 'Not discarded'
+            }
             message={getErrorMessage(discard.error)}
           />
         )}

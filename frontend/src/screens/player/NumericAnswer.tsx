@@ -67,7 +67,12 @@ function TypedNumber({ player, question }: Props): ReactElement {
     toDisplayText(getTypedText(answers[question.id]?.value)),
   );
   return (
-    <View accessible aria-live="polite" aria-label={`Your answer: ${text || 'empty'}`} style={styles.typed}>
+    <View
+      accessible
+      aria-live="polite"
+      aria-label={`Your answer: ${text || 'empty'}`}
+      style={styles.typed}
+    >
       {text ? (
         <Text variant="stat" isTabular>
           {text}

@@ -26,7 +26,12 @@ const CELL_SIZE = 50;
 const HORIZONTAL_INSET = 2 * (layout.gutter + spacing.sm);
 
 /** The legend and the cells. Each cell selects its own state, so an answer renders only one. */
-export function PaletteGrid({ attemptId, questions, currentQuestionId, onSelect }: Props): ReactElement {
+export function PaletteGrid({
+  attemptId,
+  questions,
+  currentQuestionId,
+  onSelect,
+}: Props): ReactElement {
   const gridWidth = Math.min(useWindowDimensions().width, layout.columnWidth) - HORIZONTAL_INSET;
   const columnCount = Math.floor(gridWidth / CELL_SIZE);
   return (
@@ -34,7 +39,10 @@ export function PaletteGrid({ attemptId, questions, currentQuestionId, onSelect 
       <CountedLegend attemptId={attemptId} questions={questions} />
       <Card style={styles.grid}>
         {questions.map((question) => (
-          <View key={question.id} style={[styles.column, { width: Math.floor(gridWidth / columnCount) }]}>
+          <View
+            key={question.id}
+            style={[styles.column, { width: Math.floor(gridWidth / columnCount) }]}
+          >
             <PaletteCell
               attemptId={attemptId}
               question={question}
@@ -48,7 +56,10 @@ export function PaletteGrid({ attemptId, questions, currentQuestionId, onSelect 
   );
 }
 
-function CountedLegend({ attemptId, questions }: Pick<Props, 'attemptId' | 'questions'>): ReactElement {
+function CountedLegend({
+  attemptId,
+  questions,
+}: Pick<Props, 'attemptId' | 'questions'>): ReactElement {
   const counts = useAttempt(attemptId, ({ answers }) => countPaletteStates(questions, answers));
   return <PaletteLegend counts={counts} />;
 }

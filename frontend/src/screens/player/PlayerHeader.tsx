@@ -37,7 +37,12 @@ export function PlayerHeader({ player, isPaperShown, onBack, onOpenPalette }: Pr
         <SyncStatus attemptId={player.attemptId} />
       </View>
       <CountdownTimer player={player} />
-      <IconButton icon={LayoutGrid} label="Question palette" variant="tint" onPress={onOpenPalette} />
+      <IconButton
+        icon={LayoutGrid}
+        label="Question palette"
+        variant="tint"
+        onPress={onOpenPalette}
+      />
     </View>
   );
 }

@@ -45,7 +45,11 @@ function renderFilesNotice(files: PaperFiles): ReactNode {
 /** The most urgent storage notice. It sits below the question, so it never moves an option. */
 export function PlayerNotice({ attemptId, files }: Props): ReactElement | null {
   const hasWriteFailed = useAttemptStore((state) => state.writeFailures[attemptId]);
-  const notice = hasWriteFailed ? <WriteFailureBanner attemptId={attemptId} /> : renderFilesNotice(files);
+  const notice = hasWriteFailed ? (
+    <WriteFailureBanner attemptId={attemptId} />
+  ) : (
+    renderFilesNotice(files)
+  );
   return notice ? <View style={styles.notice}>{notice}</View> : null;
 }
 

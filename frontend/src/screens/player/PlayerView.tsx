@@ -61,7 +61,9 @@ export function PlayerView({ player, notice }: Props): ReactElement | null {
         </>
       }
       footer={
-        !isPaperShown && <PlayerFooter player={player} question={question} onReachEnd={openPalette} />
+        !isPaperShown && (
+          <PlayerFooter player={player} question={question} onReachEnd={openPalette} />
+        )
       }
     >
       {isPaperShown ? (

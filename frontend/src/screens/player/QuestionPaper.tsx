@@ -8,7 +8,11 @@ import { TextLink } from '@/components/ui/TextLink';
 import { getOptionLetter } from '@/lib/labels';
 import { layout, spacing, useTheme } from '@/theme';
 
-import { listOpenQuestions, type PaperLayout, type PlayerQuestion } from '@/components/attempt/paperLayout';
+import {
+  listOpenQuestions,
+  type PaperLayout,
+  type PlayerQuestion,
+} from '@/components/attempt/paperLayout';
 import { QuestionHeading } from './QuestionHeading';
 
 type Props = {

@@ -25,7 +25,10 @@ type Props = { attemptId: string; loadedPaper: LoadedPaper };
 function PaperPlayer({ attemptId, loadedPaper }: Props): ReactElement {
   const { paper } = loadedPaper;
   // Effects depend on the identity of the player and of its questions.
-  const player = useMemo(() => ({ attemptId, layout: createPaperLayout(paper) }), [attemptId, paper]);
+  const player = useMemo(
+    () => ({ attemptId, layout: createPaperLayout(paper) }),
+    [attemptId, paper],
+  );
   const files = usePaperFiles(attemptId, loadedPaper);
   const { imageUris } = files;
   const getImageUri = useCallback((url: string) => imageUris[url], [imageUris]);

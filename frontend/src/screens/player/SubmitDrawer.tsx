@@ -29,7 +29,9 @@ export function SubmitDrawer({ player, phaseIndex, isOpen, onClose }: Props): Re
   const answeredCount = useAttempt(attemptId, ({ answers }) =>
     countAnswered(layout.questions, answers),
   );
-  const laterNames = layout.tabs.filter((tab) => tab.phaseIndex > phaseIndex).map(({ name }) => name);
+  const laterNames = layout.tabs
+    .filter((tab) => tab.phaseIndex > phaseIndex)
+    .map(({ name }) => name);
   const total = formatCount(layout.questions.length, 'question');
   return (
     <ConfirmDrawer

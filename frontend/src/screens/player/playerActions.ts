@@ -13,7 +13,11 @@ import {
   type LocalAttempt,
 } from '@/store/attempts/localAttempt';
 
-import { getPhaseIndex, type PaperLayout, type PlayerQuestion } from '@/components/attempt/paperLayout';
+import {
+  getPhaseIndex,
+  type PaperLayout,
+  type PlayerQuestion,
+} from '@/components/attempt/paperLayout';
 
 /** The attempt and the paper that a player shows. */
 export interface Player {

@@ -3,12 +3,17 @@ import { useEffect, useRef } from 'react';
 import { showToast } from '@/lib/toast';
 import { useAttempt } from '@/store/attempts/attemptHooks';
 
-import { getPhaseIndex, listOpenQuestions, type PlayerQuestion } from '@/components/attempt/paperLayout';
+import {
+  getPhaseIndex,
+  listOpenQuestions,
+  type PlayerQuestion,
+} from '@/components/attempt/paperLayout';
 import type { Player } from './playerActions';
 
 /** Returns the question last opened, or the first of the current phase once that one has closed. */
 export function useCurrentQuestion({ attemptId, layout }: Player): PlayerQuestion | undefined {
-  const phaseIndex = useAttempt(attemptId, ({ clock }) => getPhaseIndex(layout, clock.elapsedMs)) ?? 0;
+  const phaseIndex =
+    useAttempt(attemptId, ({ clock }) => getPhaseIndex(layout, clock.elapsedMs)) ?? 0;
   const currentQuestionId = useAttempt(attemptId, (attempt) => attempt.currentQuestionId);
 
   const previousPhaseIndex = useRef(phaseIndex);

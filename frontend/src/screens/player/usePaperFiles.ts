@@ -37,7 +37,11 @@ async function storeImages(
   const errors: unknown[] = [];
 
   async function downloadRemaining(): Promise<void> {
-    for (let url = missingUrls.shift(); url && getOwnAttempt(attemptId); url = missingUrls.shift()) {
+    for (
+      let url = missingUrls.shift();
+      url && getOwnAttempt(attemptId);
+      url = missingUrls.shift()
+    ) {
       try {
         await downloadImage(attemptId, url);
         await reportIfStored(url);

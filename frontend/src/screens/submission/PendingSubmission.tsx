@@ -24,7 +24,9 @@ export function PendingSubmission({ attemptId }: Props): ReactElement {
   return (
     <Screen
       header={<ScreenHeader title="Result" />}
-      footer={isStalled && <Button label="Try sending now" onPress={() => syncAttempt(attemptId)} />}
+      footer={
+        isStalled && <Button label="Try sending now" onPress={() => syncAttempt(attemptId)} />
+      }
     >
       {isStalled ? <ProvisionalResult attemptId={attemptId} /> : <SubmittingIndicator />}
     </Screen>
@@ -61,7 +63,11 @@ function ProvisionalResult({ attemptId }: Props): ReactElement {
   );
   if (!paper || !progress) return notice;
   return (
-    <ProvisionalReport title={paper.title} summary={summarizeAttempt(paper, progress)} notice={notice} />
+    <ProvisionalReport
+      title={paper.title}
+      summary={summarizeAttempt(paper, progress)}
+      notice={notice}
+    />
   );
 }
 

@@ -42,7 +42,7 @@ function lookUpMarks(table: Schemas['ResponseMarks'], value: AnswerValue): numbe
   if (value === null) return table.skippedMarks;
   const match =
     typeof value === 'string'
-      ? table.ranges.find(({ min, max }) => Number(min) <= Number(value) && Number(value) <= Number(max))
+      ? table.ranges.find(({ min, max }) => min <= Number(value) && Number(value) <= max)
       : table.choices.find(({ options }) => options.join() === value.join());
   return match?.marks ?? table.otherMarks;
 }

@@ -52,7 +52,7 @@ const responseMarksSchema = z.array(
     questionId: z.string(),
     skippedMarks: z.number(),
     choices: z.array(z.object({ options: z.array(z.number()), marks: z.number() })),
-    ranges: z.array(z.object({ min: z.string(), max: z.string(), marks: z.number() })),
+    ranges: z.array(z.object({ min: z.number(), max: z.number(), marks: z.number() })),
     otherMarks: z.number(),
   }),
 );

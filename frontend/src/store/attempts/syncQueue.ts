@@ -40,7 +40,10 @@ export async function syncAttempt(attemptId: string): Promise<void> {
   clearTimeout(retryTimers.get(attemptId));
   retryTimers.delete(attemptId);
   try {
-    while (await sendNextRequest(attemptId)) setFailureCount(attemptId, 0);
+    for (let request = sendNextRequest(attemptId); request; request = sendNextRequest(attemptId)) {
+      await request;
+      setFailureCount(attemptId, 0);
+    }
   } catch (error) {
     if (!isOfflineError(error)) logger.warn('Attempt sync failed', { attemptId, error });
     scheduleRetry(attemptId);

@@ -116,22 +116,19 @@ function selectRequest(attempt: LocalAttempt): SyncRequest | null {
   return answers.length + visits.length > 0 ? sendChanges : null;
 }
 
-/**
- * Sends the request that the attempt needs next, for its own user only. Resolves to false when it
- * needs none. Rejects on a failure that a retry may fix.
- */
-export async function sendNextRequest(attemptId: string): Promise<boolean> {
+/** Turns the server's final answers into state. Rethrows a failure that a retry may fix. */
+function handleFailure(attemptId: string, request: SyncRequest, error: unknown): void {
+  const refusal = error instanceof ApiError ? REFUSALS_BY_CODE[error.code] : undefined;
+  const isClosed = hasErrorCode(error, 'attemptExpired') || hasErrorCode(error, 'attemptSubmitted');
+  if (refusal && getOwnAttempt(attemptId)) refuseAttempt(attemptId, refusal);
+  else if (isClosed && request === sendChanges) queueLateSubmission(attemptId);
+  else throw error;
+}
+
+/** Sends the request that the attempt needs next, if any, and for its own user only. */
+export function sendNextRequest(attemptId: string): Promise<void> | null {
   const attempt = getOwnAttempt(attemptId);
   const request = attempt && selectRequest(attempt);
-  if (!request) return false;
-  try {
-    await request(attempt);
-  } catch (error) {
-    const refusal = error instanceof ApiError ? REFUSALS_BY_CODE[error.code] : undefined;
-    const isClosed = hasErrorCode(error, 'attemptExpired') || hasErrorCode(error, 'attemptSubmitted');
-    if (refusal && getOwnAttempt(attemptId)) refuseAttempt(attemptId, refusal);
-    else if (isClosed && request === sendChanges) queueLateSubmission(attemptId);
-    else throw error;
-  }
-  return true;
+  if (!request) return null;
+  return request(attempt).catch((error) => handleFailure(attemptId, request, error));
 }
