@@ -21,7 +21,7 @@ const OPENING_PATTERN = new RegExp(
 );
 const CLOSING_DELIMITERS: Record<string, string> = { $: '$', $$: '$$', '\\(': '\\)', '\\[': '\\]' };
 
-export interface SourceFormula {
+interface SourceFormula {
   /** The formula as typed, with its delimiters. */
   source: string;
   tex: string;

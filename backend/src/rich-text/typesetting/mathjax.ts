@@ -44,7 +44,7 @@ const MACROS = {
 
 const DEVANAGARI_PATTERN = /\p{sc=Devanagari}/u;
 
-export interface ConvertedTex {
+interface ConvertedTex {
   /** Holds an `svg` per breakable part and `mjx-break` elements between them. */
   container: LiteElement;
   label: string;

@@ -6,7 +6,7 @@ const FORMULA_SCALE = 1.1;
 /** Generous for the system fonts, so that an estimated width is rarely too small. */
 const CHARACTER_WIDTH_EM = 0.6;
 
-export type WordPart = RichTextInline | { type: 'segment'; segment: FormulaSegment };
+type WordPart = RichTextInline | { type: 'segment'; segment: FormulaSegment };
 
 /** Parts that stay on one line, such as a formula and the comma after it. */
 export type Word = { parts: WordPart[]; hasTrailingSpace: boolean };
