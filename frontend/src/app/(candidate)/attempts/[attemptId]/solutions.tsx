@@ -1,0 +1,1 @@
+export { SolutionsScreen as default } from '@/screens/solutions/SolutionsScreen';

@@ -1,0 +1,1 @@
+export { SeriesCatalogScreen as default } from '@/screens/series/SeriesCatalogScreen';

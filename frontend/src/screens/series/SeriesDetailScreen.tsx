@@ -1,0 +1,78 @@
+import { useQuery } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import { useState, type ReactElement } from 'react';
+
+import { getSeriesQueryOptions } from '@/api/series';
+import type { Schemas } from '@/api/types';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { getVisibleData } from '@/components/ui/queryState';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonList } from '@/components/ui/SkeletonList';
+import { formatPrice } from '@/lib/format';
+import { radii } from '@/theme';
+
+import { PaidSeriesDrawer } from './PaidSeriesDrawer';
+import { SeriesOverview } from './SeriesOverview';
+import { findNextTest } from './seriesStatus';
+import { SeriesTestList } from './SeriesTestList';
+
+export function SeriesDetailScreen(): ReactElement {
+  const { seriesId } = useLocalSearchParams<{ seriesId: string }>();
+  const query = useQuery(getSeriesQueryOptions(seriesId));
+  const [isPaidDrawerOpen, setIsPaidDrawerOpen] = useState(false);
+  const nextTest = findNextTest(getVisibleData(query)?.tests ?? []);
+
+  function openTest(test: Schemas['SeriesTest']): void {
+    // A running attempt can be finished even after a refund has locked the series.
+    if (test.isLocked && test.status !== 'inProgress') setIsPaidDrawerOpen(true);
+    else router.navigate(`/tests/${test.id}`);
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Series" />}
+      footer={
+        nextTest && (
+          <Button
+            label={nextTest.status === 'inProgress' ? 'Resume test' : 'Take the next test'}
+            onPress={() => openTest(nextTest)}
+          />
+        )
+      }
+      onRefresh={query.refetch}
+    >
+      <QueryView query={query} skeleton={<SeriesDetailSkeleton />}>
+        {(series) => (
+          <>
+            <SeriesOverview series={series} />
+            {series.isLocked && (
+              <Banner
+                tone="warning"
+                icon={Lock}
+                title="This is a paid series"
+                message={`One payment of ${formatPrice(series.priceInr)} unlocks every test.`}
+              />
+            )}
+            <SeriesTestList tests={series.tests} onOpenTest={openTest} />
+            <PaidSeriesDrawer series={series} isOpen={isPaidDrawerOpen} onClose={() => setIsPaidDrawerOpen(false)} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function SeriesDetailSkeleton(): ReactElement {
+  return (
+    <>
+      <Skeleton height={132} radius={radii.card} />
+      <Skeleton height={134} radius={radii.card} />
+      <SkeletonList rowCount={4} rowHeight={72} />
+    </>
+  );
+}
