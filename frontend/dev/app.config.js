@@ -6,7 +6,6 @@ module.exports = {
   slug: production.slug,
   scheme: production.scheme,
   platforms: [...production.platforms, 'web'],
-  icon: '../assets/icon.png',
   userInterfaceStyle: production.userInterfaceStyle,
   icon: '../assets/icon.png',
   android: { package: `${production.android.package}.dev` },
