@@ -7,6 +7,8 @@ export const WORDING_BY_CODE: Record<string, string> = {
   invalidCredentials: 'That email and password do not match an account.',
   emailTaken: 'This email already has an account. Sign in instead.',
   roleAlreadyChosen: 'This account is already set up with another role.',
+
+  attemptNotSubmitted: 'Solutions open after you submit the test.',
 };
 
 /** Covers the codes that have no wording of their own. */

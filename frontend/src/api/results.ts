@@ -6,5 +6,10 @@ export function getAttemptQueryOptions(id: string) {
 }
 
 export function getSolutionsQueryOptions(id: string) {
-  return api.queryOptions('get', '/attempts/{id}/solutions', { params: { path: { id } } }, NOT_PERSISTED);
+  return api.queryOptions(
+    'get',
+    '/attempts/{id}/solutions',
+    { params: { path: { id } } },
+    NOT_PERSISTED,
+  );
 }

@@ -18,12 +18,16 @@ export function DifficultQuestions({ attemptId, questions }: Props): ReactElemen
   if (questions.length === 0) return null;
 
   function openSolutions(params: { questionId: string } | { questionIds: string }): void {
-    router.navigate({ pathname: '/attempts/[attemptId]/solutions', params: { attemptId, ...params } });
+    router.navigate({
+      pathname: '/attempts/[attemptId]/solutions',
+      params: { attemptId, ...params },
+    });
   }
 
   const seeAllAction = {
     label: `See all ${questions.length}`,
-    onPress: () => openSolutions({ questionIds: questions.map((item) => item.questionId).join(',') }),
+    onPress: () =>
+      openSolutions({ questionIds: questions.map((item) => item.questionId).join(',') }),
   };
   return (
     <View style={styles.list}>

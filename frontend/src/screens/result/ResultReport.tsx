@@ -17,7 +17,10 @@ export function ResultReport({ attempt, result }: Props): ReactElement {
     <>
       <ScoreHero testTitle={attempt.testTitle} result={result} />
       {result.unrankedReason && (
-        <Banner title="This attempt is unranked" message={unrankedExplanations[result.unrankedReason]} />
+        <Banner
+          title="This attempt is unranked"
+          message={unrankedExplanations[result.unrankedReason]}
+        />
       )}
       {submissionNotice && <Banner tone="neutral" icon={Timer} {...submissionNotice} />}
       <ScoreBreakdown result={result} />

@@ -30,13 +30,22 @@ export function ResultScreen(): ReactElement {
 
   return (
     <Screen
-      header={<ScreenHeader title="Result" trailing={visibleAttempt && <ShareButton attempt={visibleAttempt} />} />}
+      header={
+        <ScreenHeader
+          title="Result"
+          trailing={visibleAttempt && <ShareButton attempt={visibleAttempt} />}
+        />
+      }
       footer={visibleAttempt?.result && <ResultActions attempt={visibleAttempt} />}
       onRefresh={query.refetch}
     >
       <QueryView query={query} skeleton={<ResultSkeleton />}>
         {(attempt) =>
-          attempt.result ? <ResultReport attempt={attempt} result={attempt.result} /> : <MissingResult attempt={attempt} />
+          attempt.result ? (
+            <ResultReport attempt={attempt} result={attempt.result} />
+          ) : (
+            <MissingResult attempt={attempt} />
+          )
         }
       </QueryView>
     </Screen>
@@ -76,7 +85,9 @@ function MissingResult({ attempt }: AttemptProps): ReactElement {
     <EmptyState
       illustration="tests"
       title={isRunning ? 'This test is still running' : 'You discarded this attempt'}
-      message={isRunning ? 'Your result appears once you submit it.' : 'A discarded attempt has no result.'}
+      message={
+        isRunning ? 'Your result appears once you submit it.' : 'A discarded attempt has no result.'
+      }
       action={{
         label: isRunning ? 'Resume test' : 'Take the test again',
         onPress: () => router.replace(`/tests/${attempt.testId}`),

@@ -29,7 +29,11 @@ export function ScoreHero({ testTitle, result }: Props): ReactElement {
         progress={result.score / result.maxScore}
         label={`Score: ${score} of ${maxScore}`}
       >
-        <Text variant={score.length > MAX_LARGE_SCORE_LENGTH ? 'heroTitle' : 'score'} color="onHero" isTabular>
+        <Text
+          variant={score.length > MAX_LARGE_SCORE_LENGTH ? 'heroTitle' : 'score'}
+          color="onHero"
+          isTabular
+        >
           {score}
         </Text>
         <Text variant="caption" color="onHeroMuted" maxFontSizeMultiplier={MAX_RING_SCALE}>
@@ -51,7 +55,15 @@ export function ScoreHero({ testTitle, result }: Props): ReactElement {
   );
 }
 
-function Standing({ label, value, cohort }: { label: string; value: string; cohort: string }): ReactElement {
+function Standing({
+  label,
+  value,
+  cohort,
+}: {
+  label: string;
+  value: string;
+  cohort: string;
+}): ReactElement {
   return (
     <View accessible aria-label={`${label}: ${value} ${cohort}`}>
       <Text variant="caption" color="onHeroMuted">
@@ -70,7 +82,13 @@ function Standing({ label, value, cohort }: { label: string; value: string; coho
 }
 
 const styles = StyleSheet.create({
-  hero: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
+  hero: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+  },
   facts: { flexGrow: 1, gap: 6 },
   figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
 });

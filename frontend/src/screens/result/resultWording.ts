@@ -14,10 +14,14 @@ export const unrankedExplanations: Record<NonNullable<AttemptResult['unrankedRea
 export const submissionNotices: Partial<
   Record<AttemptResult['submissionKind'], { title: string; message: string }>
 > = {
-  timer: { title: 'Time ran out', message: 'We submitted the test with the answers you had given.' },
+  timer: {
+    title: 'Time ran out',
+    message: 'We submitted the test with the answers you had given.',
+  },
   server: {
     title: 'Submitted when time ran out',
-    message: 'If you answered offline on another phone, connect it within 7 days to add those answers.',
+    message:
+      'If you answered offline on another phone, connect it within 7 days to add those answers.',
   },
 };
 
@@ -50,7 +54,9 @@ export function buildShareMessage(testTitle: string, result: AttemptResult): str
     `I scored ${formatNumber(result.score)} of ${formatNumber(result.maxScore)} in ${testTitle} on Kasoti.`,
   ];
   if (result.isRanked) {
-    sentences.push(`Rank ${formatNumber(result.rank)} among ${formatCount(result.rankedCount, 'student')}.`);
+    sentences.push(
+      `Rank ${formatNumber(result.rank)} among ${formatCount(result.rankedCount, 'student')}.`,
+    );
   }
   if (result.accuracy !== null) sentences.push(`Accuracy ${formatPercent(result.accuracy)}.`);
   return sentences.join(' ');

@@ -21,7 +21,9 @@ export function DifficultyMixBar({ mix }: { mix: Schemas['DifficultyMix'] }): Re
 
   // The no-break space keeps a percentage on the line of its level.
   const summary = shares
-    .map(({ difficulty, percent }) => `${percent}%\u00A0${difficultyLabels[difficulty].toLowerCase()}`)
+    .map(
+      ({ difficulty, percent }) => `${percent}%\u00A0${difficultyLabels[difficulty].toLowerCase()}`,
+    )
     .join(' · ');
   return (
     <View style={styles.container}>
@@ -29,7 +31,10 @@ export function DifficultyMixBar({ mix }: { mix: Schemas['DifficultyMix'] }): Re
         {shares.map(({ difficulty, percent }) => (
           <View
             key={difficulty}
-            style={[styles.segment, { flexGrow: percent, backgroundColor: colors[segmentColors[difficulty]] }]}
+            style={[
+              styles.segment,
+              { flexGrow: percent, backgroundColor: colors[segmentColors[difficulty]] },
+            ]}
           />
         ))}
       </View>

@@ -66,7 +66,9 @@ export function SeriesCatalogScreen(): ReactElement {
         query={query}
         getKey={(series) => series.id}
         renderItem={(series) => <SeriesCard series={series} isExamShown={exam === 'all'} />}
-        skeleton={[0, 1, 2].map((index) => <SeriesCardSkeleton key={index} />)}
+        skeleton={[0, 1, 2].map((index) => (
+          <SeriesCardSkeleton key={index} />
+        ))}
         empty={
           <EmptyCatalog
             filter={filter}

@@ -59,7 +59,11 @@ export function SeriesDetailScreen(): ReactElement {
               />
             )}
             <SeriesTestList tests={series.tests} onOpenTest={openTest} />
-            <PaidSeriesDrawer series={series} isOpen={isPaidDrawerOpen} onClose={() => setIsPaidDrawerOpen(false)} />
+            <PaidSeriesDrawer
+              series={series}
+              isOpen={isPaidDrawerOpen}
+              onClose={() => setIsPaidDrawerOpen(false)}
+            />
           </>
         )}
       </QueryView>

@@ -22,8 +22,13 @@ export function JumpGrid({ entries, currentIndex, onSelect }: Props): ReactEleme
   const { tones, colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const gridWidth = Math.min(width, layout.columnWidth) - 2 * layout.gutter;
-  const columnCount = Math.max(1, Math.floor(gridWidth / (MIN_CELL_WIDTH * Math.max(1, fontScale))));
-  const cellSize: ViewStyle = { width: Math.floor((gridWidth + spacing.sm) / columnCount) - spacing.sm };
+  const columnCount = Math.max(
+    1,
+    Math.floor(gridWidth / (MIN_CELL_WIDTH * Math.max(1, fontScale))),
+  );
+  const cellSize: ViewStyle = {
+    width: Math.floor((gridWidth + spacing.sm) / columnCount) - spacing.sm,
+  };
   const currentId = entries[currentIndex]?.question.id;
 
   return groupBySection(entries).map((group, groupIndex) => (

@@ -23,10 +23,16 @@ export function ReviewedAnswer({ entry, glyphs }: Props): ReactElement {
       <View style={styles.values}>
         <NumericValue
           label="Your answer"
-          value={typeof response.value === 'string' ? formatDecimal(response.value) : 'Not answered'}
+          value={
+            typeof response.value === 'string' ? formatDecimal(response.value) : 'Not answered'
+          }
           tone={outcomeTones[response.outcome]}
         />
-        <NumericValue label="Correct answer" value={formatNumericKey(question.numericRanges)} tone="success" />
+        <NumericValue
+          label="Correct answer"
+          value={formatNumericKey(question.numericRanges)}
+          tone="success"
+        />
       </View>
     );
   }
@@ -47,7 +53,15 @@ export function ReviewedAnswer({ entry, glyphs }: Props): ReactElement {
   );
 }
 
-function NumericValue({ label, value, tone }: { label: string; value: string; tone: Tone }): ReactElement {
+function NumericValue({
+  label,
+  value,
+  tone,
+}: {
+  label: string;
+  value: string;
+  tone: Tone;
+}): ReactElement {
   return (
     <View accessible aria-label={`${label}: ${value}`} style={styles.value}>
       <Card tone={tone} style={styles.valueCard}>

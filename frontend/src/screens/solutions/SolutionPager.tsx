@@ -52,7 +52,11 @@ export function SolutionPager({ browser }: { browser: SolutionBrowser }): ReactE
         isDisabled={!nextId}
         onPress={() => nextId && selectQuestion(nextId)}
       />
-      <Drawer title="Jump to a question" isOpen={isDrawerOpen} onClose={() => setIsDrawerOpen(false)}>
+      <Drawer
+        title="Jump to a question"
+        isOpen={isDrawerOpen}
+        onClose={() => setIsDrawerOpen(false)}
+      >
         <JumpGrid entries={entries} currentIndex={currentIndex} onSelect={jumpToQuestion} />
       </Drawer>
     </View>

@@ -47,7 +47,10 @@ export function SolutionView({ entry, glyphs }: Props): ReactElement {
             unit={`/ ${formatNumber(question.marksCorrect)}`}
             tone={outcomeTones[response.outcome]}
           />
-          <StatTile label="Your time" value={response.visited ? formatClock(response.timeSec) : 'Not opened'} />
+          <StatTile
+            label="Your time"
+            value={response.visited ? formatClock(response.timeSec) : 'Not opened'}
+          />
         </StatGrid>
         {outcomeExplanation && (
           <Text variant="meta" color="textSecondary">
@@ -72,7 +75,10 @@ function SolutionHeading({ entry: { question, response } }: Pick<Props, 'entry'>
         </Text>
         <View style={styles.badges}>
           {response.marked && <Badge label="Marked" tone="accent" icon={Flag} />}
-          <Badge label={difficultyLabels[question.difficulty]} tone={difficultyTones[question.difficulty]} />
+          <Badge
+            label={difficultyLabels[question.difficulty]}
+            tone={difficultyTones[question.difficulty]}
+          />
           <Badge label={outcomeLabels[response.outcome]} tone={outcomeTones[response.outcome]} />
         </View>
       </View>

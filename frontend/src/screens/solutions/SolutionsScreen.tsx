@@ -45,7 +45,9 @@ export function SolutionsScreen(): ReactElement {
       header={
         <>
           <ScreenHeader title="Solutions" />
-          {solutions && <ChipRow options={browser.filterOptions} value={filter} onChange={selectFilter} />}
+          {solutions && (
+            <ChipRow options={browser.filterOptions} value={filter} onChange={selectFilter} />
+          )}
         </>
       }
       footer={entry && <SolutionPager browser={browser} />}

@@ -5,10 +5,14 @@ import type { SolutionEntry } from './solutionEntries';
 type OptionReview = { state: OptionState; note?: string };
 
 /** Compares one option with the key. The marks come from the server, never from this comparison. */
-export function reviewOption({ question, response }: SolutionEntry, optionIndex: number): OptionReview {
+export function reviewOption(
+  { question, response }: SolutionEntry,
+  optionIndex: number,
+): OptionReview {
   const isChosen = Array.isArray(response.value) && response.value.includes(optionIndex);
   const isInKey = question.correctOptions.includes(optionIndex);
-  if (isInKey) return { state: 'correct', note: isChosen ? 'Your answer · Correct' : 'Correct answer' };
+  if (isInKey)
+    return { state: 'correct', note: isChosen ? 'Your answer · Correct' : 'Correct answer' };
   if (!isChosen) return { state: 'idle' };
   return { state: response.outcome === 'wrong' ? 'wrong' : 'selected', note: 'Your answer' };
 }
@@ -21,6 +25,8 @@ export function formatDecimal(value: string | number): string {
 /** `5`, `1.2 to 1.3`, `−2 or 2`. */
 export function formatNumericKey(ranges: SolutionEntry['question']['numericRanges']): string {
   return ranges
-    .map(({ min, max }) => (min === max ? formatDecimal(min) : `${formatDecimal(min)} to ${formatDecimal(max)}`))
+    .map(({ min, max }) =>
+      min === max ? formatDecimal(min) : `${formatDecimal(min)} to ${formatDecimal(max)}`,
+    )
     .join(' or ');
 }

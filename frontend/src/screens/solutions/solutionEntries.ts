@@ -19,7 +19,9 @@ const filterPredicates: Record<SolutionFilter, (entry: SolutionEntry) => boolean
 };
 
 export function listEntries({ questions, responses }: Schemas['Solutions']): SolutionEntry[] {
-  const responseByQuestionId = new Map(responses.map((response) => [response.questionId, response]));
+  const responseByQuestionId = new Map(
+    responses.map((response) => [response.questionId, response]),
+  );
   return questions.flatMap((question) => {
     const response = responseByQuestionId.get(question.id);
     return response ? [{ question, response }] : [];

@@ -37,7 +37,10 @@ export function useSolutionBrowser(solutions: Schemas['Solutions'] | undefined):
   const paperEntries = solutions ? listEntries(solutions) : [];
   const restrictedEntries = restrictEntries(paperEntries, params.questionIds?.split(',') ?? []);
   const entries = filterEntries(restrictedEntries, filter);
-  const currentIndex = Math.max(0, entries.findIndex(({ question }) => question.id === selectedId));
+  const currentIndex = Math.max(
+    0,
+    entries.findIndex(({ question }) => question.id === selectedId),
+  );
 
   function selectFilter(nextFilter: SolutionFilter): void {
     setFilter(nextFilter);
@@ -58,7 +61,11 @@ export function useSolutionBrowser(solutions: Schemas['Solutions'] | undefined):
     selectQuestion: setSelectedId,
     restriction:
       restrictedEntries.length < paperEntries.length
-        ? { shownCount: restrictedEntries.length, totalCount: paperEntries.length, clear: clearRestriction }
+        ? {
+            shownCount: restrictedEntries.length,
+            totalCount: paperEntries.length,
+            clear: clearRestriction,
+          }
         : null,
   };
 }

@@ -11,7 +11,9 @@ const RESULT_URL = '/attempts/attempt-1/result';
 const retake = { isRanked: false, unrankedReason: 'retake' } as const;
 
 async function openResult(overrides: Partial<Schemas['AttemptResult']> = {}): Promise<void> {
-  fakeApi.on('get', '/attempts/{id}', () => buildSubmittedAttempt({ result: buildResult(overrides) }));
+  fakeApi.on('get', '/attempts/{id}', () =>
+    buildSubmittedAttempt({ result: buildResult(overrides) }),
+  );
   await renderApp({ url: RESULT_URL });
   await screen.findByText('Laws of Motion');
 }
@@ -77,7 +79,15 @@ describe('Result', () => {
     fakeApi.on('get', '/attempts/{id}/solutions', () => buildSolutions([{}, {}, {}]));
     await openResult({
       difficultQuestions: [
-        { questionId: 'question-3', number: 3, sectionName: 'Physics', topicName: 'Friction', excerpt: 'A ladder rests on a wall', outcome: 'wrong', marks: -1 },
+        {
+          questionId: 'question-3',
+          number: 3,
+          sectionName: 'Physics',
+          topicName: 'Friction',
+          excerpt: 'A ladder rests on a wall',
+          outcome: 'wrong',
+          marks: -1,
+        },
       ],
     });
     fireEvent.press(screen.getByText('A ladder rests on a wall'));
@@ -85,7 +95,9 @@ describe('Result', () => {
   });
 
   it('explains that a discarded attempt has no result', async () => {
-    fakeApi.on('get', '/attempts/{id}', () => buildSubmittedAttempt({ status: 'abandoned', result: null }));
+    fakeApi.on('get', '/attempts/{id}', () =>
+      buildSubmittedAttempt({ status: 'abandoned', result: null }),
+    );
     await renderApp({ url: RESULT_URL });
     expect(await screen.findByText('You discarded this attempt')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Solutions' })).toBeNull();

@@ -16,7 +16,9 @@ async function openCatalog(url: string = '/series'): Promise<void> {
 }
 
 async function expectLastQuery(expectedQuery: Record<string, string>): Promise<void> {
-  await waitFor(() => expect(fakeApi.getRequests('get', '/series').at(-1)?.query).toEqual(expectedQuery));
+  await waitFor(() =>
+    expect(fakeApi.getRequests('get', '/series').at(-1)?.query).toEqual(expectedQuery),
+  );
 }
 
 describe('a series card', () => {

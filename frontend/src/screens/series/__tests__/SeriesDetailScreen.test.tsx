@@ -6,9 +6,15 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { invalidatePaths } from '@/api/queryClient';
 import type { Schemas } from '@/api/types';
 
-const completedTest = buildSeriesTest({ status: 'completed', lastAttemptId: 'attempt-1', lastScore: 44 });
+const completedTest = buildSeriesTest({
+  status: 'completed',
+  lastAttemptId: 'attempt-1',
+  lastScore: 44,
+});
 
-async function openSeries(overrides: Partial<Schemas['SeriesDetail']>): ReturnType<typeof renderApp> {
+async function openSeries(
+  overrides: Partial<Schemas['SeriesDetail']>,
+): ReturnType<typeof renderApp> {
   fakeApi.on('get', '/series/{id}', () => buildSeries(overrides));
   const app = await renderApp({ url: '/series/series-1' });
   await screen.findByText('Mechanics, by chapter');
@@ -62,7 +68,11 @@ describe('Series detail', () => {
   });
 
   it('filters the tests by difficulty', async () => {
-    const difficultTest = buildSeriesTest({ id: 'test-2', title: 'Rotation', difficulty: 'difficult' });
+    const difficultTest = buildSeriesTest({
+      id: 'test-2',
+      title: 'Rotation',
+      difficulty: 'difficult',
+    });
     await openSeries({ tests: [buildSeriesTest(), difficultTest] });
     fireEvent.press(screen.getByRole('radio', { name: 'Difficult 1' }));
     expect(screen.getByText('Rotation')).toBeOnTheScreen();

@@ -40,7 +40,10 @@ describe('a solution', () => {
 
   it('labels a partial answer and tells chosen options from missed ones', async () => {
     await openSolutions([
-      { question: { type: 'multiMCQ', correctOptions: [0, 3] }, response: { value: [0], outcome: 'partial', marks: 1 } },
+      {
+        question: { type: 'multiMCQ', correctOptions: [0, 3] },
+        response: { value: [0], outcome: 'partial', marks: 1 },
+      },
     ]);
     expect(screen.getByText('Partly correct')).toBeOnTheScreen();
     expect(screen.getByLabelText('Option A: 1 N. Your answer · Correct')).toBeOnTheScreen();
@@ -48,8 +51,13 @@ describe('a solution', () => {
   });
 
   it('shows a numeric answer beside every accepted range', async () => {
-    const numericRanges = [{ min: -2, max: -2 }, { min: 1.2, max: 1.3 }];
-    await openSolutions([{ question: { type: 'numeric', options: [], numericRanges }, response: { value: '1.25' } }]);
+    const numericRanges = [
+      { min: -2, max: -2 },
+      { min: 1.2, max: 1.3 },
+    ];
+    await openSolutions([
+      { question: { type: 'numeric', options: [], numericRanges }, response: { value: '1.25' } },
+    ]);
     expect(screen.getByLabelText('Your answer: 1.25')).toBeOnTheScreen();
     expect(screen.getByLabelText('Correct answer: −2 or 1.2 to 1.3')).toBeOnTheScreen();
   });
