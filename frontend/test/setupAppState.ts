@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup, configure } from '@testing-library/react-native';
 
 import { clearQueryCache } from '@/api/cachePersistence';
+import { logger } from '@/lib/logger';
 import { setServices } from '@/services';
 import { useAuthStore } from '@/store/authStore';
 import { useConnectivityStore } from '@/store/connectivityStore';
@@ -13,6 +14,8 @@ configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(() => {
   setServices(createFakeServices());
+  // Tests cause the failures that are logged as warnings.
+  jest.spyOn(logger, 'warn').mockImplementation();
 });
 
 afterEach(async () => {

@@ -1,10 +1,10 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GradientFill } from '@/components/ui/GradientFill';
-import { gradients, layout, radii, spacing, useTheme } from '@/theme';
+import { layout, radii, spacing, useTheme } from '@/theme';
 
 import { HeroStatusBar } from './HeroStatusBar';
 
@@ -24,20 +24,26 @@ export function HeroSheetScreen({
 }: HeroSheetScreenProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const [heroHeight, setHeroHeight] = useState(0);
   const paddingBottom = spacing.xxl + (hasTabBar ? 0 : insets.bottom);
 
   return (
-    <View style={[styles.screen, { backgroundColor: colors.background }]}>
+    <View style={[styles.screen, { backgroundColor: colors.background, paddingTop: insets.top }]}>
       <HeroStatusBar />
-      <View style={{ height: insets.top, backgroundColor: gradients.hero[0] }} />
+      {/* The band stays behind the status bar while the sheet scrolls over it. */}
+      <View style={[styles.band, { height: insets.top + heroHeight + radii.drawer }]}>
+        <GradientFill />
+      </View>
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         bounces={false}
       >
-        <View style={styles.band}>
-          <GradientFill />
-          <View style={styles.column}>{hero}</View>
+        <View
+          style={styles.column}
+          onLayout={(event) => setHeroHeight(event.nativeEvent.layout.height)}
+        >
+          {hero}
         </View>
         <View style={[styles.sheet, { backgroundColor: colors.background, paddingBottom }]}>
           <View style={[styles.column, styles.content]}>{children}</View>
@@ -48,10 +54,9 @@ export function HeroSheetScreen({
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  band: { paddingBottom: radii.drawer, overflow: 'hidden' },
+  screen: { flex: 1, overflow: 'hidden' },
+  band: { position: 'absolute', top: 0, left: 0, right: 0 },
   sheet: {
-    marginTop: -radii.drawer,
     paddingTop: spacing.xxl,
     borderTopLeftRadius: radii.drawer,
     borderTopRightRadius: radii.drawer,

@@ -53,7 +53,7 @@ export function RegisterScreen(): ReactElement {
       header={<ScreenHeader title="Create an account" />}
       footer={<Button label="Create account" isLoading={isSubmitting} onPress={() => submit()} />}
     >
-      <Text variant="title">Your first test is a minute away</Text>
+      <Text variant="title">Welcome to Kasoti</Text>
       {errors.root?.server?.message && <Banner tone="error" title={errors.root.server.message} />}
       <FormTextField
         control={form.control}

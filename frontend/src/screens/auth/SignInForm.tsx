@@ -73,7 +73,7 @@ export function SignInForm(): ReactElement {
         />
       ) : (
         <View style={styles.registrationPrompt}>
-          <Text variant="row" color="textMuted">
+          <Text variant="meta" color="textMuted">
             New here?
           </Text>
           <TextLink label="Create an account" onPress={openRegistration} />

@@ -7,11 +7,12 @@ import { completeOnboarding } from '@/api/me';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Wizard } from '@/components/ui/Wizard';
+import { EXAM_CHOICES } from '@/lib/examChoices';
 import { playHaptic } from '@/lib/haptics';
 import { useCurrentUser } from '@/store/authStore';
 
 import { ChoiceList } from './ChoiceList';
-import { CLASS_CHOICES, EXAM_CHOICES, ROLE_CHOICES } from './onboardingChoices';
+import { CLASS_CHOICES, ROLE_CHOICES } from './onboardingChoices';
 import { useOnboardingDraft } from './onboardingDraftStore';
 import { OnboardingReview } from './OnboardingReview';
 import { canLeaveStep, getNextLabel, getStepWording, STEPS, toOnboarding } from './onboardingSteps';

@@ -32,7 +32,7 @@ export function PickerRow<Value extends string>({
       <ListRow
         icon={icon}
         title={title}
-        value={value ? labels[value] : 'Not chosen'}
+        subtitle={value ? labels[value] : 'Not chosen'}
         trailing={
           isSaving ? <ActivityIndicator aria-label="Saving" color={colors.accentText} /> : undefined
         }

@@ -32,7 +32,7 @@ export function ProfileDetailRows(): ReactElement {
       <ListRow
         icon={UserRound}
         title="Name"
-        value={user.displayName}
+        subtitle={user.displayName}
         onPress={() => router.push('/edit-name')}
       />
       <PickerRow

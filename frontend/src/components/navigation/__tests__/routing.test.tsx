@@ -49,11 +49,16 @@ describe('routing', () => {
     expect(await screen.findByText('You were signed out')).toBeOnTheScreen();
   });
 
-  it('leads from an unknown link back to the start', async () => {
-    await renderApp({ url: '/no/such/page' });
+  it.each([
+    ['/', buildUser()],
+    ['/profile', buildUser({ role: 'mentor' })],
+    ['/onboarding', buildNewUser()],
+    ['/sign-in', null],
+  ])("leads from an unknown link to the user's start at %s", async (expectedPathname, user) => {
+    const app = await renderApp({ url: '/no/such/page', user });
 
     fireEvent.press(screen.getByRole('button', { name: 'Go to the start' }));
 
-    expect(await screen.findByRole('heading', { name: 'Asha' })).toBeOnTheScreen();
+    expect(app.getPathname()).toBe(expectedPathname);
   });
 });

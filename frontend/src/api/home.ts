@@ -1,0 +1,3 @@
+import { api } from './client';
+
+export const homeQueryOptions = api.queryOptions('get', '/home');

@@ -1,0 +1,34 @@
+import { scaleLinear } from 'd3-scale';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Polyline } from 'react-native-svg';
+
+import { useTheme } from '@/theme';
+
+const WIDTH = 96;
+const HEIGHT = 32;
+const STROKE_WIDTH = 2;
+
+/** A trend line without axes. It is hidden from screen readers: state the trend in text beside it. */
+export function Sparkline({ values }: { values: number[] }): ReactElement {
+  const { colors } = useTheme();
+  const toX = scaleLinear([0, values.length - 1], [STROKE_WIDTH, WIDTH - STROKE_WIDTH]);
+  const toY = scaleLinear(
+    [Math.min(...values), Math.max(...values)],
+    [HEIGHT - STROKE_WIDTH, STROKE_WIDTH],
+  );
+  return (
+    <View aria-hidden>
+      <Svg width={WIDTH} height={HEIGHT}>
+        <Polyline
+          points={values.map((value, index) => `${toX(index)},${toY(value)}`).join(' ')}
+          fill="none"
+          stroke={colors.accentText}
+          strokeWidth={STROKE_WIDTH}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
+    </View>
+  );
+}
