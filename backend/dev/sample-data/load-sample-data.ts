@@ -6,9 +6,11 @@ import type { User } from '../../src/users/users.schemas.js';
 import type { FakeClock } from '../fake-clock.js';
 import { createTestLogins } from '../test-logins.js';
 import { generateContent } from './generate-content.js';
+import { loadAttempts, type SampleAttempt } from './load-attempts.js';
 import { loadCatalog, type SampleTest } from './load-catalog.js';
 import { loadCohort } from './load-cohort.js';
 import { loadQuestions, type SampleQuestion } from './load-questions.js';
+import { scheduleCohortAttempts, scheduleTestStudentAttempts } from './schedule-attempts.js';
 
 /** What the load stored, for the sample data of other features to refer to. */
 export interface SampleData {
@@ -16,12 +18,14 @@ export interface SampleData {
   cohort: User[];
   questions: SampleQuestion[];
   tests: SampleTest[];
+  /** Oldest first. */
+  attempts: SampleAttempt[];
 }
 
 const CONTENT_AGE_MS = 60 * DAY_MS;
 
 /**
- * Loads model-written content and a cohort through the services of `app`, which must
+ * Loads model-written content and eight weeks of attempts through the services of `app`, which must
  * use `clock`. The history ends at the clock's initial time, and the clock is left there.
  */
 export async function loadSampleData(
@@ -37,6 +41,10 @@ export async function loadSampleData(
   const storedQuestions = await loadQuestions(app, content);
   const tests = await loadCatalog(app, content, storedQuestions);
 
+  const attempts = await loadAttempts(app, clock, [
+    ...scheduleTestStudentAttempts(testLogins.student, tests, now),
+    ...cohort.flatMap((student) => scheduleCohortAttempts(student, tests, now)),
+  ]);
   clock.setTime(now);
-  return { testLogins, cohort, questions: [...storedQuestions.values()], tests };
+  return { testLogins, cohort, questions: [...storedQuestions.values()], tests, attempts };
 }

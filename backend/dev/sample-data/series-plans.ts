@@ -79,8 +79,8 @@ function planSections(subjects: Subject[], ...patterns: SectionPattern[]): Secti
 function planChapterTest(name: Subject, topic: SampleTopic): TestPlan {
   return {
     title: topic.chapter,
-    durationMin: 20,
-    sections: [{ ...createSinglePattern(8), name, topics: [topic] }],
+    durationMin: 25,
+    sections: [{ ...createSinglePattern(10), name, topics: [topic] }],
   };
 }
 
