@@ -15,7 +15,11 @@ import { Roles } from '../common/http/access.js';
 import { AcceptsFile, createDownload, ReturnsFile } from '../common/http/file-routes.js';
 import { IdParam, Returns, ReturnsNoContent } from '../common/http/route-decorators.js';
 import { type Page, type PageQuery, pageQuerySchema } from '../common/pagination.js';
-import { withUploadedFile } from '../common/table-files/uploaded-file.js';
+import {
+  type UploadQuery,
+  uploadQuerySchema,
+  withUploadedFile,
+} from '../common/table-files/uploaded-file.js';
 import { ImportReportsService } from './import-reports.service.js';
 import {
   type ImportOptions,
@@ -41,8 +45,11 @@ export class QuestionImportsController {
   @Post()
   @AcceptsFile()
   @Returns(questionImportSchema, HttpStatus.CREATED)
-  uploadFile(@Req() request: FastifyRequest): Promise<QuestionImport> {
-    return withUploadedFile(request, (file) => this.importsService.stageFile(file));
+  uploadFile(
+    @Req() request: FastifyRequest,
+    @Query({ schema: uploadQuerySchema }) query: UploadQuery,
+  ): Promise<QuestionImport> {
+    return withUploadedFile(request, query, (file) => this.importsService.stageFile(file));
   }
 
   @Get()

@@ -18,8 +18,9 @@ export interface TableHeader<Column extends string> {
 }
 
 /** Drops case, white space, punctuation and a note in parentheses: `Option (A)` is `optiona`. */
-export function normalizeName(name: string): string {
+function normalizeName(name: string): string {
   return name
+    .normalize('NFKC')
     .toLowerCase()
     .replace(/\([^)]{2,}\)/g, '')
     .replace(/[^\p{L}\p{N}]/gu, '');

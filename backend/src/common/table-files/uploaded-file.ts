@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
 import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
 
 import { ValidationError } from '../errors/api-error.js';
 import { createFileTooLargeError, MAX_FILE_BYTES } from './table-file-error.js';
@@ -10,6 +11,14 @@ import { withTemporaryDirectory } from './temporary-directory.js';
 
 const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
 const MAX_FILE_NAME_LENGTH = 200;
+
+export const uploadQuerySchema = z.object({
+  fileName: z
+    .string()
+    .optional()
+    .describe("Replaces the part's name: a phone uploads a renamed copy"),
+});
+export type UploadQuery = z.infer<typeof uploadQuerySchema>;
 
 export interface LocalFile {
   path: string;
@@ -19,6 +28,7 @@ export interface LocalFile {
 /** Streams the multipart field `file` to disk, where it stays while `use` runs. */
 export async function withUploadedFile<Result>(
   request: FastifyRequest,
+  { fileName }: UploadQuery,
   use: (file: LocalFile) => Promise<Result>,
 ): Promise<Result> {
   if (Number(request.headers['content-length']) > MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES) {
@@ -37,7 +47,10 @@ export async function withUploadedFile<Result>(
     if (part.file.truncated) {
       throw createFileTooLargeError();
     }
-    const name = part.filename.slice(0, MAX_FILE_NAME_LENGTH).toWellFormed().replaceAll('\0', '');
+    const name = (fileName ?? part.filename)
+      .slice(0, MAX_FILE_NAME_LENGTH)
+      .toWellFormed()
+      .replaceAll('\0', '');
     return use({ path, name });
   });
 }

@@ -34,7 +34,10 @@ class Vocabulary<Value extends string> {
 }
 
 function normalizeSpelling(text: string): string {
-  return text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
 }
 
 export const subjects = new Vocabulary<Subject>('subject', {
