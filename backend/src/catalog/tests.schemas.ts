@@ -129,7 +129,7 @@ export const questionWarningSchema = z
   .meta({ id: 'QuestionWarning' });
 export type QuestionWarning = z.infer<typeof questionWarningSchema>;
 
-const editorTestSummarySchema = testFactsSchema
+export const editorTestSummarySchema = testFactsSchema
   .extend({
     seriesId: idSchema,
     seriesTitle: z.string(),
