@@ -12,7 +12,8 @@ import type {
 } from '../src/catalog/tests.schemas.js';
 import type { QuestionType } from '../src/common/enums.js';
 import { purchases } from '../src/purchases/purchases.tables.js';
-import type { QuestionDetail, QuestionInput } from '../src/questions/questions.schemas.js';
+import { type BulkInsertResult, QuestionBulkService } from '../src/questions/question-bulk.service.js';
+import { type QuestionDetail, type QuestionInput, questionInputSchema } from '../src/questions/questions.schemas.js';
 import type { Topic, TopicInput } from '../src/questions/topics.schemas.js';
 import type { ApiClient } from './api-client.js';
 import type { TestApp } from './test-app.js';
@@ -28,6 +29,18 @@ const ANSWER_FIELDS: Record<QuestionType, Partial<QuestionInput>> = {
   multiMCQ: { options: OPTIONS, correctOptions: [0, 1, 3] },
   numeric: { numericRanges: [{ min: 5, max: 5 }] },
 };
+
+function buildQuestionFields(overrides: Partial<QuestionInput>): Partial<QuestionInput> {
+  const type = overrides.type ?? 'singleMCQ';
+  return {
+    type,
+    text: `Question ${randomUUID()}`,
+    ...ANSWER_FIELDS[type],
+    explanation: 'It follows from the definition.',
+    status: 'published',
+    ...overrides,
+  };
+}
 
 async function createResource<Resource>(
   editor: ApiClient,
@@ -61,17 +74,8 @@ export async function createQuestion(
   editor: ApiClient,
   overrides: Partial<QuestionInput> = {},
 ): Promise<QuestionDetail> {
-  const type = overrides.type ?? 'singleMCQ';
-  return createResource(editor, '/editor/questions', {
-    type,
-    text: `Question ${randomUUID()}`,
-    ...ANSWER_FIELDS[type],
-    explanation: 'It follows from the definition.',
-    difficulty: 'intermediate',
-    status: 'published',
-    ...overrides,
-    topicId: overrides.topicId === undefined ? (await createTopic(editor)).id : overrides.topicId,
-  });
+  const topicId = overrides.topicId === undefined ? (await createTopic(editor)).id : overrides.topicId;
+  return createResource(editor, '/editor/questions', buildQuestionFields({ ...overrides, topicId }));
 }
 
 /** The questions share one topic. */
@@ -143,4 +147,17 @@ export async function createPaidPurchase(
       status: 'paid',
       createdAt: app.clock.now(),
     });
+}
+
+/** Inserts questions as one import, in the order given. A row without `topicId` becomes a draft. */
+export async function importQuestions(app: TestApp, rows: Partial<QuestionInput>[]): Promise<{ importId: string; results: BulkInsertResult[] }> {
+  const bulkService = app.nest.get(QuestionBulkService);
+  const importId = randomUUID();
+  const inputs = rows.map((row) => questionInputSchema.parse(buildQuestionFields(row)));
+  const bulkQuestions = (await bulkService.typesetQuestions(inputs)).flatMap(({ documents }, index) => {
+    const input = inputs[index];
+    return input ? [{ input, documents, importId, importRowNumber: index + 1 }] : [];
+  });
+  const results = await app.database.transaction((transaction) => bulkService.insertQuestions(transaction, bulkQuestions));
+  return { importId, results };
 }
