@@ -12,8 +12,15 @@ import type {
 } from '../src/catalog/tests.schemas.js';
 import type { QuestionType } from '../src/common/enums.js';
 import { purchases } from '../src/purchases/purchases.tables.js';
-import { type BulkInsertResult, QuestionBulkService } from '../src/questions/question-bulk.service.js';
-import { type QuestionDetail, type QuestionInput, questionInputSchema } from '../src/questions/questions.schemas.js';
+import {
+  type BulkInsertResult,
+  QuestionBulkService,
+} from '../src/questions/question-bulk.service.js';
+import {
+  type QuestionDetail,
+  type QuestionInput,
+  questionInputSchema,
+} from '../src/questions/questions.schemas.js';
 import type { Topic, TopicInput } from '../src/questions/topics.schemas.js';
 import type { ApiClient } from './api-client.js';
 import type { TestApp } from './test-app.js';
@@ -74,8 +81,13 @@ export async function createQuestion(
   editor: ApiClient,
   overrides: Partial<QuestionInput> = {},
 ): Promise<QuestionDetail> {
-  const topicId = overrides.topicId === undefined ? (await createTopic(editor)).id : overrides.topicId;
-  return createResource(editor, '/editor/questions', buildQuestionFields({ ...overrides, topicId }));
+  const topicId =
+    overrides.topicId === undefined ? (await createTopic(editor)).id : overrides.topicId;
+  return createResource(
+    editor,
+    '/editor/questions',
+    buildQuestionFields({ ...overrides, topicId }),
+  );
 }
 
 /** The questions share one topic. */
@@ -137,27 +149,32 @@ export async function createPaidPurchase(
   userId: string,
   seriesId: string,
 ): Promise<void> {
-  await app.database
-    .insert(purchases)
-    .values({
-      userId,
-      seriesId,
-      orderId: randomUUID(),
-      amountInr: 199,
-      status: 'paid',
-      createdAt: app.clock.now(),
-    });
+  await app.database.insert(purchases).values({
+    userId,
+    seriesId,
+    orderId: randomUUID(),
+    amountInr: 199,
+    status: 'paid',
+    createdAt: app.clock.now(),
+  });
 }
 
 /** Inserts questions as one import, in the order given. A row without `topicId` becomes a draft. */
-export async function importQuestions(app: TestApp, rows: Partial<QuestionInput>[]): Promise<{ importId: string; results: BulkInsertResult[] }> {
+export async function importQuestions(
+  app: TestApp,
+  rows: Partial<QuestionInput>[],
+): Promise<{ importId: string; results: BulkInsertResult[] }> {
   const bulkService = app.nest.get(QuestionBulkService);
   const importId = randomUUID();
   const inputs = rows.map((row) => questionInputSchema.parse(buildQuestionFields(row)));
-  const bulkQuestions = (await bulkService.typesetQuestions(inputs)).flatMap(({ documents }, index) => {
-    const input = inputs[index];
-    return input ? [{ input, documents, importId, importRowNumber: index + 1 }] : [];
-  });
-  const results = await app.database.transaction((transaction) => bulkService.insertQuestions(transaction, bulkQuestions));
+  const bulkQuestions = (await bulkService.typesetQuestions(inputs)).flatMap(
+    ({ documents }, index) => {
+      const input = inputs[index];
+      return input ? [{ input, documents, importId, importRowNumber: index + 1 }] : [];
+    },
+  );
+  const results = await app.database.transaction((transaction) =>
+    bulkService.insertQuestions(transaction, bulkQuestions),
+  );
   return { importId, results };
 }

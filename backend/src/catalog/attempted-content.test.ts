@@ -2,7 +2,12 @@ import { eq, inArray, sql } from 'drizzle-orm';
 import type { Response, Test } from 'supertest';
 import { beforeAll, describe, expect, it } from 'vitest';
 
-import { createQuestion, createSeries, createTest, createTopic } from '../../test/content-factories.js';
+import {
+  createQuestion,
+  createSeries,
+  createTest,
+  createTopic,
+} from '../../test/content-factories.js';
 import { type TestUser, useTestApp } from '../../test/test-app.js';
 import { attempts } from '../attempts/attempts.tables.js';
 import { topicStats } from '../results/results.tables.js';
@@ -30,7 +35,10 @@ async function submitCorrectAnswer(attemptId: string, questionId: string): Promi
 }
 
 function countBlockedQueries(): Promise<number> {
-  return app.database.$count(sql`pg_stat_activity`, sql`datname = current_database() and wait_event_type = 'Lock'`);
+  return app.database.$count(
+    sql`pg_stat_activity`,
+    sql`datname = current_database() and wait_event_type = 'Lock'`,
+  );
 }
 
 /** Sends `edit` after a start has passed its access check and before it inserts the attempt. */
@@ -42,7 +50,15 @@ async function editDuringFirstStart(testId: string, edit: Test): Promise<Respons
     const now = app.clock.now();
     await transaction
       .insert(attempts)
-      .values({ userId: student.id, testId, attemptNumber: 1, status: 'inProgress', isKeyKnown: false, startedAt: now, endsAt: now });
+      .values({
+        userId: student.id,
+        testId,
+        attemptNumber: 1,
+        status: 'inProgress',
+        isKeyKnown: false,
+        startedAt: now,
+        endsAt: now,
+      });
     return { pendingResponse };
   });
   return pendingResponse;
@@ -53,7 +69,9 @@ describe('starting a test', () => {
     const series = await createSeries(editor, { priceInr: 199 });
     const test = await createTest(editor, { seriesId: series.id });
 
-    expect((await student.post('/attempts', { testId: test.id }).expect(403)).body.code).toBe('purchaseRequired');
+    expect((await student.post('/attempts', { testId: test.id }).expect(403)).body.code).toBe(
+      'purchaseRequired',
+    );
   });
 
   it('lets an editor start a paid draft', async () => {
@@ -65,14 +83,22 @@ describe('starting a test', () => {
 
   it('refuses a draft whose question has no key', async () => {
     const question = await createQuestion(editor, { status: 'draft', correctOptions: [] });
-    const test = await createTest(editor, { published: false, sections: [{ questionIds: [question.id] }] });
+    const test = await createTest(editor, {
+      published: false,
+      sections: [{ questionIds: [question.id] }],
+    });
 
-    expect((await editor.post('/attempts', { testId: test.id }).expect(409)).body.code).toBe('testIncomplete');
+    expect((await editor.post('/attempts', { testId: test.id }).expect(409)).body.code).toBe(
+      'testIncomplete',
+    );
   });
 
   it('shows a private practice test to its owner alone', async () => {
     const { id } = await createTest(editor);
-    await app.database.update(tests).set({ seriesId: null, ownerId: student.id }).where(eq(tests.id, id));
+    await app.database
+      .update(tests)
+      .set({ seriesId: null, ownerId: student.id })
+      .where(eq(tests.id, id));
 
     await student.get(`/tests/${id}`).expect(200);
     await (await app.createUser('student')).get(`/tests/${id}`).expect(404);
@@ -86,7 +112,10 @@ describe('the status of a test in its series', () => {
 
     const { body } = await student.get(`/series/${test.seriesId}`);
 
-    expect(body).toMatchObject({ completedCount: 0, tests: [{ status: 'inProgress', inProgressAttemptId: attemptId }] });
+    expect(body).toMatchObject({
+      completedCount: 0,
+      tests: [{ status: 'inProgress', inProgressAttemptId: attemptId }],
+    });
   });
 
   it('is completed, with the last score, after a submit', async () => {
@@ -95,7 +124,10 @@ describe('the status of a test in its series', () => {
 
     const { body } = await student.get(`/series/${test.seriesId}`);
 
-    expect(body).toMatchObject({ completedCount: 1, tests: [{ status: 'completed', lastAttemptId: attemptId, lastScore: 4 }] });
+    expect(body).toMatchObject({
+      completedCount: 1,
+      tests: [{ status: 'completed', lastAttemptId: attemptId, lastScore: 4 }],
+    });
   });
 
   it('ignores the attempts of other students', async () => {
@@ -104,7 +136,10 @@ describe('the status of a test in its series', () => {
 
     const { body } = await (await app.createUser('student')).get(`/series/${test.seriesId}`);
 
-    expect(body).toMatchObject({ completedCount: 0, tests: [{ status: 'available', lastScore: null }] });
+    expect(body).toMatchObject({
+      completedCount: 0,
+      tests: [{ status: 'available', lastScore: null }],
+    });
   });
 });
 
@@ -116,7 +151,9 @@ describe('an attempted test', () => {
     const { test } = await createAttemptedTest();
     const sections = [{ ...test.sections[0], ...sectionFields }];
 
-    const { body } = await editor.put(`/editor/tests/${test.id}`, { ...test, ...testFields, sections }).expect(409);
+    const { body } = await editor
+      .put(`/editor/tests/${test.id}`, { ...test, ...testFields, sections })
+      .expect(409);
 
     expect(body.code).toBe('testAttempted');
   });
@@ -124,7 +161,9 @@ describe('an attempted test', () => {
   it('can be renamed and unpublished', async () => {
     const { test } = await createAttemptedTest();
 
-    const { body } = await editor.put(`/editor/tests/${test.id}`, { ...test, title: 'Retired', published: false }).expect(200);
+    const { body } = await editor
+      .put(`/editor/tests/${test.id}`, { ...test, title: 'Retired', published: false })
+      .expect(200);
 
     expect(body).toMatchObject({ title: 'Retired', published: false, isAttempted: true });
   });
@@ -132,13 +171,18 @@ describe('an attempted test', () => {
   it('cannot be deleted', async () => {
     const { test } = await createAttemptedTest();
 
-    expect((await editor.delete(`/editor/tests/${test.id}`).expect(409)).body.code).toBe('testAttempted');
+    expect((await editor.delete(`/editor/tests/${test.id}`).expect(409)).body.code).toBe(
+      'testAttempted',
+    );
   });
 
   it('refuses a new duration that races with its first attempt', async () => {
     const test = await createTest(editor);
 
-    const { body } = await editDuringFirstStart(test.id, editor.put(`/editor/tests/${test.id}`, { ...test, durationMin: 5 }));
+    const { body } = await editDuringFirstStart(
+      test.id,
+      editor.put(`/editor/tests/${test.id}`, { ...test, durationMin: 5 }),
+    );
 
     expect(body.code).toBe('testAttempted');
   });
@@ -149,7 +193,12 @@ describe('an attempted question', () => {
     const { question, attemptId } = await createAttemptedTest();
     await student.get(`/attempts/${attemptId}/paper`).expect(200);
 
-    await editor.put(`/editor/questions/${question.id}`, { ...question, options: question.options.with(1, 'Corrected') }).expect(200);
+    await editor
+      .put(`/editor/questions/${question.id}`, {
+        ...question,
+        options: question.options.with(1, 'Corrected'),
+      })
+      .expect(200);
 
     expect((await student.get(`/attempts/${attemptId}/paper`)).text).toContain('Corrected');
   });
@@ -159,9 +208,13 @@ describe('an attempted question', () => {
     await submitCorrectAnswer(attemptId, question.id);
     const target = await createTopic(editor);
 
-    await editor.post(`/editor/topics/${question.topicId}/merge`, { targetTopicId: target.id }).expect(200);
+    await editor
+      .post(`/editor/topics/${question.topicId}/merge`, { targetTopicId: target.id })
+      .expect(200);
 
-    expect((await student.get(`/attempts/${attemptId}/solutions`)).body.questions).toMatchObject([{ topicName: target.name }]);
+    expect((await student.get(`/attempts/${attemptId}/solutions`)).body.questions).toMatchObject([
+      { topicName: target.name },
+    ]);
   });
 
   it('takes its statistics along to a new topic', async () => {
@@ -171,7 +224,10 @@ describe('an attempted question', () => {
 
     await editor.put(`/editor/questions/${question.id}`, { ...question, topicId }).expect(200);
 
-    const stats = await app.database.select().from(topicStats).where(inArray(topicStats.topicId, [topicId, question.topicId!]));
+    const stats = await app.database
+      .select()
+      .from(topicStats)
+      .where(inArray(topicStats.topicId, [topicId, question.topicId!]));
     expect(stats).toMatchObject([{ topicId, attempted: 1, correct: 1 }]);
   });
 
@@ -181,7 +237,9 @@ describe('an attempted question', () => {
   ])('answers %s to the change %j', async (expectedCode, changes) => {
     const { question } = await createAttemptedTest();
 
-    const { body } = await editor.put(`/editor/questions/${question.id}`, { ...question, ...changes }).expect(409);
+    const { body } = await editor
+      .put(`/editor/questions/${question.id}`, { ...question, ...changes })
+      .expect(409);
 
     expect(body.code).toBe(expectedCode);
   });
@@ -190,7 +248,9 @@ describe('an attempted question', () => {
     const { test, question } = await createAttemptedTest();
     await editor.put(`/editor/tests/${test.id}/published`, { published: false }).expect(200);
 
-    const { body } = await editor.put(`/editor/questions/${question.id}`, { ...question, status: 'draft', topicId: null }).expect(409);
+    const { body } = await editor
+      .put(`/editor/questions/${question.id}`, { ...question, status: 'draft', topicId: null })
+      .expect(409);
 
     expect(body.code).toBe('questionAttempted');
   });
@@ -199,7 +259,10 @@ describe('an attempted question', () => {
     const test = await createTest(editor);
     const question = test.questions[0]!;
 
-    const { body } = await editDuringFirstStart(test.id, editor.put(`/editor/questions/${question.id}`, { ...question, correctOptions: [1] }));
+    const { body } = await editDuringFirstStart(
+      test.id,
+      editor.put(`/editor/questions/${question.id}`, { ...question, correctOptions: [1] }),
+    );
 
     expect(body.code).toBe('regradeRequired');
   });

@@ -22,7 +22,13 @@ import { TestsRepository } from './tests.repository.js';
 
 @Module({
   imports: [PurchasesModule, QuestionsModule, ResultsModule],
-  controllers: [CatalogController, OverviewController, SeriesEditorController, TestBuilderController, TestEditorController],
+  controllers: [
+    CatalogController,
+    OverviewController,
+    SeriesEditorController,
+    TestBuilderController,
+    TestEditorController,
+  ],
   providers: [
     CatalogRepository,
     CatalogService,

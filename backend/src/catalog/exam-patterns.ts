@@ -2,9 +2,18 @@ import type { Exam, QuestionType, Subject } from '../common/enums.js';
 import type { ExamPattern } from './test-builder.schemas.js';
 
 type PatternSection = ExamPattern['sections'][number];
-type SectionFigures = [type: QuestionType, questionCount: number, marksCorrect: number, marksWrong: number];
+type SectionFigures = [
+  type: QuestionType,
+  questionCount: number,
+  marksCorrect: number,
+  marksWrong: number,
+];
 
-function defineSection(subject: Subject, [questionType, questionCount, marksCorrect, marksWrong]: SectionFigures, phaseIndex: number | null = null): PatternSection {
+function defineSection(
+  subject: Subject,
+  [questionType, questionCount, marksCorrect, marksWrong]: SectionFigures,
+  phaseIndex: number | null = null,
+): PatternSection {
   return {
     name: subject,
     subject,
@@ -20,10 +29,16 @@ function defineSection(subject: Subject, [questionType, questionCount, marksCorr
 
 function defineJeeSections(figuresPerSubject: SectionFigures[]): PatternSection[] {
   const subjects: Subject[] = ['Physics', 'Chemistry', 'Mathematics'];
-  return subjects.flatMap((subject) => figuresPerSubject.map((figures) => defineSection(subject, figures)));
+  return subjects.flatMap((subject) =>
+    figuresPerSubject.map((figures) => defineSection(subject, figures)),
+  );
 }
 
-const PATTERN_DEFAULTS = { durationMin: 180, phaseDurationsMin: [], optionalNumericMarksWrong: null };
+const PATTERN_DEFAULTS = {
+  durationMin: 180,
+  phaseDurationsMin: [],
+  optionalNumericMarksWrong: null,
+};
 
 const MHT_CET_FIRST_PHASE = [
   defineSection('Physics', ['singleMCQ', 50, 1, 0], 0),
@@ -97,7 +112,10 @@ export const EXAM_PATTERNS: ExamPattern[] = [
   },
 ];
 
-export function getDefaultMarks(exam: Exam, questionType: QuestionType): Pick<PatternSection, 'marksCorrect' | 'marksWrong'> {
+export function getDefaultMarks(
+  exam: Exam,
+  questionType: QuestionType,
+): Pick<PatternSection, 'marksCorrect' | 'marksWrong'> {
   if (exam === 'mhtCet' || exam === 'boards') {
     return { marksCorrect: 1, marksWrong: 0 };
   }

@@ -15,7 +15,17 @@ describe('GET /editor/overview', () => {
     const { body } = await editor.get('/editor/overview').expect(200);
 
     expect(body).toMatchObject({
-      counts: { topicCount: 2, questionCount: 3, draftQuestionCount: 1, incompleteQuestionCount: 1, seriesCount: 1, draftSeriesCount: 0, testCount: 2, draftTestCount: 1, visibleTestCount: 1 },
+      counts: {
+        topicCount: 2,
+        questionCount: 3,
+        draftQuestionCount: 1,
+        incompleteQuestionCount: 1,
+        seriesCount: 1,
+        draftSeriesCount: 0,
+        testCount: 2,
+        draftTestCount: 1,
+        visibleTestCount: 1,
+      },
       draftQuestions: [{ id: draftQuestion.id }],
       draftTests: [{ id: draftTest.id }],
     });

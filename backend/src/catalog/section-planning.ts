@@ -16,7 +16,11 @@ export function listQuotas({ questionCount, difficultyMix }: FillSection): Quota
   const totalWeight = difficultyMix.simple + difficultyMix.intermediate + difficultyMix.difficult;
   const quotas = difficultySchema.options.map((difficulty) => {
     const scaledWeight = questionCount * difficultyMix[difficulty];
-    return { difficulty, count: Math.floor(scaledWeight / totalWeight), remainder: scaledWeight % totalWeight };
+    return {
+      difficulty,
+      count: Math.floor(scaledWeight / totalWeight),
+      remainder: scaledWeight % totalWeight,
+    };
   });
   const unassignedCount = questionCount - quotas.reduce((sum, quota) => sum + quota.count, 0);
   const byRemainder = quotas.toSorted((left, right) => right.remainder - left.remainder);
@@ -35,7 +39,13 @@ export function splitIntoSections(questions: Question[]): SectionInput[] {
     if (lastSection?.name === name && questions[index - 1]?.type === question.type) {
       lastSection.questionIds.push(question.id);
     } else {
-      sections.push({ name, questionIds: [question.id], hasPartialMarking: false, maxAnsweredCount: null, phaseIndex: null });
+      sections.push({
+        name,
+        questionIds: [question.id],
+        hasPartialMarking: false,
+        maxAnsweredCount: null,
+        phaseIndex: null,
+      });
     }
   });
   return sections;

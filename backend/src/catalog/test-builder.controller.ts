@@ -4,7 +4,24 @@ import { Roles } from '../common/http/access.js';
 import { Returns } from '../common/http/route-decorators.js';
 import { type QuestionPreview, questionPreviewSchema } from '../questions/questions.schemas.js';
 import { QuestionsService } from '../questions/questions.service.js';
-import { type FillRequest, fillRequestSchema, type FillResult, fillResultSchema, type ImportSplitRequest, importSplitRequestSchema, type PatternList, patternListSchema, type Selection, type SelectionReview, selectionReviewSchema, selectionSchema, type SplitRequest, splitRequestSchema, type SplitResult, splitResultSchema } from './test-builder.schemas.js';
+import {
+  type FillRequest,
+  fillRequestSchema,
+  type FillResult,
+  fillResultSchema,
+  type ImportSplitRequest,
+  importSplitRequestSchema,
+  type PatternList,
+  patternListSchema,
+  type Selection,
+  type SelectionReview,
+  selectionReviewSchema,
+  selectionSchema,
+  type SplitRequest,
+  splitRequestSchema,
+  type SplitResult,
+  splitResultSchema,
+} from './test-builder.schemas.js';
 import { TestBuilderService } from './test-builder.service.js';
 
 @Controller('editor/test-builder')
@@ -29,25 +46,33 @@ export class TestBuilderController {
 
   @Post('split')
   @Returns(splitResultSchema)
-  splitSelection(@Body({ schema: splitRequestSchema }) request: SplitRequest): Promise<SplitResult> {
+  splitSelection(
+    @Body({ schema: splitRequestSchema }) request: SplitRequest,
+  ): Promise<SplitResult> {
     return this.builderService.splitSelection(request);
   }
 
   @Post('split-import')
   @Returns(splitResultSchema)
-  splitImport(@Body({ schema: importSplitRequestSchema }) request: ImportSplitRequest): Promise<SplitResult> {
+  splitImport(
+    @Body({ schema: importSplitRequestSchema }) request: ImportSplitRequest,
+  ): Promise<SplitResult> {
     return this.builderService.splitImport(request);
   }
 
   @Post('review')
   @Returns(selectionReviewSchema)
-  reviewSelection(@Body({ schema: selectionSchema }) selection: Selection): Promise<SelectionReview> {
+  reviewSelection(
+    @Body({ schema: selectionSchema }) selection: Selection,
+  ): Promise<SelectionReview> {
     return this.builderService.reviewSelection(selection);
   }
 
   @Post('preview')
   @Returns(questionPreviewSchema)
-  previewSelection(@Body({ schema: selectionSchema }) selection: Selection): Promise<QuestionPreview> {
+  previewSelection(
+    @Body({ schema: selectionSchema }) selection: Selection,
+  ): Promise<QuestionPreview> {
     return this.questionsService.previewQuestions(selection.questionIds);
   }
 }

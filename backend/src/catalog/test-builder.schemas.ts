@@ -1,11 +1,22 @@
 import { z } from 'zod';
 
-import { difficultySchema, examSchema, questionTypeSchema, subjectSchema } from '../common/enums.js';
+import {
+  difficultySchema,
+  examSchema,
+  questionTypeSchema,
+  subjectSchema,
+} from '../common/enums.js';
 import { boundedInteger, idSchema } from '../common/validation/field-schemas.js';
 import { questionSchema } from '../questions/questions.schemas.js';
 import { topicLabelSchema } from '../questions/topics.schemas.js';
 import { sectionSchemeSchema } from './catalog.schemas.js';
-import { builtSectionSchema, MAX_QUESTION_COUNT, MAX_SECTION_COUNT, questionIdsSchema, questionWarningSchema } from './tests.schemas.js';
+import {
+  builtSectionSchema,
+  MAX_QUESTION_COUNT,
+  MAX_SECTION_COUNT,
+  questionIdsSchema,
+  questionWarningSchema,
+} from './tests.schemas.js';
 
 const MAX_CHAPTER_COUNT = 200;
 const MAX_ROW_NUMBER = 10_000_000;
@@ -17,8 +28,13 @@ const examPatternSchema = z
     exam: examSchema,
     durationMin: z.int(),
     phaseDurationsMin: z.array(z.int()),
-    optionalNumericMarksWrong: z.number().nullable().describe('The marksWrong that a switch offers for the numeric sections'),
-    sections: z.array(sectionSchemeSchema.extend({ subject: subjectSchema }).meta({ id: 'PatternSection' })),
+    optionalNumericMarksWrong: z
+      .number()
+      .nullable()
+      .describe('The marksWrong that a switch offers for the numeric sections'),
+    sections: z.array(
+      sectionSchemeSchema.extend({ subject: subjectSchema }).meta({ id: 'PatternSection' }),
+    ),
   })
   .meta({ id: 'ExamPattern' });
 export type ExamPattern = z.infer<typeof examPatternSchema>;
@@ -27,7 +43,14 @@ export const patternListSchema = z
   .object({
     items: z.array(examPatternSchema),
     nextCursor: z.null(),
-    defaultMarks: z.array(z.object({ exam: examSchema, questionType: questionTypeSchema, marksCorrect: z.number(), marksWrong: z.number() })),
+    defaultMarks: z.array(
+      z.object({
+        exam: examSchema,
+        questionType: questionTypeSchema,
+        marksCorrect: z.number(),
+        marksWrong: z.number(),
+      }),
+    ),
   })
   .meta({ id: 'ExamPatternList' });
 export type PatternList = z.infer<typeof patternListSchema>;
@@ -39,10 +62,16 @@ const fillSectionSchema = z
     questionType: questionTypeSchema,
     questionCount: boundedInteger(1, MAX_QUESTION_COUNT),
     subject: subjectSchema.optional(),
-    chapters: z.array(topicLabelSchema).max(MAX_CHAPTER_COUNT, `must have at most ${MAX_CHAPTER_COUNT} items`).optional(),
+    chapters: z
+      .array(topicLabelSchema)
+      .max(MAX_CHAPTER_COUNT, `must have at most ${MAX_CHAPTER_COUNT} items`)
+      .optional(),
     difficultyMix: z
       .object({ simple: weightSchema, intermediate: weightSchema, difficult: weightSchema })
-      .refine((mix) => Object.values(mix).some((weight) => weight > 0), 'must have a weight above 0')
+      .refine(
+        (mix) => Object.values(mix).some((weight) => weight > 0),
+        'must have a weight above 0',
+      )
       .optional()
       .describe('Relative weights. Without them any difficulty qualifies.'),
   })
@@ -57,7 +86,8 @@ export const fillRequestSchema = z
       .min(1, 'must have at least 1 item')
       .max(MAX_SECTION_COUNT, `must have at most ${MAX_SECTION_COUNT} items`)
       .refine(
-        (sections) => sections.reduce((sum, section) => sum + section.questionCount, 0) <= MAX_QUESTION_COUNT,
+        (sections) =>
+          sections.reduce((sum, section) => sum + section.questionCount, 0) <= MAX_QUESTION_COUNT,
         `must ask for at most ${MAX_QUESTION_COUNT} questions`,
       ),
     excludedQuestionIds: z
@@ -72,7 +102,13 @@ export type FillRequest = z.infer<typeof fillRequestSchema>;
 const filledSectionSchema = z
   .object({
     questionIds: z.array(idSchema),
-    shortfalls: z.array(z.object({ difficulty: difficultySchema.nullable(), requestedCount: z.int(), qualifyingCount: z.int() })),
+    shortfalls: z.array(
+      z.object({
+        difficulty: difficultySchema.nullable(),
+        requestedCount: z.int(),
+        qualifyingCount: z.int(),
+      }),
+    ),
   })
   .meta({ id: 'FilledSection' });
 export type FilledSection = z.infer<typeof filledSectionSchema>;
@@ -82,7 +118,9 @@ export const selectionReviewSchema = z
   .meta({ id: 'SelectionReview' });
 export type SelectionReview = z.infer<typeof selectionReviewSchema>;
 
-export const fillResultSchema = selectionReviewSchema.extend({ sections: z.array(filledSectionSchema) }).meta({ id: 'FillResult' });
+export const fillResultSchema = selectionReviewSchema
+  .extend({ sections: z.array(filledSectionSchema) })
+  .meta({ id: 'FillResult' });
 export type FillResult = z.infer<typeof fillResultSchema>;
 
 export const selectionSchema = z.object({
@@ -91,7 +129,9 @@ export const selectionSchema = z.object({
 });
 export type Selection = z.infer<typeof selectionSchema>;
 
-export const splitRequestSchema = selectionSchema.extend({ exam: examSchema }).meta({ id: 'SplitRequest' });
+export const splitRequestSchema = selectionSchema
+  .extend({ exam: examSchema })
+  .meta({ id: 'SplitRequest' });
 export type SplitRequest = z.infer<typeof splitRequestSchema>;
 
 export const importSplitRequestSchema = z

@@ -9,7 +9,18 @@ import { QuestionBankService } from '../questions/question-bank.service.js';
 import { EXAM_PATTERNS, getDefaultMarks } from './exam-patterns.js';
 import { groupBySubjectAndType, listQuotas, splitIntoSections } from './section-planning.js';
 import { buildSections, listQuestionIds, listWarnings } from './section-rules.js';
-import type { FilledSection, FillRequest, FillResult, FillSection, ImportSplitRequest, PatternList, Selection, SelectionReview, SplitRequest, SplitResult } from './test-builder.schemas.js';
+import type {
+  FilledSection,
+  FillRequest,
+  FillResult,
+  FillSection,
+  ImportSplitRequest,
+  PatternList,
+  Selection,
+  SelectionReview,
+  SplitRequest,
+  SplitResult,
+} from './test-builder.schemas.js';
 import { TestsRepository } from './tests.repository.js';
 import { MAX_QUESTION_COUNT, MAX_SECTION_COUNT, type SectionInput } from './tests.schemas.js';
 
@@ -24,7 +35,11 @@ export class TestBuilderService {
 
   listPatterns(): PatternList {
     const defaultMarks = examSchema.options.flatMap((exam) =>
-      questionTypeSchema.options.map((questionType) => ({ exam, questionType, ...getDefaultMarks(exam, questionType) })),
+      questionTypeSchema.options.map((questionType) => ({
+        exam,
+        questionType,
+        ...getDefaultMarks(exam, questionType),
+      })),
     );
     return { items: EXAM_PATTERNS, nextCursor: null, defaultMarks };
   }
@@ -42,7 +57,9 @@ export class TestBuilderService {
   /** Leaves out the ids of questions that no longer exist. */
   async reviewSelection({ questionIds, testId }: Selection): Promise<SelectionReview> {
     const questions = await this.bankService.findQuestions(this.database, questionIds);
-    const savedSections = testId ? await this.testsRepository.listSections(this.database, testId) : [];
+    const savedSections = testId
+      ? await this.testsRepository.listSections(this.database, testId)
+      : [];
     return { questions, warnings: listWarnings(questions, listQuestionIds(savedSections)) };
   }
 
@@ -52,27 +69,57 @@ export class TestBuilderService {
   }
 
   /** Keeps the file order, unless that takes more sections than a test may have. */
-  async splitImport({ exam, importId, firstRowNumber, lastRowNumber }: ImportSplitRequest): Promise<SplitResult> {
-    const questionIds = await this.bankService.listImportedIds(importId, [firstRowNumber, lastRowNumber], MAX_QUESTION_COUNT + 1);
+  async splitImport({
+    exam,
+    importId,
+    firstRowNumber,
+    lastRowNumber,
+  }: ImportSplitRequest): Promise<SplitResult> {
+    const questionIds = await this.bankService.listImportedIds(
+      importId,
+      [firstRowNumber, lastRowNumber],
+      MAX_QUESTION_COUNT + 1,
+    );
     if (questionIds.length === 0) {
-      throw new InvalidFieldError('importId', 'noQuestions', 'must name an import with questions in the row range');
+      throw new InvalidFieldError(
+        'importId',
+        'noQuestions',
+        'must name an import with questions in the row range',
+      );
     }
     if (questionIds.length > MAX_QUESTION_COUNT) {
-      throw new InvalidFieldError('lastRowNumber', 'tooManyQuestions', `must limit the rows to at most ${MAX_QUESTION_COUNT} questions`);
+      throw new InvalidFieldError(
+        'lastRowNumber',
+        'tooManyQuestions',
+        `must limit the rows to at most ${MAX_QUESTION_COUNT} questions`,
+      );
     }
     const review = await this.reviewSelection({ questionIds });
     const sections = splitIntoSections(review.questions);
-    return sections.length <= MAX_SECTION_COUNT ? toSplitResult(exam, sections, review) : this.splitSelection({ exam, questionIds });
+    return sections.length <= MAX_SECTION_COUNT
+      ? toSplitResult(exam, sections, review)
+      : this.splitSelection({ exam, questionIds });
   }
 
-  private async fillSection(exam: Exam | undefined, section: FillSection, excludedIds: string[]): Promise<FilledSection> {
+  private async fillSection(
+    exam: Exam | undefined,
+    section: FillSection,
+    excludedIds: string[],
+  ): Promise<FilledSection> {
     const { subject, chapters, questionType: type } = section;
     const filledSection: FilledSection = { questionIds: [], shortfalls: [] };
     for (const { difficulty, count } of listQuotas(section)) {
-      const ids = await this.bankService.pickQuestionIds({ exam, subject, chapters, type, difficulty, excludedIds }, count);
+      const ids = await this.bankService.pickQuestionIds(
+        { exam, subject, chapters, type, difficulty, excludedIds },
+        count,
+      );
       filledSection.questionIds.push(...ids);
       if (ids.length < count) {
-        filledSection.shortfalls.push({ difficulty: difficulty ?? null, requestedCount: count, qualifyingCount: ids.length });
+        filledSection.shortfalls.push({
+          difficulty: difficulty ?? null,
+          requestedCount: count,
+          qualifyingCount: ids.length,
+        });
       }
     }
     // Random UUIDs sort into a random order, so the position of a question does not reveal its difficulty.
@@ -85,6 +132,9 @@ function toSplitResult(exam: Exam, sections: SectionInput[], review: SelectionRe
   return {
     ...review,
     sections: buildSections(exam, sections, review.questions),
-    isOrderKept: isDeepStrictEqual(listQuestionIds(sections), review.questions.map(({ id }) => id)),
+    isOrderKept: isDeepStrictEqual(
+      listQuestionIds(sections),
+      review.questions.map(({ id }) => id),
+    ),
   };
 }

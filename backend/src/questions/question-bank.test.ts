@@ -1,6 +1,12 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 
-import { createQuestion, createQuestions, createTest, createTopic, importQuestions } from '../../test/content-factories.js';
+import {
+  createQuestion,
+  createQuestions,
+  createTest,
+  createTopic,
+  importQuestions,
+} from '../../test/content-factories.js';
 import { type TestUser, useTestApp } from '../../test/test-app.js';
 
 const app = useTestApp();
@@ -17,7 +23,10 @@ async function listIds(query: object): Promise<string[]> {
 
 describe('GET /editor/questions', () => {
   it('finds every search word in the text or options, in any case and order', async () => {
-    const question = await createQuestion(editor, { text: 'A Pendulum swings', options: ['a', 'b', 'c', 'Damped'] });
+    const question = await createQuestion(editor, {
+      text: 'A Pendulum swings',
+      options: ['a', 'b', 'c', 'Damped'],
+    });
     await createQuestion(editor, { text: 'A pendulum rests' });
 
     expect(await listIds({ search: 'damped PENDULUM' })).toEqual([question.id]);
@@ -43,10 +52,16 @@ describe('GET /editor/questions', () => {
   });
 
   it('filters by the exam, subject and chapter of the topic', async () => {
-    const topic = await createTopic(editor, { exams: ['neet', 'boards'], subject: 'Biology', chapter: 'Cells' });
+    const topic = await createTopic(editor, {
+      exams: ['neet', 'boards'],
+      subject: 'Biology',
+      chapter: 'Cells',
+    });
     const { id } = await createQuestion(editor, { topicId: topic.id });
 
-    const results = await Promise.all([{ exam: 'boards' }, { subject: 'Biology' }, { chapter: 'cells' }].map(listIds));
+    const results = await Promise.all(
+      [{ exam: 'boards' }, { subject: 'Biology' }, { chapter: 'cells' }].map(listIds),
+    );
 
     expect(results).toEqual([[id], [id], [id]]);
   });
@@ -71,7 +86,10 @@ describe('GET /editor/questions', () => {
   it('counts the questions that match a filter', async () => {
     const [question] = await createQuestions(editor, 2);
 
-    const { body } = await editor.get('/editor/questions/count').query({ topicId: question!.topicId }).expect(200);
+    const { body } = await editor
+      .get('/editor/questions/count')
+      .query({ topicId: question!.topicId })
+      .expect(200);
 
     expect(body).toEqual({ count: 2, isCapped: false });
   });
@@ -82,33 +100,53 @@ describe('POST /editor/questions/bulk', () => {
     const { id, topicId } = await createQuestion(editor, { status: 'draft' });
     const incomplete = await createQuestion(editor, { topicId, status: 'draft', explanation: '' });
 
-    const { body } = await editor.post('/editor/questions/bulk', { action: 'publish', filter: { topicId } }).expect(200);
+    const { body } = await editor
+      .post('/editor/questions/bulk', { action: 'publish', filter: { topicId } })
+      .expect(200);
 
-    expect(body).toMatchObject({ changedCount: 1, hasMore: false, blockedCount: 1, blocked: [{ id: incomplete.id, missingFields: ['explanation'] }] });
+    expect(body).toMatchObject({
+      changedCount: 1,
+      hasMore: false,
+      blockedCount: 1,
+      blocked: [{ id: incomplete.id, missingFields: ['explanation'] }],
+    });
     expect(await listIds({ topicId, status: 'published' })).toEqual([id]);
   });
 
   it('opens only the listed questions for practice', async () => {
     const [question] = await createQuestions(editor, 2);
 
-    await editor.post('/editor/questions/bulk', { action: 'openForPractice', questionIds: [question!.id] }).expect(200);
+    await editor
+      .post('/editor/questions/bulk', { action: 'openForPractice', questionIds: [question!.id] })
+      .expect(200);
 
-    expect(await listIds({ topicId: question!.topicId, isOpenForPractice: true })).toEqual([question!.id]);
+    expect(await listIds({ topicId: question!.topicId, isOpenForPractice: true })).toEqual([
+      question!.id,
+    ]);
   });
 
   it('works through a large selection in repeated requests', async () => {
-    const { importId } = await importQuestions(app, Array.from({ length: 2001 }, () => ({})));
+    const { importId } = await importQuestions(
+      app,
+      Array.from({ length: 2001 }, () => ({})),
+    );
     const request = { action: 'openForPractice', filter: { importId } };
 
     const first = await editor.post('/editor/questions/bulk', request);
     const second = await editor.post('/editor/questions/bulk', request);
 
-    expect([first.body, second.body]).toMatchObject([{ changedCount: 2000, hasMore: true }, { changedCount: 1, hasMore: false }]);
+    expect([first.body, second.body]).toMatchObject([
+      { changedCount: 2000, hasMore: true },
+      { changedCount: 1, hasMore: false },
+    ]);
   });
 
-  it.each([[{}], [{ filter: { topic: 'Friction' } }]])('refuses the unclear selection %j', async (selection) => {
-    await editor.post('/editor/questions/bulk', { action: 'publish', ...selection }).expect(400);
-  });
+  it.each([[{}], [{ filter: { topic: 'Friction' } }]])(
+    'refuses the unclear selection %j',
+    async (selection) => {
+      await editor.post('/editor/questions/bulk', { action: 'publish', ...selection }).expect(400);
+    },
+  );
 });
 
 describe('bulk insert', () => {
@@ -123,7 +161,11 @@ describe('bulk insert', () => {
   it('keeps questions that differ only in an option', async () => {
     const text = 'Which is a gas?';
 
-    const { results } = await importQuestions(app, [{ text, options: ['CO'] }, { text, options: ['Co'] }, { text, options: ['CO'] }]);
+    const { results } = await importQuestions(app, [
+      { text, options: ['CO'] },
+      { text, options: ['Co'] },
+      { text, options: ['CO'] },
+    ]);
 
     expect(results.map((result) => result.isDuplicate)).toEqual([false, false, true]);
   });

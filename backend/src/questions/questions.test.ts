@@ -22,15 +22,25 @@ describe('POST /editor/questions', () => {
   });
 
   it('saves an incomplete draft and lists what it lacks', async () => {
-    const { body } = await editor.post('/editor/questions', { type: 'singleMCQ', text: 'Why?', options: ['A', ''] }).expect(201);
+    const { body } = await editor
+      .post('/editor/questions', { type: 'singleMCQ', text: 'Why?', options: ['A', ''] })
+      .expect(201);
 
-    expect(body).toMatchObject({ status: 'draft', missingFields: ['options', 'answer', 'explanation', 'topic'] });
+    expect(body).toMatchObject({
+      status: 'draft',
+      missingFields: ['options', 'answer', 'explanation', 'topic'],
+    });
   });
 
   it('refuses to publish an incomplete question and names each missing field', async () => {
-    const { body } = await editor.post('/editor/questions', { type: 'numeric', text: 'How far?', status: 'published' }).expect(400);
+    const { body } = await editor
+      .post('/editor/questions', { type: 'numeric', text: 'How far?', status: 'published' })
+      .expect(400);
 
-    expect(body).toMatchObject({ code: 'questionIncomplete', errors: [{ field: 'numericRanges' }, { field: 'explanation' }, { field: 'topicId' }] });
+    expect(body).toMatchObject({
+      code: 'questionIncomplete',
+      errors: [{ field: 'numericRanges' }, { field: 'explanation' }, { field: 'topicId' }],
+    });
   });
 
   it.each([
@@ -46,18 +56,28 @@ describe('POST /editor/questions', () => {
     ['topicId', { topicId: randomUUID() }],
     ['imageUrl', { imageUrl: `/uploads/${randomUUID()}` }],
   ])('refuses an invalid %s (case %#)', async (field, fields) => {
-    const { body } = await editor.post('/editor/questions', { type: 'singleMCQ', text: 'Why?', ...fields }).expect(400);
+    const { body } = await editor
+      .post('/editor/questions', { type: 'singleMCQ', text: 'Why?', ...fields })
+      .expect(400);
 
     expect(body.errors).toMatchObject([{ field }]);
   });
 
   it('puts the image after the text', async () => {
-    const image = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'white' } }).png().toBuffer();
-    const { body: upload } = await editor.post('/uploads').attach('file', image, 'figure.png').expect(201);
+    const image = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'white' } })
+      .png()
+      .toBuffer();
+    const { body: upload } = await editor
+      .post('/uploads')
+      .attach('file', image, 'figure.png')
+      .expect(201);
 
     const question = await createQuestion(editor, { imageUrl: upload.url });
 
-    expect(question.textDocument.blocks).toMatchObject([{ type: 'paragraph' }, { type: 'image', url: upload.url }]);
+    expect(question.textDocument.blocks).toMatchObject([
+      { type: 'paragraph' },
+      { type: 'image', url: upload.url },
+    ]);
   });
 });
 
@@ -65,7 +85,11 @@ describe('PUT /editor/questions/:id', () => {
   it('accepts one of two concurrent saves and reports a conflict for the other', async () => {
     const question = await createQuestion(editor);
 
-    const responses = await Promise.all(['One', 'Two'].map((text) => editor.put(`/editor/questions/${question.id}`, { ...question, text })));
+    const responses = await Promise.all(
+      ['One', 'Two'].map((text) =>
+        editor.put(`/editor/questions/${question.id}`, { ...question, text }),
+      ),
+    );
 
     const saved = responses.find((response) => response.status === 200);
     expect(responses.find((response) => response !== saved)?.body.code).toBe('versionConflict');
@@ -75,7 +99,9 @@ describe('PUT /editor/questions/:id', () => {
   it('changes the key of a question that nobody has attempted', async () => {
     const question = (await createTest(editor)).questions[0]!;
 
-    const { body } = await editor.put(`/editor/questions/${question.id}`, { ...question, correctOptions: [2] }).expect(200);
+    const { body } = await editor
+      .put(`/editor/questions/${question.id}`, { ...question, correctOptions: [2] })
+      .expect(200);
 
     expect(body.correctOptions).toEqual([2]);
   });
@@ -84,7 +110,9 @@ describe('PUT /editor/questions/:id', () => {
     const test = await createTest(editor);
     const question = test.questions[0]!;
 
-    await editor.put(`/editor/questions/${question.id}`, { ...question, difficulty: 'difficult' }).expect(200);
+    await editor
+      .put(`/editor/questions/${question.id}`, { ...question, difficulty: 'difficult' })
+      .expect(200);
 
     expect((await editor.get(`/tests/${test.id}`)).body.difficulty).toBe('difficult');
   });
@@ -95,7 +123,9 @@ describe('PUT /editor/questions/:id', () => {
   ])('answers %s when a question of a published test gets %j', async (expectedCode, changes) => {
     const question = (await createTest(editor)).questions[0]!;
 
-    const { body } = await editor.put(`/editor/questions/${question.id}`, { ...question, ...changes }).expect(409);
+    const { body } = await editor
+      .put(`/editor/questions/${question.id}`, { ...question, ...changes })
+      .expect(409);
 
     expect(body.code).toBe(expectedCode);
   });
@@ -120,7 +150,10 @@ describe('DELETE /editor/questions/:id', () => {
 });
 
 describe('editor routes', () => {
-  it.each(['questions', 'topics', 'series', 'tests', 'test-builder/patterns', 'overview'])('refuse a student at /editor/%s', async (path) => {
-    await (await app.createUser('student')).get(`/editor/${path}`).expect(403);
-  });
+  it.each(['questions', 'topics', 'series', 'tests', 'test-builder/patterns', 'overview'])(
+    'refuse a student at /editor/%s',
+    async (path) => {
+      await (await app.createUser('student')).get(`/editor/${path}`).expect(403);
+    },
+  );
 });

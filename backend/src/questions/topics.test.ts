@@ -44,7 +44,10 @@ describe('topic lists', () => {
     const first = await editor.get('/editor/topics?chapter=waves&limit=1');
     const second = await editor.get(`/editor/topics?chapter=waves&cursor=${first.body.nextCursor}`);
 
-    expect([...first.body.items, ...second.body.items]).toMatchObject([{ name: 'beats' }, { name: 'Doppler effect' }]);
+    expect([...first.body.items, ...second.body.items]).toMatchObject([
+      { name: 'beats' },
+      { name: 'Doppler effect' },
+    ]);
   });
 
   it('pages chapters with the questions of all their topics', async () => {
@@ -54,7 +57,9 @@ describe('topic lists', () => {
     }
 
     const first = await editor.get('/editor/chapters?subject=Biology&limit=1').expect(200);
-    const second = await editor.get(`/editor/chapters?subject=Biology&cursor=${first.body.nextCursor}`);
+    const second = await editor.get(
+      `/editor/chapters?subject=Biology&cursor=${first.body.nextCursor}`,
+    );
 
     expect([...first.body.items, ...second.body.items]).toMatchObject([
       { chapter: 'Cells', questionCount: 1 },
@@ -67,9 +72,13 @@ describe('topic management', () => {
   it('renames a topic', async () => {
     const question = await createQuestion(editor);
 
-    await editor.put(`/editor/topics/${question.topicId}`, { ...question.topic, name: 'Relative motion' }).expect(200);
+    await editor
+      .put(`/editor/topics/${question.topicId}`, { ...question.topic, name: 'Relative motion' })
+      .expect(200);
 
-    expect((await editor.get(`/editor/questions/${question.id}`)).body.topic.name).toBe('Relative motion');
+    expect((await editor.get(`/editor/questions/${question.id}`)).body.topic.name).toBe(
+      'Relative motion',
+    );
   });
 
   it('refuses a name that another topic of the chapter has', async () => {
@@ -84,9 +93,14 @@ describe('topic management', () => {
     const question = await createQuestion(editor);
     const target = await createTopic(editor, { exams: ['neet'] });
 
-    await editor.post(`/editor/topics/${question.topicId}/merge`, { targetTopicId: target.id }).expect(200);
+    await editor
+      .post(`/editor/topics/${question.topicId}/merge`, { targetTopicId: target.id })
+      .expect(200);
 
-    expect((await editor.get(`/editor/questions/${question.id}`)).body.topic).toEqual({ ...target, exams: ['neet', 'jeeMain'] });
+    expect((await editor.get(`/editor/questions/${question.id}`)).body.topic).toEqual({
+      ...target,
+      exams: ['neet', 'jeeMain'],
+    });
   });
 
   it('refuses to merge a topic into itself', async () => {
@@ -100,12 +114,16 @@ describe('topic management', () => {
 
     await editor.delete(`/editor/topics/${topic.id}`).expect(204);
 
-    expect((await editor.get('/editor/topics').query({ search: topic.name })).body.items).toEqual([]);
+    expect((await editor.get('/editor/topics').query({ search: topic.name })).body.items).toEqual(
+      [],
+    );
   });
 
   it('refuses to delete a topic with questions', async () => {
     const { topicId } = await createQuestion(editor);
 
-    expect((await editor.delete(`/editor/topics/${topicId}`).expect(409)).body.code).toBe('topicInUse');
+    expect((await editor.delete(`/editor/topics/${topicId}`).expect(409)).body.code).toBe(
+      'topicInUse',
+    );
   });
 });
