@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 
 import type { Schemas } from '@/api/types';
 import { useNow } from '@/hooks/useNow';
+import { useOwnAttempts } from '@/store/attempts/attemptHooks';
 
 import { ContinueTestCard } from './ContinueTestCard';
+import { DeviceAttempt } from './DeviceAttempt';
 
 const TICK_INTERVAL_MS = 1000;
 
@@ -13,15 +15,31 @@ interface RunningAttemptsProps {
   receivedAtMs: number;
 }
 
-export function RunningAttempts({ home, receivedAtMs }: RunningAttemptsProps): ReactElement | null {
+/** The device's copy of an attempt takes precedence: it has the unsent answers. */
+export function RunningAttempts(props: RunningAttemptsProps): ReactElement {
+  const deviceIds = useOwnAttempts((attempts) =>
+    attempts.filter(({ questionCount }) => questionCount > 0).map(({ id }) => id),
+  );
+  return (
+    <>
+      {deviceIds.map((id) => (
+        <DeviceAttempt key={id} attemptId={id} />
+      ))}
+      <ServerAttempts {...props} excludedIds={deviceIds} />
+    </>
+  );
+}
+
+function ServerAttempts({ home, receivedAtMs, excludedIds }: RunningAttemptsProps & { excludedIds: string[] }): ReactElement | null {
   const now = useNow(TICK_INTERVAL_MS);
   if (!home) return null;
 
   // The device's clock may be wrong, so it only measures the time since the response.
   const serverNowMs = Date.parse(home.serverTime) + Math.max(0, now - receivedAtMs);
+  const attempts = home.runningAttempts.filter(({ id }) => !excludedIds.includes(id));
   return (
     <>
-      {home.runningAttempts.map((attempt) => (
+      {attempts.map((attempt) => (
         <ContinueTestCard
           key={attempt.id}
           attemptId={attempt.id}

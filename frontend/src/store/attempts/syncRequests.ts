@@ -1,6 +1,7 @@
 import { fetchAttempt, saveAnswers, submitAttempt } from '@/api/attemptSync';
 import { ApiError, hasErrorCode } from '@/api/errors';
 import { queryClient } from '@/api/queryClient';
+import { getAttemptQueryOptions } from '@/api/results';
 import type { Schemas } from '@/api/types';
 import { formatCount } from '@/lib/format';
 import { logger } from '@/lib/logger';
@@ -54,8 +55,7 @@ export function invalidateServerData(): void {
 async function completeAttempt(graded: Schemas['Attempt']): Promise<void> {
   if (getOwnAttempt(graded.id)) {
     invalidateServerData();
-    const queryKey = ['get', '/attempts/{id}', { params: { path: { id: graded.id } } }];
-    queryClient.setQueryData(queryKey, graded);
+    queryClient.setQueryData(getAttemptQueryOptions(graded.id).queryKey, graded);
   }
   await removeAttempt(graded.id);
 }

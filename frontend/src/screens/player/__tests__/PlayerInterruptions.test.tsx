@@ -57,6 +57,18 @@ describe('reopening', () => {
     expect(Math.abs(readTimerSec() - expectedSec)).toBeLessThanOrEqual(1);
   });
 
+  it('continues from Home after a cold start with no connection', async () => {
+    await openPlayer();
+    await pressOption('A');
+    await killApp();
+    fakeApi.setOffline(true);
+    await renderApp();
+    await screen.findByText(/1 of 4 answered/);
+    await pressButton('Continue: Laws of Motion');
+
+    expect(await screen.findByText('Text of question 1')).toBeOnTheScreen();
+  });
+
   it('shows the answers given on another device', async () => {
     const answers = [buildServerAnswer('q1', { value: [1], valueChangedAtMs: 10 })];
     serveAttempt().update({ answers });

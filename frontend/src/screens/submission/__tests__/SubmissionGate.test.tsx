@@ -35,6 +35,19 @@ describe('after an offline submission', () => {
     expect(screen.queryByText(/Provisional/)).toBeNull();
   });
 
+  it('lists the unsent test on Home', async () => {
+    act(() => router.replace('/'));
+
+    expect(await screen.findByText(/waiting to be sent/)).toBeOnTheScreen();
+  });
+
+  it('warns before signing out', async () => {
+    act(() => router.replace('/profile'));
+    await pressButton('Sign out');
+
+    expect(await screen.findByText('Some answers are only on this phone')).toBeOnTheScreen();
+  });
+
   it('requests no solutions while the submission is queued', async () => {
     fakeApi.fail('post', '/attempts/{id}/submit', { status: 503, code: 'unavailable' });
     fakeApi.stall('get', '/attempts/{id}/solutions');

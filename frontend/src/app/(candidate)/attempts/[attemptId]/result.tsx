@@ -1,1 +1,12 @@
-export { ResultScreen as default } from '@/screens/result/ResultScreen';
+import type { ReactElement } from 'react';
+
+import { ResultScreen } from '@/screens/result/ResultScreen';
+import { SubmissionGate } from '@/screens/submission/SubmissionGate';
+
+export default function ResultRoute(): ReactElement {
+  return (
+    <SubmissionGate>
+      <ResultScreen />
+    </SubmissionGate>
+  );
+}
