@@ -3,7 +3,10 @@ import { expect, test } from '@playwright/test';
 import { API_URL } from './support/environment';
 import { chooseOption, pressButton, startShortTest, submitTest } from './support/player';
 
-test('acceptance check 5: an offline submission is provisional until a reconnect brings the rank', async ({ page, context }) => {
+test('acceptance check 5: an offline submission is provisional until a reconnect brings the rank', async ({
+  page,
+  context,
+}) => {
   await startShortTest(page);
   await chooseOption(page, 'A');
   await pressButton(page, 'Save & Next');

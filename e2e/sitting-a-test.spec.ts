@@ -2,7 +2,9 @@ import { expect, test } from '@playwright/test';
 
 import { chooseOption, pressButton, startShortTest, submitTest } from './support/player';
 
-test('acceptance check 2: a 3-minute test submits itself at zero and Result opens', async ({ page }) => {
+test('acceptance check 2: a 3-minute test submits itself at zero and Result opens', async ({
+  page,
+}) => {
   await page.clock.install();
   await startShortTest(page);
   // A response would correct the fast-forwarded clock, so the save has to be over first.
@@ -19,7 +21,9 @@ test('acceptance check 2: a 3-minute test submits itself at zero and Result open
   await expect(page.getByLabel('Score: 4 of 16')).toBeVisible();
 });
 
-test('acceptance check 3: 2 correct, 1 wrong and 1 skipped give 7 marks and 66.7%', async ({ page }) => {
+test('acceptance check 3: 2 correct, 1 wrong and 1 skipped give 7 marks and 66.7%', async ({
+  page,
+}) => {
   await startShortTest(page);
   for (const letter of ['A', 'A', 'B']) {
     await chooseOption(page, letter);
@@ -31,7 +35,9 @@ test('acceptance check 3: 2 correct, 1 wrong and 1 skipped give 7 marks and 66.7
   await expect(page.getByLabel('Accuracy: 66.7%')).toBeVisible();
 });
 
-test('acceptance check 4: an answered question marked for review shows as answered & marked', async ({ page }) => {
+test('acceptance check 4: an answered question marked for review shows as answered & marked', async ({
+  page,
+}) => {
   await startShortTest(page);
   await chooseOption(page, 'B');
   await pressButton(page, 'Mark for Review & Next');

@@ -36,7 +36,9 @@ async function createShortTest(): Promise<string> {
   const series = await readData(api.POST('/editor/series', { body: { ...facts, priceInr: 0 } }));
   const sections = [{ name: 'Physics', questionIds, marksCorrect: 4, marksWrong: -1 }];
   const test = await readData(
-    api.POST('/editor/tests', { body: { ...facts, seriesId: series.id, durationMin: 3, sections } }),
+    api.POST('/editor/tests', {
+      body: { ...facts, seriesId: series.id, durationMin: 3, sections },
+    }),
   );
   return test.id;
 }

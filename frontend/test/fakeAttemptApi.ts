@@ -51,7 +51,11 @@ export function serveAttempt(paper: Schemas['Paper'] = buildPaper()): FakeAttemp
       endsAt: new Date(STARTED_AT_MS + paper.durationMin * 60_000).toISOString(),
       serverTime: getServerTime(),
       answers: [...answers.values()],
-      ...(overrides.status !== 'submitted' && { status: 'inProgress', submittedAt: null, result: null }),
+      ...(overrides.status !== 'submitted' && {
+        status: 'inProgress',
+        submittedAt: null,
+        result: null,
+      }),
       ...overrides,
     });
   }
@@ -63,7 +67,10 @@ export function serveAttempt(paper: Schemas['Paper'] = buildPaper()): FakeAttemp
   function storeValues(batch: Schemas['AnswerBatch']): void {
     for (const { questionId, value, changedAtMs } of batch.answers) {
       if (value === undefined) continue;
-      answers.set(questionId, buildServerAnswer(questionId, { value, valueChangedAtMs: changedAtMs }));
+      answers.set(
+        questionId,
+        buildServerAnswer(questionId, { value, valueChangedAtMs: changedAtMs }),
+      );
     }
   }
 

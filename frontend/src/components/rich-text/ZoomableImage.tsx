@@ -12,6 +12,7 @@ import { layout, radii, spacing, useTheme } from '@/theme';
 
 import { ImageSourceContext } from './ImageSourceContext';
 import { ImageViewer } from './ImageViewer';
+import { ImageZoomContext } from './ImageZoomContext';
 import { getImageLabel } from './richDocument';
 
 const MAX_IMAGE_HEIGHT = 320;
@@ -36,6 +37,7 @@ type TileProps = { uri: string; label: string; width: number; height: number };
 
 function ImageTile({ uri, label, width, height }: TileProps): ReactElement {
   const { colors } = useTheme();
+  const isZoomable = use(ImageZoomContext);
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   if (status === 'failed') return <ImageFailure onRetry={() => setStatus('loading')} />;
@@ -45,32 +47,37 @@ function ImageTile({ uri, label, width, height }: TileProps): ReactElement {
     MIN_TILE_WIDTH,
     Math.min(width, MAX_IMAGE_HEIGHT * aspectRatio) + 2 * spacing.sm,
   );
+  const tileStyle = [
+    styles.tile,
+    { maxWidth: tileWidth, backgroundColor: colors.figureBackground, borderColor: colors.divider },
+  ];
+  const figure = (
+    <>
+      <Image
+        testID="figure-image"
+        source={{ uri }}
+        contentFit="contain"
+        onLoad={() => setStatus('loaded')}
+        onError={() => setStatus('failed')}
+        style={[styles.image, { aspectRatio }]}
+      />
+      {status === 'loading' && (
+        <ActivityIndicator color={colors.accent} style={StyleSheet.absoluteFill} />
+      )}
+    </>
+  );
+  if (!isZoomable) return <View style={tileStyle}>{figure}</View>;
+
   return (
     <View>
       <PressableScale
         aria-label={`${label}. Zoom in`}
         aria-busy={status === 'loading'}
         onPress={() => setIsViewerOpen(true)}
-        style={[
-          styles.tile,
-          {
-            maxWidth: tileWidth,
-            backgroundColor: colors.figureBackground,
-            borderColor: colors.divider,
-          },
-        ]}
+        style={tileStyle}
       >
-        <Image
-          testID="figure-image"
-          source={{ uri }}
-          contentFit="contain"
-          onLoad={() => setStatus('loaded')}
-          onError={() => setStatus('failed')}
-          style={[styles.image, { aspectRatio }]}
-        />
-        {status === 'loading' ? (
-          <ActivityIndicator color={colors.accent} style={StyleSheet.absoluteFill} />
-        ) : (
+        {figure}
+        {status === 'loaded' && (
           <View style={[styles.zoomBadge, { backgroundColor: colors.accent }]}>
             <Icon icon={ZoomIn} size={12} color="onAccent" />
           </View>

@@ -30,7 +30,11 @@ export function RunningAttempts(props: RunningAttemptsProps): ReactElement {
   );
 }
 
-function ServerAttempts({ home, receivedAtMs, excludedIds }: RunningAttemptsProps & { excludedIds: string[] }): ReactElement | null {
+function ServerAttempts({
+  home,
+  receivedAtMs,
+  excludedIds,
+}: RunningAttemptsProps & { excludedIds: string[] }): ReactElement | null {
   const now = useNow(TICK_INTERVAL_MS);
   if (!home) return null;
 

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { countAnswered } from '@/components/attempt/paletteState';
+import { ImageZoomContext } from '@/components/rich-text/ImageZoomContext';
 import { getSpokenText } from '@/components/rich-text/richDocument';
 import { RichText } from '@/components/rich-text/RichText';
 import { Badge } from '@/components/ui/Badge';
@@ -70,7 +71,9 @@ function Option({ player, question, document, index }: OptionProps): ReactElemen
       accessibilityText={getSpokenText(document)}
       onPress={() => selectOption(player, question, index)}
     >
-      <RichText document={document} glyphs={player.layout.paper.glyphs} />
+      <ImageZoomContext value={false}>
+        <RichText document={document} glyphs={player.layout.paper.glyphs} />
+      </ImageZoomContext>
     </OptionRow>
   );
 }

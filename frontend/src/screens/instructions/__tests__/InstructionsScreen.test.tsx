@@ -74,7 +74,10 @@ it('states how many optional questions may be answered', async () => {
 });
 
 it('lists the timed phases', async () => {
-  const sections = [buildScheme({ phaseIndex: 0 }), buildScheme({ name: 'Biology', phaseIndex: 1 })];
+  const sections = [
+    buildScheme({ phaseIndex: 0 }),
+    buildScheme({ name: 'Biology', phaseIndex: 1 }),
+  ];
   await openInstructions({ phaseDurationsMin: [30, 15], sections });
 
   expect(screen.getByText('Part 2 · 15 min')).toBeOnTheScreen();

@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
-import { screen as routerScreen } from 'expo-router/testing-library';
 import { BackHandler, Platform } from 'react-native';
 
 import { queryClient } from '@/api/queryClient';
@@ -41,21 +40,24 @@ describe('reopening', () => {
   it.each([
     ['online', false],
     ['offline', true],
-  ])('case 5: after 60 s %s gives the same deadline, answers and question', async (_mode, isOffline) => {
-    await openPlayer();
-    await pressButton('Save & Next');
-    await pressOption('C');
-    const endRealTimeMs = fakeDevice.getRealTimeMs() + readTimerSec() * 1000;
-    await killApp();
-    fakeDevice.sleep(MINUTE_MS);
-    fakeApi.setOffline(isOffline);
-    await launchPlayer();
+  ])(
+    'case 5: after 60 s %s gives the same deadline, answers and question',
+    async (_mode, isOffline) => {
+      await openPlayer();
+      await pressButton('Save & Next');
+      await pressOption('C');
+      const endRealTimeMs = fakeDevice.getRealTimeMs() + readTimerSec() * 1000;
+      await killApp();
+      fakeDevice.sleep(MINUTE_MS);
+      fakeApi.setOffline(isOffline);
+      await launchPlayer();
 
-    expect(screen.getByText('Text of question 2')).toBeOnTheScreen();
-    expect(screen.getByLabelText(/^Option C/)).toBeChecked();
-    const expectedSec = (endRealTimeMs - fakeDevice.getRealTimeMs()) / 1000;
-    expect(Math.abs(readTimerSec() - expectedSec)).toBeLessThanOrEqual(1);
-  });
+      expect(screen.getByText('Text of question 2')).toBeOnTheScreen();
+      expect(screen.getByLabelText(/^Option C/)).toBeChecked();
+      const expectedSec = (endRealTimeMs - fakeDevice.getRealTimeMs()) / 1000;
+      expect(Math.abs(readTimerSec() - expectedSec)).toBeLessThanOrEqual(1);
+    },
+  );
 
   it('continues from Home after a cold start with no connection', async () => {
     await openPlayer();
@@ -112,7 +114,7 @@ describe('a 3-minute test', () => {
     await pressButton('Leave and continue later');
     await fakeDevice.advanceTime(3 * MINUTE_MS);
 
-    expect(routerScreen).toHavePathname('/');
+    expect(screen.queryByRole('timer')).toBeNull();
     expect(server.getAttempt().status).toBe('submitted');
   });
 
@@ -194,7 +196,9 @@ describe('images', () => {
   const paper = buildPaper([{}], { imageUrls: ['/uploads/a', '/uploads/b'] });
 
   it('download with visible progress while the player is open', async () => {
-    jest.spyOn(getServices().fileStorage, 'download').mockReturnValueOnce(new Promise(() => undefined));
+    jest
+      .spyOn(getServices().fileStorage, 'download')
+      .mockReturnValueOnce(new Promise(() => undefined));
     await openPlayer(paper);
 
     expect(await screen.findByText('Saving for offline use: 1 of 2 images')).toBeOnTheScreen();

@@ -36,7 +36,9 @@ describe('in a 180-question paper with all its palette cells on screen', () => {
   it('an answer renders the chosen option and not the question text', async () => {
     await pressOption('B');
 
-    expect(renderRichText.mock.calls.map(([props]) => getSpokenText(props.document))).toEqual(['Beta']);
+    expect(renderRichText.mock.calls.map(([props]) => getSpokenText(props.document))).toEqual([
+      'Beta',
+    ]);
   });
 
   it("an answer renders only its own question's palette cell", async () => {

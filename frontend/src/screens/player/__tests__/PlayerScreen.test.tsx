@@ -127,7 +127,9 @@ describe('navigating', () => {
     await pressButton('Question palette');
     await pressButton('Submit test');
 
-    expect(await screen.findByLabelText(/^Physics: 1 answered, 0 not answered, 2 not visited/)).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText(/^Physics: 1 answered, 0 not answered, 2 not visited/),
+    ).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Chemistry: 0 answered/)).toBeOnTheScreen();
   });
 
@@ -175,7 +177,9 @@ describe('a test with timed phases', () => {
     { startMs: 0, endMs: MINUTE_MS },
     { startMs: MINUTE_MS, endMs: 3 * MINUTE_MS },
   ];
-  const paper = buildPaper([{ questionCount: 1 }, { name: 'Mathematics', phaseIndex: 1 }], { phases });
+  const paper = buildPaper([{ questionCount: 1 }, { name: 'Mathematics', phaseIndex: 1 }], {
+    phases,
+  });
 
   it('does not move on to the next phase early', async () => {
     await openPlayer(paper);

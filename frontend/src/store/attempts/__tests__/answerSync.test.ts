@@ -57,7 +57,10 @@ describe('saving', () => {
     answerQuestion('q1', [0]);
     await fakeDevice.advanceTime(2 * DEBOUNCE_MS);
 
-    expect(listSaves().map(({ body }) => body.answers.map(({ value }) => value))).toEqual([[[0]], [[3]]]);
+    expect(listSaves().map(({ body }) => body.answers.map(({ value }) => value))).toEqual([
+      [[0]],
+      [[3]],
+    ]);
   });
 
   it('sends an incomplete number as no answer and "5." as 5', async () => {

@@ -28,7 +28,9 @@ async function restartRuntime(): Promise<void> {
 }
 
 async function listBackupValues(): Promise<(string | null)[]> {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('kasoti.unreadable/'));
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) =>
+    key.startsWith('kasoti.unreadable/'),
+  );
   return (await AsyncStorage.multiGet(keys)).map(([, value]) => value);
 }
 
