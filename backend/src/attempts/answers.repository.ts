@@ -32,7 +32,7 @@ const mergeBatch = new PreparedStatement<MergeValues, { id: string }>(
   'merge_answer_batch',
   sql`
     with attempt as (
-      select id, visit_count, value_change_count from attempts
+      select id, status, visit_count, value_change_count from attempts
       where id = ${sql.placeholder('attemptId')} and status = ${sql.placeholder('status')}
       for no key update
     ), changes as (
@@ -87,12 +87,15 @@ const mergeBatch = new PreparedStatement<MergeValues, { id: string }>(
         set end_ms = excluded.end_ms, exit_action = excluded.exit_action
         where (excluded.end_ms, excluded.exit_action) > (stored.end_ms, stored.exit_action)
           or (excluded.end_ms = stored.end_ms and stored.exit_action is null)
+    ), counter_update as (
+      -- Skipped for a late submit: a second update of one row in a transaction rechecks its foreign
+      -- keys, and locking the test there could deadlock with an editor who changes a topic.
+      update attempts set
+        visit_count = visit_count + (select count(*) from admitted_visits where is_new),
+        value_change_count = value_change_count + (select count(*) from history_insert)
+      where id = (select id from attempt where status = 'inProgress')
     )
-    update attempts set
-      visit_count = visit_count + (select count(*) from admitted_visits where is_new),
-      value_change_count = value_change_count + (select count(*) from history_insert)
-    where id = (select id from attempt)
-    returning id`,
+    select id from attempt`,
 );
 
 const selectSheet = new PreparedStatement<

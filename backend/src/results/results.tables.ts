@@ -13,7 +13,6 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { attempts } from '../attempts/attempts.tables.js';
-import { tests } from '../catalog/catalog.tables.js';
 import { instant } from '../common/database/columns.js';
 import { examEnum } from '../common/database/enums.tables.js';
 import type { Subject } from '../common/enums.js';
@@ -88,9 +87,8 @@ export const gradedResponses = pgTable(
 export const scoreHistograms = pgTable(
   'score_histograms',
   {
-    testId: uuid()
-      .notNull()
-      .references(() => tests.id, { onDelete: 'cascade' }),
+    /** No foreign key: its check would lock the test after the attempt, the reverse of an edit. */
+    testId: uuid().notNull(),
     score: numeric(MARKS).notNull(),
     rankedCount: integer().notNull(),
     attemptCount: integer().notNull(),
