@@ -39,7 +39,8 @@ function createProject(platform, testMatch) {
 
 // Component tests (.tsx) run under both platforms; logic tests (.ts) run once.
 module.exports = {
-  testTimeout: 120_000,
+  // With a cold cache, a file's first test also transforms every module that it renders.
+  testTimeout: 240_000,
   projects: [
     createProject('android', ['<rootDir>/**/*.test.ts?(x)']),
     createProject('ios', ['<rootDir>/**/*.test.tsx']),

@@ -12,8 +12,6 @@ export const ACCOUNT_FIELD_WORDING = {
   password: `Choose a password of ${MIN_PASSWORD_LENGTH} to ${MAX_PASSWORD_LENGTH} characters.`,
 };
 
-export const DISPLAY_NAME_HINT =
-  'Others see this name on leaderboards and doubts. A first name is enough.';
 export const NEW_PASSWORD_HINT = `At least ${MIN_PASSWORD_LENGTH} characters.`;
 
 function hasCodePointCount(text: string, min: number, max: number): boolean {

@@ -1,21 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Lock from 'lucide-react-native/icons/lock';
-import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { registerAccount } from '@/api/auth';
 import { setServerErrors } from '@/api/formErrors';
+import { DisplayNameField, EmailField, PasswordField } from '@/components/account/AccountFields';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
 import {
   ACCOUNT_FIELD_WORDING,
-  DISPLAY_NAME_HINT,
   displayNameSchema,
   emailSchema,
   NEW_PASSWORD_HINT,
@@ -23,7 +20,6 @@ import {
 } from '@/lib/accountFields';
 
 import { clearCredentialsDraft, useCredentialsDraftStore } from './credentialsDraftStore';
-import { EmailField } from './EmailField';
 
 const registrationSchema = z.object({
   displayName: displayNameSchema,
@@ -55,15 +51,9 @@ export function RegisterScreen(): ReactElement {
     >
       <Text variant="title">Welcome to Kasoti</Text>
       {errors.root?.server?.message && <Banner tone="error" title={errors.root.server.message} />}
-      <FormTextField
+      <DisplayNameField
         control={form.control}
         name="displayName"
-        label="Name"
-        hint={DISPLAY_NAME_HINT}
-        icon={UserRound}
-        placeholder="Your name"
-        autoComplete="given-name"
-        autoCapitalize="words"
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('email')}
@@ -73,16 +63,12 @@ export function RegisterScreen(): ReactElement {
         name="email"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <FormTextField
+      <PasswordField
         control={form.control}
         name="password"
-        label="Password"
         hint={NEW_PASSWORD_HINT}
-        icon={Lock}
         placeholder="Choose a password"
-        isPassword
         autoComplete="new-password"
-        returnKeyType="go"
         onSubmitEditing={() => !isSubmitting && submit()}
       />
     </Screen>

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -9,9 +8,9 @@ import { z } from 'zod';
 
 import { signIn } from '@/api/auth';
 import { getErrorMessage, hasErrorCode } from '@/api/errors';
+import { EmailField, PasswordField } from '@/components/account/AccountFields';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';
 import { emailSchema } from '@/lib/accountFields';
@@ -20,7 +19,6 @@ import { getServices } from '@/services';
 import { spacing } from '@/theme';
 
 import { useCredentialsDraftStore } from './credentialsDraftStore';
-import { EmailField } from './EmailField';
 
 const signInSchema = z.object({
   email: emailSchema,
@@ -50,15 +48,11 @@ export function SignInForm(): ReactElement {
         name="email"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <FormTextField
+      <PasswordField
         control={form.control}
         name="password"
-        label="Password"
-        icon={Lock}
         placeholder="Your password"
-        isPassword
         autoComplete="current-password"
-        returnKeyType="go"
         onSubmitEditing={() => submit()}
       />
       {signInMutation.isError && (

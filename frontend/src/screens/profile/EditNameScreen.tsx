@@ -1,18 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { setServerErrors } from '@/api/formErrors';
 import { updateProfile } from '@/api/me';
+import { DisplayNameField } from '@/components/account/AccountFields';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { ACCOUNT_FIELD_WORDING, DISPLAY_NAME_HINT, displayNameSchema } from '@/lib/accountFields';
+import { ACCOUNT_FIELD_WORDING, displayNameSchema } from '@/lib/accountFields';
 import { showToast } from '@/lib/toast';
 import { useCurrentUser } from '@/store/authStore';
 
@@ -38,15 +37,10 @@ export function EditNameScreen(): ReactElement {
       header={<ScreenHeader title="Your name" />}
       footer={<Button label="Save" isLoading={isSubmitting} onPress={() => submit()} />}
     >
-      <FormTextField
+      <DisplayNameField
         control={form.control}
         name="displayName"
-        label="Name"
-        hint={DISPLAY_NAME_HINT}
-        icon={UserRound}
         autoFocus
-        autoComplete="given-name"
-        autoCapitalize="words"
         returnKeyType="done"
         onSubmitEditing={() => !isSubmitting && submit()}
       />
