@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
 import { Injectable } from '@nestjs/common';
-import { and, between, desc, eq, inArray, lt, not, notInArray, type SQL, sql } from 'drizzle-orm';
+import { and, between, desc, eq, gte, inArray, lt, not, notInArray, type SQL, sql } from 'drizzle-orm';
 
 import { isAnyOf } from '../common/database/any-of.js';
 import { Database, type Executor } from '../common/database/database.js';
@@ -7,14 +9,13 @@ import type { Difficulty, QuestionType } from '../common/enums.js';
 import type { BulkAction, BulkActionResult, QuestionFilter } from './question-bank.schemas.js';
 import {
   fromContainingTests,
-  hasMatchingTopic,
   isIncomplete,
   isUsedInTest,
   matchesQuestionFilter,
 } from './question-conditions.js';
 import type { Question } from './questions.schemas.js';
 import { type NewQuestionRow, questions, topics } from './questions.tables.js';
-import type { TopicFilter } from './topics.repository.js';
+import { matchesTopicFilter, type TopicFilter } from './topics.repository.js';
 
 export interface QuestionKey {
   id: string;
@@ -88,13 +89,13 @@ export class QuestionBankRepository {
   }
 
   /** Newest first. Selecting only keys lets most filters run on an index alone. */
-  listKeys(filter: QuestionFilter, limit: number, beforeOrdinal?: number): Promise<QuestionKey[]> {
+  async listKeys(filter: QuestionFilter, limit: number, beforeOrdinal?: number): Promise<QuestionKey[]> {
     return this.database
       .select({ id: questions.id, ordinal: questions.ordinal })
       .from(questions)
       .where(
         and(
-          matchesQuestionFilter(filter),
+          await this.resolveFilter(filter),
           beforeOrdinal === undefined ? undefined : lt(questions.ordinal, beforeOrdinal),
         ),
       )
@@ -120,11 +121,11 @@ export class QuestionBankRepository {
       .limit(limit);
   }
 
-  countUpTo(filter: QuestionFilter, limit: number): Promise<number> {
+  async countUpTo(filter: QuestionFilter, limit: number): Promise<number> {
     const matches = this.database
       .select({ id: questions.id })
       .from(questions)
-      .where(matchesQuestionFilter(filter))
+      .where(await this.resolveFilter(filter))
       .limit(limit);
     return this.database.$count(matches.as('matches'));
   }
@@ -165,30 +166,53 @@ export class QuestionBankRepository {
     return rows.map((row) => row.id);
   }
 
-  /** Picks at random, unused questions first. Drafts, open and regraded questions never qualify. */
-  async pickIds(criteria: PickCriteria, limit: number): Promise<string[]> {
+  /**
+   * Picks at random, unused questions first. Drafts, open and regraded questions never qualify.
+   * Ids are random, so the ids that follow a random one are a sample that needs no full sort.
+   */
+  async pickIds({ type, difficulty, excludedIds, ...topicFilter }: PickCriteria, limit: number): Promise<string[]> {
     const regradedIds = this.database
       .select({ id: questions.id })
       .from(questions)
       .where(sql`${questions.gradingOverride} is not null`);
-    const rows = await this.database
-      .select({ id: questions.id })
-      .from(questions)
-      .where(
-        and(
-          hasMatchingTopic(criteria),
-          matchesQuestionFilter({
-            type: criteria.type,
-            difficulty: criteria.difficulty,
-            status: 'published',
-            isOpenForPractice: false,
-          }),
-          not(isAnyOf(questions.id, criteria.excludedIds)),
-          notInArray(questions.id, regradedIds),
-        ),
-      )
-      .orderBy(isUsedInTest, sql`random()`)
-      .limit(limit);
-    return rows.map((row) => row.id);
+    const qualifies = and(
+      await this.resolveTopicFilter(topicFilter),
+      matchesQuestionFilter({ type, difficulty, status: 'published', isOpenForPractice: false }),
+      not(isAnyOf(questions.id, excludedIds)),
+      notInArray(questions.id, regradedIds),
+    );
+    const pivotId = randomUUID();
+    const partitions = [not(isUsedInTest), isUsedInTest].flatMap((usage) => [
+      and(usage, gte(questions.id, pivotId)),
+      and(usage, lt(questions.id, pivotId)),
+    ]);
+    const ids = new Set<string>();
+    for (const partition of partitions) {
+      if (ids.size < limit) {
+        const rows = await this.database
+          .select({ id: questions.id })
+          .from(questions)
+          .where(and(qualifies, partition))
+          .orderBy(questions.id)
+          .limit(limit - ids.size);
+        rows.forEach((row) => ids.add(row.id));
+      }
+    }
+    return [...ids];
+  }
+
+  private async resolveFilter({ exam, subject, chapter, ...filter }: QuestionFilter): Promise<SQL | undefined> {
+    const chapters = chapter ? [chapter] : [];
+    return and(await this.resolveTopicFilter({ exam, subject, chapters }), matchesQuestionFilter(filter));
+  }
+
+  /** Given the topic ids themselves, the planner can tell a rare topic filter from a common one. */
+  private async resolveTopicFilter(filter: TopicFilter): Promise<SQL | undefined> {
+    const condition = matchesTopicFilter(filter);
+    if (!condition) {
+      return undefined;
+    }
+    const rows = await this.database.select({ id: topics.id }).from(topics).where(condition);
+    return isAnyOf(questions.topicId, rows.map((row) => row.id));
   }
 }

@@ -15,7 +15,7 @@ export const isUsedInTest = sql`exists (select ${fromContainingTests})`;
 
 export const isIncomplete = sql`cardinality(${questions.missingFields}) > 0`;
 
-export function hasMatchingTopic(filter: TopicFilter): SQL | undefined {
+function hasMatchingTopic(filter: TopicFilter): SQL | undefined {
   const condition = matchesTopicFilter(filter);
   return (
     condition &&
