@@ -13,7 +13,7 @@ export const testKindSchema = z
   .enum(['chapter', 'subject', 'combination', 'mock', 'previousYear'])
   .meta({ id: 'TestKind' });
 
-export const difficultyMixSchema = z
+const difficultyMixSchema = z
   .object({ simple: z.int(), intermediate: z.int(), difficult: z.int() })
   .meta({ id: 'DifficultyMix', description: 'Question counts by difficulty' });
 export type DifficultyMix = z.infer<typeof difficultyMixSchema>;
@@ -91,7 +91,6 @@ export const sectionSchemeSchema = z
     phaseIndex: z.int().nullable().describe('Index in phaseDurationsMin'),
   })
   .meta({ id: 'SectionScheme' });
-export type SectionScheme = z.infer<typeof sectionSchemeSchema>;
 
 export const testDetailSchema = seriesTestSchema
   .extend({

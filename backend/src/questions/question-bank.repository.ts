@@ -1,7 +1,19 @@
 import { randomUUID } from 'node:crypto';
 
 import { Injectable } from '@nestjs/common';
-import { and, between, desc, eq, gte, inArray, lt, not, notInArray, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  between,
+  desc,
+  eq,
+  gte,
+  inArray,
+  lt,
+  not,
+  notInArray,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 
 import { isAnyOf } from '../common/database/any-of.js';
 import { Database, type Executor } from '../common/database/database.js';
@@ -89,7 +101,11 @@ export class QuestionBankRepository {
   }
 
   /** Newest first. Selecting only keys lets most filters run on an index alone. */
-  async listKeys(filter: QuestionFilter, limit: number, beforeOrdinal?: number): Promise<QuestionKey[]> {
+  async listKeys(
+    filter: QuestionFilter,
+    limit: number,
+    beforeOrdinal?: number,
+  ): Promise<QuestionKey[]> {
     return this.database
       .select({ id: questions.id, ordinal: questions.ordinal })
       .from(questions)
@@ -170,7 +186,10 @@ export class QuestionBankRepository {
    * Picks at random, unused questions first. Drafts, open and regraded questions never qualify.
    * Ids are random, so the ids that follow a random one are a sample that needs no full sort.
    */
-  async pickIds({ type, difficulty, excludedIds, ...topicFilter }: PickCriteria, limit: number): Promise<string[]> {
+  async pickIds(
+    { type, difficulty, excludedIds, ...topicFilter }: PickCriteria,
+    limit: number,
+  ): Promise<string[]> {
     const regradedIds = this.database
       .select({ id: questions.id })
       .from(questions)
@@ -201,9 +220,17 @@ export class QuestionBankRepository {
     return [...ids];
   }
 
-  private async resolveFilter({ exam, subject, chapter, ...filter }: QuestionFilter): Promise<SQL | undefined> {
+  private async resolveFilter({
+    exam,
+    subject,
+    chapter,
+    ...filter
+  }: QuestionFilter): Promise<SQL | undefined> {
     const chapters = chapter ? [chapter] : [];
-    return and(await this.resolveTopicFilter({ exam, subject, chapters }), matchesQuestionFilter(filter));
+    return and(
+      await this.resolveTopicFilter({ exam, subject, chapters }),
+      matchesQuestionFilter(filter),
+    );
   }
 
   /** Given the topic ids themselves, the planner can tell a rare topic filter from a common one. */
@@ -213,6 +240,9 @@ export class QuestionBankRepository {
       return undefined;
     }
     const rows = await this.database.select({ id: topics.id }).from(topics).where(condition);
-    return isAnyOf(questions.topicId, rows.map((row) => row.id));
+    return isAnyOf(
+      questions.topicId,
+      rows.map((row) => row.id),
+    );
   }
 }

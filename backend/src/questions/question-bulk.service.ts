@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 
 import { Clock } from '../common/clock.js';
-import { Database, type Transaction } from '../common/database/database.js';
+import type { Transaction } from '../common/database/database.js';
 import { listMissingFields, toContentColumns } from './question-content.js';
 import { QuestionTypesetter, type TypesetQuestion } from './question-typesetter.js';
 import { QuestionsRepository } from './questions.repository.js';
@@ -28,18 +28,12 @@ export class QuestionBulkService {
   constructor(
     private readonly repository: QuestionsRepository,
     private readonly typesetter: QuestionTypesetter,
-    private readonly database: Database,
     private readonly clock: Clock,
   ) {}
 
   /** Returns a result per input, in order. Call it outside a transaction. */
   typesetQuestions(inputs: QuestionInput[]): Promise<TypesetQuestion[]> {
     return this.typesetter.typesetQuestions(inputs, 'bulk');
-  }
-
-  async findExistingHashes(contentHashes: string[]): Promise<Set<string>> {
-    const idsByHash = await this.repository.findIdsByHash(this.database, contentHashes);
-    return new Set(idsByHash.keys());
   }
 
   /**

@@ -34,19 +34,6 @@ export class TopicsService {
     return getFirstRow(await this.repository.upsertTopic(input));
   }
 
-  /** Returns a topic per input, in order, with one statement per distinct input. */
-  async ensureTopics(inputs: TopicInput[]): Promise<Topic[]> {
-    const topicsByInput = new Map<string, Topic>();
-    const topics: Topic[] = [];
-    for (const input of inputs) {
-      const key = JSON.stringify(input);
-      const topic = topicsByInput.get(key) ?? (await this.createTopic(input));
-      topicsByInput.set(key, topic);
-      topics.push(topic);
-    }
-    return topics;
-  }
-
   async listTopics(query: TopicQuery): Promise<Page<TopicSummary>> {
     const rows = await this.repository.listTopics(query, decodeCursor(query.cursor, sortKeySchema));
     return toPage(rows, query.limit, (row) => [row.subject, row.chapter, row.name]);
