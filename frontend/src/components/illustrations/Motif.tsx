@@ -40,6 +40,27 @@ const drawings = {
       <Circle cx={33} cy={50} r={3.6} fill={line} stroke="none" />
     </G>
   ),
+  stopwatch: ({ highlight }: DrawingColors) => (
+    <>
+      <Path d="M50 56V31a25 25 0 0 1 21.7 37.5Z" fill={highlight} stroke="none" />
+      <Circle cx={50} cy={56} r={34} />
+      <Path d="M41 11h18M50 11v11M75 31l7-7M24 56h6M50 76v6" />
+    </>
+  ),
+  overlap: ({ highlight }: DrawingColors) => (
+    <>
+      <Path d="M50 26.8a28 28 0 0 1 0 46.4a28 28 0 0 1 0-46.4Z" fill={highlight} stroke="none" />
+      <Circle cx={34.3} cy={50} r={28} />
+      <Circle cx={65.7} cy={50} r={28} />
+    </>
+  ),
+  calendar: ({ highlight }: DrawingColors) => (
+    <>
+      <Path d="M24 20h52a9 9 0 0 1 9 9v47a9 9 0 0 1-9 9H24a9 9 0 0 1-9-9V29a9 9 0 0 1 9-9Z" />
+      <Path d="M15 39h70M33 12v15M67 12v15M28 54h8M46 54h8M64 54h8M28 70h8M46 70h8" />
+      <Circle cx={68} cy={70} r={6.5} fill={highlight} stroke="none" />
+    </>
+  ),
   answerSheet: ({ highlight }: DrawingColors) => (
     <>
       {[1, 2, 0].map((markedColumn, row) =>

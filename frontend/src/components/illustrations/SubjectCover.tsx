@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GradientFill } from '@/components/ui/GradientFill';
-import type { Subject } from '@/lib/labels';
+import type { Kind, Subject } from '@/lib/labels';
 
 import { getCoverArt } from './coverArt';
 import { Motif } from './Motif';
 
-type Props = { subject: Subject | null; size: number };
+type Props = { subject: Subject | null; kind?: Kind; size: number };
 
-export function SubjectCover({ subject, size }: Props): ReactElement {
-  const { gradient, motif } = getCoverArt(subject);
+export function SubjectCover({ subject, kind, size }: Props): ReactElement {
+  const { gradient, motif } = getCoverArt(subject, kind);
   return (
     <View style={[styles.cover, { width: size, height: size, borderRadius: 8 + size / 10 }]}>
       <GradientFill colors={gradient} />

@@ -1,4 +1,4 @@
-import type { Subject } from '@/lib/labels';
+import type { Kind, Subject } from '@/lib/labels';
 import { gradients, type Gradient } from '@/theme';
 
 import type { MotifName } from './Motif';
@@ -12,7 +12,15 @@ const subjectArt: Record<Subject, CoverArt> = {
   Biology: { gradient: gradients.biology, motif: 'helix' },
 };
 
-/** Returns the art of `subject`; null stands for content that spans several subjects. */
-export function getCoverArt(subject: Subject | null): CoverArt {
-  return subject ? subjectArt[subject] : { gradient: gradients.hero, motif: 'answerSheet' };
+const kindMotifs: Record<Kind, MotifName> = {
+  chapter: 'answerSheet',
+  subject: 'answerSheet',
+  combination: 'overlap',
+  mock: 'stopwatch',
+  previousYear: 'calendar',
+};
+
+/** Returns the art of `subject`, or of `kind` when `subject` is null (several subjects). */
+export function getCoverArt(subject: Subject | null, kind: Kind = 'chapter'): CoverArt {
+  return subject ? subjectArt[subject] : { gradient: gradients.hero, motif: kindMotifs[kind] };
 }

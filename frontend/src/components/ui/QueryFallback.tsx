@@ -24,7 +24,7 @@ export function QueryFallback({ query: { error, refetch }, skeleton }: Props): R
     return (
       <EmptyState
         illustration={isForbidden ? 'locked' : 'search'}
-        title={isForbidden ? 'You can’t open this' : 'We couldn’t find this'}
+        title={isForbidden ? 'You can’t open this' : 'Not available'}
         message={getErrorMessage(error)}
         action={{ label: 'Go back', onPress: navigateBack }}
       />

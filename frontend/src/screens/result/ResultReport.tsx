@@ -1,4 +1,5 @@
 import Timer from 'lucide-react-native/icons/timer';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 
 import type { Schemas } from '@/api/types';
@@ -20,6 +21,13 @@ export function ResultReport({ attempt, result }: Props): ReactElement {
         <Banner
           title="This attempt is unranked"
           message={unrankedExplanations[result.unrankedReason]}
+        />
+      )}
+      {result.isRanked && result.attemptCount === 1 && (
+        <Banner
+          icon={Users}
+          title="You’re the first to sit this test"
+          message="Percentile counts the attempts below yours, so it changes as others finish."
         />
       )}
       {submissionNotice && <Banner tone="neutral" icon={Timer} {...submissionNotice} />}

@@ -31,7 +31,7 @@ export function SeriesCard({ series, isExamShown }: Props): ReactElement {
   return (
     <Card onPress={() => router.navigate(`/series/${series.id}`)}>
       <View style={styles.summary}>
-        <SubjectCover subject={series.mainSubject} size={coverSize} />
+        <SubjectCover subject={series.mainSubject} kind={series.kind} size={coverSize} />
         <View style={styles.details}>
           <Text variant="header" numberOfLines={3}>
             {series.title}

@@ -18,7 +18,7 @@ import { getPriceLabel } from './seriesStatus';
 
 /** The cover and the facts of a series. */
 export function SeriesOverview({ series }: { series: Schemas['SeriesSummary'] }): ReactElement {
-  const { gradient, motif } = getCoverArt(series.mainSubject);
+  const { gradient, motif } = getCoverArt(series.mainSubject, series.kind);
   return (
     <>
       <HeroCard gradient={gradient} style={styles.cover}>

@@ -53,6 +53,11 @@ describe('Result', () => {
     expect(screen.getByText('Only your first attempt at a test is ranked.')).toBeOnTheScreen();
   });
 
+  it('explains the percentile of 0 to the first student who sits a test', async () => {
+    await openResult({ rank: 1, rankedCount: 1, percentile: 0, attemptCount: 1 });
+    expect(screen.getByText('You’re the first to sit this test')).toBeOnTheScreen();
+  });
+
   it('shows the accuracy and the time of each section', async () => {
     await openResult();
     expect(screen.getByText('Accuracy 66.7% · 2 min')).toBeOnTheScreen();
