@@ -111,6 +111,17 @@ describe('the catalogue list', () => {
     expect(screen.getByText('Mechanics, by chapter')).toBeOnTheScreen();
   });
 
+  it('keeps the loaded series when the next page fails', async () => {
+    fakeApi.on('get', '/series', ({ query }) => {
+      if (query.cursor) throw new TypeError('Network request failed');
+      return { items: [buildSeries()], nextCursor: 'page-2' };
+    });
+    await openCatalog();
+    fireEvent(await screen.findByText('Mechanics, by chapter'), 'endReached');
+    expect(await screen.findByText('Couldn’t load more')).toBeOnTheScreen();
+    expect(screen.getByText('Mechanics, by chapter')).toBeOnTheScreen();
+  });
+
   it('loads on Retry after a server error', async () => {
     fakeApi.fail('get', '/series', { status: 500, code: 'internalError' });
     await openCatalog();
