@@ -1,8 +1,10 @@
 import '@expo/metro-runtime';
 
+import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { registerApp } from '@/registerApp';
+import { createDevicePhotoLibrary } from '@/services/devicePhotoLibrary';
 import { documentFileStorage } from '@/services/documentFileStorage';
 import { secureTokenStorage } from '@/services/secureTokenStorage';
 
@@ -15,6 +17,9 @@ registerApp({
   apiUrl: getDevApiUrl(),
   fetch: (request) => fetch(request),
   fileStorage: Platform.OS === 'web' ? browserFileStorage : documentFileStorage,
+  photoLibrary: createDevicePhotoLibrary(async (uri) =>
+    Platform.OS === 'web' ? (await fetch(uri)).blob() : new File(uri),
+  ),
   tokenStorage: Platform.OS === 'web' ? browserTokenStorage : secureTokenStorage,
   ExtraSignInOptions: TestLoginButtons,
 });

@@ -3,6 +3,7 @@ import type { TokenStorage } from '@/services/tokenStorage';
 
 import { FAKE_API_URL, fakeApi } from './fakeApi';
 import { createMemoryFileStorage } from './fakeFileStorage';
+import { resetFakePhotoLibrary } from './fakePhotoLibrary';
 
 function createMemoryTokenStorage(): TokenStorage {
   let storedToken: string | null = null;
@@ -22,6 +23,7 @@ export function createFakeServices(): Services {
     apiUrl: FAKE_API_URL,
     fetch: fakeApi.fetch,
     fileStorage: createMemoryFileStorage(),
+    photoLibrary: resetFakePhotoLibrary(),
     tokenStorage: createMemoryTokenStorage(),
   };
 }

@@ -9,6 +9,18 @@ export const WORDING_BY_CODE: Record<string, string> = {
   roleAlreadyChosen: 'This account is already set up with another role.',
 
   attemptNotSubmitted: 'Solutions open after you submit the test.',
+
+  imageTooLarge: 'That image is too large. Choose one under 10 MB.',
+  unsupportedImage: 'That file is not an image we can read. Choose a photo or a screenshot.',
+  topicExists: 'This chapter already has a topic with that name. Merge the two instead.',
+  topicInUse: 'This topic has questions. Merge it into another topic instead.',
+  unknownTopic: 'That topic is no longer available. Choose another one.',
+  questionInTest: 'A test uses this question, so it cannot be deleted or change its type.',
+  questionInPublishedTest: 'A published test uses this question, so it must stay published.',
+  questionAttempted: 'Students have attempted this question, so none of its parts can be removed.',
+  optionsReordered: 'Students have attempted this question, so its options must keep their order.',
+  regradeRequired:
+    'Students have attempted this question, so its answer changes only by a regrade.',
 };
 
 /** Covers the codes that have no wording of their own. */

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { FileStorage } from './fileStorage';
+import type { PhotoLibrary } from './photoLibrary';
 import type { TokenStorage } from './tokenStorage';
 
 /** The dependencies that differ between the production entry, the dev entry and the tests. */
@@ -9,6 +10,7 @@ export interface Services {
   apiUrl: string;
   fetch: (request: Request) => Promise<Response>;
   fileStorage: FileStorage;
+  photoLibrary: PhotoLibrary;
   tokenStorage: TokenStorage;
   /** Further sign-in methods, rendered below the email form. */
   ExtraSignInOptions?: ComponentType;

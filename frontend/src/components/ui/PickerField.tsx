@@ -1,53 +1,35 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { spacing, useTheme } from '@/theme';
-
-import { FieldFrame, getFieldBoxStyle, type FieldFrameProps } from './FieldFrame';
-import { Icon } from './Icon';
+import type { FieldFrameProps } from './FieldFrame';
 import { PickerDrawer } from './PickerDrawer';
-import { PressableScale } from './PressableScale';
+import { PickerTrigger } from './PickerTrigger';
 import { findOptionLabel, type SelectProps } from './selectOption';
-import { Text } from './Text';
 
 type Props<Value extends string> = SelectProps<Value> & FieldFrameProps & { placeholder: string };
 
 /** A form field whose value is chosen in a `PickerDrawer`. */
 export function PickerField<Value extends string>({
-  label,
-  labelAction,
-  hint,
-  error,
-  placeholder,
-  ...selectProps
+  options,
+  value,
+  onChange,
+  ...triggerProps
 }: Props<Value>): ReactElement {
-  const theme = useTheme();
   const [isOpen, setIsOpen] = useState(false);
-  const selectedLabel = findOptionLabel(selectProps);
+  const selectProps = { options, value, onChange };
   return (
-    <FieldFrame label={label} labelAction={labelAction} hint={hint} error={error}>
-      <PressableScale
-        aria-label={`${label}: ${selectedLabel ?? placeholder}`}
-        aria-expanded={isOpen}
+    <>
+      <PickerTrigger
+        {...triggerProps}
+        selectedLabel={findOptionLabel(selectProps)}
+        isOpen={isOpen}
         onPress={() => setIsOpen(true)}
-        style={getFieldBoxStyle(theme, { hasError: error !== undefined, isFocused: isOpen })}
-      >
-        <Text variant="input" color={selectedLabel ? 'text' : 'textMuted'} style={styles.value}>
-          {selectedLabel ?? placeholder}
-        </Text>
-        <Icon icon={ChevronDown} size={20} color="textMuted" />
-      </PressableScale>
+      />
       <PickerDrawer
         {...selectProps}
-        title={label}
+        title={triggerProps.label}
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
       />
-    </FieldFrame>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  value: { flex: 1, paddingVertical: spacing.md },
-});

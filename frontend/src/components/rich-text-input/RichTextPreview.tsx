@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RichText } from '@/components/rich-text/RichText';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { TextLink } from '@/components/ui/TextLink';
+import { spacing } from '@/theme';
+
+import { useRichTextPreview } from './useRichTextPreview';
+
+type Props = {
+  source: string;
+  size?: 'question' | 'body';
+  /** Shown while `source` is empty. */
+  placeholder?: string;
+};
+
+/** Draws unsaved source with the student's renderer. Only an editor may request a preview. */
+export function RichTextPreview({ source, size, placeholder }: Props): ReactElement {
+  const { content, hasFailed, retry } = useRichTextPreview(source);
+  if (content) return <RichText {...content} size={size} />;
+  if (source.trim() === '') return <Text color="textMuted">{placeholder}</Text>;
+  if (!hasFailed) return <Skeleton height={22} width="60%" />;
+  return (
+    <View style={styles.failure}>
+      <Text variant="meta" color="textMuted" style={styles.message}>
+        The preview did not load.
+      </Text>
+      <TextLink label="Retry" onPress={retry} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  failure: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  message: { flex: 1 },
+});
