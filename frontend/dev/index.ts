@@ -5,9 +5,11 @@ import { Platform } from 'react-native';
 
 import { registerApp } from '@/registerApp';
 import { createDevicePhotoLibrary } from '@/services/devicePhotoLibrary';
+import { deviceDocumentTransfer } from '@/services/deviceDocumentTransfer';
 import { documentFileStorage } from '@/services/documentFileStorage';
 import { secureTokenStorage } from '@/services/secureTokenStorage';
 
+import { browserDocumentTransfer } from './browserDocumentTransfer';
 import { browserFileStorage } from './browserFileStorage';
 import { browserTokenStorage } from './browserTokenStorage';
 import { getDevApiUrl } from './devApiUrl';
@@ -16,6 +18,7 @@ import { TestLoginButtons } from './TestLoginButtons';
 registerApp({
   apiUrl: getDevApiUrl(),
   fetch: (request) => fetch(request),
+  documentTransfer: Platform.OS === 'web' ? browserDocumentTransfer : deviceDocumentTransfer,
   fileStorage: Platform.OS === 'web' ? browserFileStorage : documentFileStorage,
   photoLibrary: createDevicePhotoLibrary(async (uri) =>
     Platform.OS === 'web' ? (await fetch(uri)).blob() : new File(uri),

@@ -2,6 +2,7 @@ import type { Services } from '@/services';
 import type { TokenStorage } from '@/services/tokenStorage';
 
 import { FAKE_API_URL, fakeApi } from './fakeApi';
+import { createFakeDocumentTransfer } from './fakeDocumentTransfer';
 import { createMemoryFileStorage } from './fakeFileStorage';
 import { resetFakePhotoLibrary } from './fakePhotoLibrary';
 
@@ -22,6 +23,7 @@ export function createFakeServices(): Services {
   return {
     apiUrl: FAKE_API_URL,
     fetch: fakeApi.fetch,
+    documentTransfer: createFakeDocumentTransfer(),
     fileStorage: createMemoryFileStorage(),
     photoLibrary: resetFakePhotoLibrary(),
     tokenStorage: createMemoryTokenStorage(),

@@ -21,6 +21,22 @@ export const WORDING_BY_CODE: Record<string, string> = {
   optionsReordered: 'Students have attempted this question, so its options must keep their order.',
   regradeRequired:
     'Students have attempted this question, so its answer changes only by a regrade.',
+
+  downloadFailed: 'The file could not be downloaded. Check your connection and try again.',
+  importStarted: 'This import has already started.',
+  fileTooLarge: 'The limit is 200 MB, also once unzipped. Split the file and try again.',
+  tooManyRows: 'The limit is 1,00,000 rows. Split the file and try again.',
+  unsupportedFileFormat: 'Save it as XLSX without a password, or as CSV UTF-8, and try again.',
+  fileNotUtf8:
+    'It is not saved as UTF-8, so symbols would be garbled. Save it as CSV UTF-8 or XLSX.',
+  fileDamaged: 'It is damaged or has a password. Save it again and choose the new copy.',
+  tableNotFound: 'There is no CSV or XLSX sheet in it.',
+  noRows: 'It has a header but no rows under it.',
+  // The screen appends the fields that the server names.
+  unclosedQuote: 'A quotation mark is never closed. Look at this row:',
+  severalTables: 'Import one sheet at a time. This file has several:',
+  missingColumns: 'Compare it with the template. These columns are missing:',
+  repeatedColumn: 'These columns mean the same thing, so rename or remove one:',
 };
 
 /** Covers the codes that have no wording of their own. */

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { DocumentTransfer } from './documentTransfer';
 import type { FileStorage } from './fileStorage';
 import type { PhotoLibrary } from './photoLibrary';
 import type { TokenStorage } from './tokenStorage';
@@ -9,6 +10,7 @@ export interface Services {
   /** Base URL of the API server, without a trailing slash. */
   apiUrl: string;
   fetch: (request: Request) => Promise<Response>;
+  documentTransfer: DocumentTransfer;
   fileStorage: FileStorage;
   photoLibrary: PhotoLibrary;
   tokenStorage: TokenStorage;
