@@ -79,7 +79,15 @@ export class AttemptViewsService {
 function listAnswers({ questions }: TestDefinition, sheet: AnswerSheet): AttemptAnswer[] {
   return questions
     .flatMap(({ id }) => sheet.get(id) ?? [])
-    .map(({ timeMs, ...answer }) => ({ ...answer, visited: true, timeSec: toSeconds(timeMs) }));
+    .map((entry) => ({
+      questionId: entry.questionId,
+      value: entry.value,
+      valueChangedAtMs: entry.valueChangedAtMs,
+      marked: entry.marked,
+      markedChangedAtMs: entry.markedChangedAtMs,
+      visited: true,
+      timeSec: toSeconds(entry.timeMs),
+    }));
 }
 
 function listResponseMarks({ sections }: TestDefinition): ResponseMarks[] {

@@ -4,14 +4,15 @@ import { and, desc, eq, getTableColumns, gt, isNull, lte, type SQL, sql } from '
 import { tests } from '../catalog/catalog.tables.js';
 import { isAnyOf } from '../common/database/any-of.js';
 import { Database, type Executor, type Transaction } from '../common/database/database.js';
-import { PreparedStatement } from '../common/database/prepared-statement.js';
+import { PreparedSelection, PreparedStatement } from '../common/database/prepared-statement.js';
 import type { Submission } from './attempt-rules.js';
-import { type AttemptRow, attempts, type NewAttemptRow } from './attempts.tables.js';
+import { type AttemptRow, attempts } from './attempts.tables.js';
 
 /** An attempt together with the current content version of its test. */
 export type VersionedAttempt = AttemptRow & { contentVersion: number };
 
-const versionedColumns = { ...getTableColumns(attempts), contentVersion: tests.contentVersion };
+const attemptColumns = getTableColumns(attempts);
+const versionedColumns = { ...attemptColumns, contentVersion: tests.contentVersion };
 const hasTest = eq(tests.id, attempts.testId);
 const isOwned = and(
   eq(attempts.id, sql.placeholder('id')),
@@ -20,6 +21,32 @@ const isOwned = and(
 
 /** A literal, because a generic plan cannot match a parameter with a partial index. */
 export const isInProgress = sql`${attempts.status} = 'inProgress'`;
+
+type NewAttempt = Pick<
+  AttemptRow,
+  'userId' | 'testId' | 'attemptNumber' | 'unrankedReason' | 'isKeyKnown' | 'startedAt' | 'endsAt'
+>;
+
+const insertAttempt = new PreparedSelection<NewAttempt, typeof attemptColumns>(
+  'insert_attempt',
+  attemptColumns,
+  (selection) => sql`
+    insert into attempts
+      (user_id, test_id, attempt_number, status, unranked_reason, is_key_known, started_at, ends_at)
+    values (${sql.placeholder('userId')}, ${sql.placeholder('testId')},
+      ${sql.placeholder('attemptNumber')}, 'inProgress', ${sql.placeholder('unrankedReason')},
+      ${sql.placeholder('isKeyKnown')}, ${sql.placeholder('startedAt')}, ${sql.placeholder('endsAt')})
+    on conflict do nothing
+    returning ${selection}`,
+);
+
+const lockOwned = new PreparedSelection<{ id: string; userId: string }, typeof versionedColumns>(
+  'lock_owned_attempt',
+  versionedColumns,
+  (selection) => sql`
+    select ${selection} from attempts join tests on ${hasTest}
+    where ${isOwned} for no key update of attempts`,
+);
 
 const updateSubmission = new PreparedStatement<Submission & { id: string }>(
   'update_submission',
@@ -73,13 +100,9 @@ export class AttemptsRepository {
   /** Returns undefined when a concurrent start has taken the attempt number. */
   async insertAttempt(
     transaction: Transaction,
-    attempt: NewAttemptRow,
+    attempt: NewAttempt,
   ): Promise<AttemptRow | undefined> {
-    const [row] = await transaction
-      .insert(attempts)
-      .values(attempt)
-      .onConflictDoNothing()
-      .returning();
+    const [row] = await insertAttempt.execute(transaction, attempt);
     return row;
   }
 
@@ -88,14 +111,7 @@ export class AttemptsRepository {
     userId: string,
     id: string,
   ): Promise<VersionedAttempt | undefined> {
-    const [row] = await transaction
-      .select(versionedColumns)
-      .from(attempts)
-      .innerJoin(tests, hasTest)
-      .where(isOwned)
-      .for('no key update', { of: attempts })
-      .prepare('lock_owned_attempt')
-      .execute({ userId, id });
+    const [row] = await lockOwned.execute(transaction, { userId, id });
     return row;
   }
 

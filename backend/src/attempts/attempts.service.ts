@@ -87,7 +87,6 @@ export class AttemptsService {
         userId: user.id,
         testId,
         attemptNumber: (previous?.attemptNumber ?? 0) + 1,
-        status: 'inProgress',
         unrankedReason: getUnrankedReason(user, previous),
         isKeyKnown:
           previous !== undefined && (previous.status === 'submitted' || previous.isKeyKnown),

@@ -107,4 +107,3 @@ export const attemptVisits = pgTable(
 );
 
 export type AttemptRow = typeof attempts.$inferSelect;
-export type NewAttemptRow = typeof attempts.$inferInsert;

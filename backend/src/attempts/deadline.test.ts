@@ -46,15 +46,15 @@ describe('expiry', () => {
     });
   });
 
-  it('submits more than one batch in a sweep', async () => {
+  it('submits more attempts in a sweep than its first batches hold', async () => {
     const test = await createSimpleTest(app, 1);
-    await Promise.all(Array.from({ length: 51 }, () => createRunningAttempt(app, test)));
+    await Promise.all(Array.from({ length: 101 }, () => createRunningAttempt(app, test)));
     app.clock.advance(HOUR_MS);
 
     await app.runBackgroundWork();
 
     const isSubmitted = and(eq(attempts.testId, test.testId), eq(attempts.status, 'submitted'));
-    expect(await app.database.$count(attempts, isSubmitted)).toBe(51);
+    expect(await app.database.$count(attempts, isSubmitted)).toBe(101);
   });
 
   it('refuses an answer write', async () => {

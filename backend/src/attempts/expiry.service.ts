@@ -26,7 +26,13 @@ export class ExpiryService implements OnModuleInit {
     this.periodicTasks.register({
       name: 'submitExpiredAttempts',
       intervalMs: SWEEP_INTERVAL_MS,
-      run: (shutdownSignal) => this.sweepOverdueAttempts(shutdownSignal),
+      run: async (shutdownSignal) => {
+        // With two sweeps, the server grades one batch while PostgreSQL writes the other.
+        await Promise.all([
+          this.sweepOverdueAttempts(shutdownSignal),
+          this.sweepOverdueAttempts(shutdownSignal),
+        ]);
+      },
     });
   }
 

@@ -30,6 +30,9 @@ export class ResultsService {
     removedAttemptIds: string[],
     newResults: NewResult[],
   ): Promise<void> {
+    if (removedAttemptIds.length === 0 && newResults.length === 0) {
+      return;
+    }
     const removed =
       removedAttemptIds.length > 0
         ? await this.repository.deleteResults(transaction, removedAttemptIds)

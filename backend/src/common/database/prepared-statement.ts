@@ -1,4 +1,4 @@
-import type { SQL } from 'drizzle-orm';
+import { type Column, type InferColumnsDataTypes, type SQL, sql } from 'drizzle-orm';
 import { PgDialect, type PreparedQueryConfig } from 'drizzle-orm/pg-core';
 import type { QueryResult, QueryResultRow } from 'pg';
 
@@ -29,5 +29,31 @@ export class PreparedStatement<Values extends object, Row extends QueryResultRow
       )
       .execute(values as Record<string, unknown>);
     return rows;
+  }
+}
+
+/** A prepared statement that returns `columns`, decoded as Drizzle's query builders decode them. */
+export class PreparedSelection<Values extends object, Columns extends Record<string, Column>> {
+  private readonly statement: PreparedStatement<Values, Record<string, unknown>>;
+
+  constructor(
+    name: string,
+    private readonly columns: Columns,
+    buildStatement: (selection: SQL) => SQL,
+  ) {
+    const aliases = Object.entries(columns).map(
+      ([key, column]) => sql`${column} as ${sql.identifier(key)}`,
+    );
+    this.statement = new PreparedStatement(name, buildStatement(sql.join(aliases, sql`, `)));
+  }
+
+  async execute(executor: Executor, values: Values): Promise<InferColumnsDataTypes<Columns>[]> {
+    const rows = await this.statement.execute(executor, values);
+    for (const row of rows) {
+      for (const [key, column] of Object.entries(this.columns)) {
+        row[key] = row[key] === null ? null : column.mapFromDriverValue(row[key]);
+      }
+    }
+    return rows as InferColumnsDataTypes<Columns>[];
   }
 }

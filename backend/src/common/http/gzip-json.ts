@@ -8,6 +8,8 @@ const gunzipAsync = promisify(gunzip);
 
 const ACCEPTS_GZIP_PATTERN = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
 
+const CLOSING_BRACE_BLOCK = deflateRawSync('}');
+
 /** The unfinished gzip stream of a JSON object without its closing brace. */
 export interface GzipJsonPrefix {
   bytes: Buffer;
@@ -32,7 +34,11 @@ export function finishGzipJson(prefix: GzipJsonPrefix, fields?: object): Buffer 
   const trailer = Buffer.alloc(8);
   trailer.writeUInt32LE(crc32(plain, prefix.checksum), 0);
   trailer.writeUInt32LE(prefix.plainByteCount + plain.length, 4);
-  return Buffer.concat([prefix.bytes, deflateRawSync(plain), trailer]);
+  return Buffer.concat([
+    prefix.bytes,
+    fields ? deflateRawSync(plain) : CLOSING_BRACE_BLOCK,
+    trailer,
+  ]);
 }
 
 export async function sendGzipJson(reply: FastifyReply, body: Buffer): Promise<void> {
