@@ -12,6 +12,7 @@ import { NotificationsModule } from './notifications/notifications.module.js';
 import { PurchasesModule } from './purchases/purchases.module.js';
 import { QuestionImportsModule } from './question-imports/question-imports.module.js';
 import { QuestionsModule } from './questions/questions.module.js';
+import { ReportsModule } from './reports/reports.module.js';
 import { ResultsModule } from './results/results.module.js';
 import { RichTextModule } from './rich-text/rich-text.module.js';
 import { UploadsModule } from './uploads/uploads.module.js';
@@ -27,6 +28,7 @@ import { UsersModule } from './users/users.module.js';
     PurchasesModule,
     QuestionImportsModule,
     QuestionsModule,
+    ReportsModule,
     ResultsModule,
     RichTextModule,
     UploadsModule,

@@ -1,0 +1,20 @@
+import { and, eq, gte, type SQL } from 'drizzle-orm';
+
+import type { Exam } from '../common/enums.js';
+import { attemptResults } from '../results/results.tables.js';
+
+/** The submitted attempts that a report covers. An absent field does not filter. */
+export interface ReportScope {
+  userId: string;
+  exam?: Exam;
+  since?: Date;
+}
+
+/** Returns the condition on `attemptResults` that selects the attempts of the scope. */
+export function matchesReportScope({ userId, exam, since }: ReportScope): SQL | undefined {
+  return and(
+    eq(attemptResults.userId, userId),
+    exam && eq(attemptResults.exam, exam),
+    since && gte(attemptResults.submittedAt, since),
+  );
+}
