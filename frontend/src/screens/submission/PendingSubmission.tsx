@@ -58,7 +58,7 @@ function ProvisionalResult({ attemptId }: Props): ReactElement {
       tone="warning"
       icon={CloudOff}
       title="Your answers are safe on this phone"
-      message="They are sent as soon as we can reach Kasoti. Connect within 15 minutes of the test’s end time to keep your rank."
+      message="They are sent as soon as you are online. A first attempt stays ranked if that is within 15 minutes of the timer’s end."
     />
   );
   if (!paper || !progress) return notice;
