@@ -27,6 +27,7 @@ export async function killRuntime(): Promise<void> {
   stopRuntime?.();
   stopRuntime = undefined;
   await fakeDevice.advanceTime(0);
+  fakeDevice.endProcess();
 }
 
 /** Signs in as the default student, launches the runtime and starts an attempt. */

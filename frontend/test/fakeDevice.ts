@@ -2,13 +2,13 @@ import { act } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
-let sleptMs = 0;
+let monotonicOffsetMs = 0;
 
 /** Turns on fake timers and routes AppState listeners to `fakeDevice`, for each test of a file. */
 export function setUpFakeDevice(): void {
   beforeEach(() => {
     jest.useFakeTimers();
-    sleptMs = 0;
+    monotonicOffsetMs = 0;
     jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
       appStateListeners.add(listener);
       return { remove: () => appStateListeners.delete(listener) };
@@ -19,7 +19,7 @@ export function setUpFakeDevice(): void {
 /** The phone's clocks and the app's state. Its monotonic clock pauses in sleep, as on Android. */
 export const fakeDevice = {
   /** The true time, which neither sleep nor a moved wall clock distorts. */
-  getRealTimeMs: (): number => Math.round(performance.now()) + sleptMs,
+  getRealTimeMs: (): number => Math.round(performance.now()) + monotonicOffsetMs,
 
   /** Lets time pass with the app running. */
   async advanceTime(durationMs: number): Promise<void> {
@@ -28,8 +28,14 @@ export const fakeDevice = {
 
   /** Lets time pass with no code running. */
   sleep(durationMs: number): void {
-    sleptMs += durationMs;
+    monotonicOffsetMs += durationMs;
     fakeDevice.moveWallClock(durationMs);
+  },
+
+  /** Drops all timers and restarts the monotonic clock from zero, as a new process does. */
+  endProcess(): void {
+    monotonicOffsetMs = fakeDevice.getRealTimeMs();
+    jest.useFakeTimers({ now: Date.now() });
   },
 
   moveWallClock(offsetMs: number): void {

@@ -16,7 +16,7 @@ interface RenderAppOptions {
 export async function renderApp({ url = '/', user = buildUser() }: RenderAppOptions = {}): Promise<
   ReturnType<typeof renderRouter>
 > {
-  jest.useFakeTimers();
+  jest.useFakeTimers({ now: Date.now() });
   if (user) await signInAs(user);
   useAuthStore.setState(useAuthStore.getInitialState());
 

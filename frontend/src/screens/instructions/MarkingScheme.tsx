@@ -3,14 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { MarksBadges } from '@/components/attempt/MarksBadges';
-import { groupSections } from '@/components/attempt/sectionGroups';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { formatCount } from '@/lib/format';
-import { getSubjectTone, questionTypeLabels } from '@/lib/labels';
+import { questionTypeLabels } from '@/lib/labels';
 import { radii, spacing, useTheme } from '@/theme';
 
-import { listSchemeNotes } from './instructionWording';
+import { listSchemeNotes, listSharedSchemes } from './instructionWording';
 
 export function MarkingScheme({
   sections,
@@ -19,13 +18,11 @@ export function MarkingScheme({
 }): ReactElement {
   return (
     <Card>
-      {groupSections(sections).map((group, groupIndex) => (
-        <View key={groupIndex} style={styles.group}>
-          <Text variant="header" tone={getSubjectTone(group.name)}>
-            {group.name}
-          </Text>
-          {group.sections.map((section, index) => (
-            <SchemeTile key={index} section={section} />
+      {listSharedSchemes(sections).map((scheme, schemeIndex) => (
+        <View key={schemeIndex} style={styles.group}>
+          <Text variant="header">{scheme.names.join(', ')}</Text>
+          {scheme.sections.map((section, index) => (
+            <SchemeTile key={index} section={section} isShared={scheme.names.length > 1} />
           ))}
         </View>
       ))}
@@ -36,7 +33,9 @@ export function MarkingScheme({
   );
 }
 
-function SchemeTile({ section }: { section: Schemas['SectionScheme'] }): ReactElement {
+type TileProps = { section: Schemas['SectionScheme']; isShared: boolean };
+
+function SchemeTile({ section, isShared }: TileProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={[styles.tile, { backgroundColor: colors.surface }]}>
@@ -45,6 +44,7 @@ function SchemeTile({ section }: { section: Schemas['SectionScheme'] }): ReactEl
           <Text variant="row">{questionTypeLabels[section.questionType]}</Text>
           <Text variant="meta" color="textMuted">
             {formatCount(section.questionCount, 'question')}
+            {isShared && ' in each'}
           </Text>
         </View>
         <MarksBadges section={section} />

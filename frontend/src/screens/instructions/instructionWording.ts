@@ -4,6 +4,25 @@ import { formatDuration, formatSignedNumber } from '@/lib/format';
 
 type Test = Schemas['TestDetail'];
 
+interface SharedScheme {
+  names: string[];
+  sections: Schemas['SectionScheme'][];
+}
+
+function getSchemeKey(sections: Schemas['SectionScheme'][]): string {
+  return JSON.stringify(sections.map((section) => ({ ...section, name: null, phaseIndex: null })));
+}
+
+/** Lists each scheme once, with the names of the subjects that share it. */
+export function listSharedSchemes(allSections: Schemas['SectionScheme'][]): SharedScheme[] {
+  const schemes = new Map<string, SharedScheme>();
+  for (const { name, sections } of groupSections(allSections)) {
+    const key = getSchemeKey(sections);
+    schemes.set(key, { names: [...(schemes.get(key)?.names ?? []), name], sections });
+  }
+  return [...schemes.values()];
+}
+
 /** States what the section's badges do not: optional questions and multi-correct marking. */
 export function listSchemeNotes(section: Schemas['SectionScheme']): string[] {
   const { maxAnsweredCount, questionCount, questionType, hasPartialMarking } = section;

@@ -23,15 +23,18 @@ type Props = {
 
 /** Every open question in one read-only list, as the exam's "Question paper" shows them. */
 export function QuestionPaper({ paperLayout, phaseIndex, onSelect }: Props): ReactElement {
+  const { colors } = useTheme();
   return (
-    <FlashList
-      data={listOpenQuestions(paperLayout, phaseIndex)}
-      keyExtractor={(question) => question.id}
-      getItemType={(question) => question.type}
-      renderItem={({ item }) => (
-        <PaperEntry paperLayout={paperLayout} question={item} onSelect={onSelect} />
-      )}
-    />
+    <View style={[styles.list, { borderColor: colors.divider }]}>
+      <FlashList
+        data={listOpenQuestions(paperLayout, phaseIndex)}
+        keyExtractor={(question) => question.id}
+        getItemType={(question) => question.type}
+        renderItem={({ item }) => (
+          <PaperEntry paperLayout={paperLayout} question={item} onSelect={onSelect} />
+        )}
+      />
+    </View>
   );
 }
 
@@ -66,6 +69,7 @@ function PaperEntry({ paperLayout, question, onSelect }: EntryProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
+  list: { flex: 1, borderTopWidth: 1 },
   entry: {
     gap: spacing.sm,
     marginHorizontal: layout.gutter,

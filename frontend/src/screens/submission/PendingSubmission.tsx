@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
+import { showToast } from '@/lib/toast';
 import { useAttempt, useIsSyncStalled, usePaper } from '@/store/attempts/attemptHooks';
 import { useAttemptStore } from '@/store/attempts/attemptStore';
 import { syncAttempt } from '@/store/attempts/syncQueue';
@@ -18,6 +19,13 @@ import { summarizeAttempt } from './provisionalSummary';
 
 type Props = { attemptId: string };
 
+async function retrySubmission(attemptId: string): Promise<void> {
+  await syncAttempt(attemptId);
+  if (useAttemptStore.getState().syncFailureCounts[attemptId]) {
+    showToast('Not sent yet. We will keep trying.');
+  }
+}
+
 /** A finished attempt that the server has yet to accept. */
 export function PendingSubmission({ attemptId }: Props): ReactElement {
   const isStalled = useIsSyncStalled(attemptId);
@@ -25,7 +33,7 @@ export function PendingSubmission({ attemptId }: Props): ReactElement {
     <Screen
       header={<ScreenHeader title="Result" />}
       footer={
-        isStalled && <Button label="Try sending now" onPress={() => syncAttempt(attemptId)} />
+        isStalled && <Button label="Try sending now" onPress={() => retrySubmission(attemptId)} />
       }
     >
       {isStalled ? <ProvisionalResult attemptId={attemptId} /> : <SubmittingIndicator />}
@@ -57,8 +65,8 @@ function ProvisionalResult({ attemptId }: Props): ReactElement {
     <Banner
       tone="warning"
       icon={CloudOff}
-      title="Your answers are safe on this phone"
-      message="They are sent as soon as you are online. A first attempt stays ranked if that is within 15 minutes of the timer’s end."
+      title="Saved on this phone"
+      message="Your answers are sent once you are online. A first attempt stays ranked if that is within 15 minutes of the timer’s end."
     />
   );
   if (!paper || !progress) return notice;

@@ -16,18 +16,21 @@ import type { ProvisionalSummary } from './provisionalSummary';
 type Props = { title: string; summary: ProvisionalSummary; notice: ReactNode };
 
 export function ProvisionalReport({ title, summary, notice }: Props): ReactElement {
-  const score = `${formatNumber(summary.score)} of ${formatNumber(summary.maxScore)}`;
   return (
     <>
       <HeroCard hasMotif>
         <Text variant="header" color="onHero" style={styles.title}>
           {title}
         </Text>
-        <Text role="heading" variant="score" color="onHero">
-          <Text variant="label" color="gold" style={styles.prefix}>
+        <Text role="heading" variant="header" color="onHeroMuted" style={styles.scoreLine}>
+          <Text variant="header" color="gold" style={styles.scoreLine}>
             {'Provisional:\n'}
           </Text>
-          {summary.isExact ? score : `up to ${score}`}
+          {!summary.isExact && 'up to '}
+          <Text variant="score" color="onHero">
+            {formatNumber(summary.score)}
+          </Text>
+          {` of ${formatNumber(summary.maxScore)}`}
         </Text>
         <Text variant="meta" color="onHeroMuted">
           {summary.isExact
@@ -72,7 +75,7 @@ function SectionRow(section: ProvisionalSummary['sections'][number]): ReactEleme
 const styles = StyleSheet.create({
   title: { marginRight: 2 * spacing.xxxl },
   // A nested line height would replace that of the whole text on iOS.
-  prefix: { lineHeight: typography.score.lineHeight },
+  scoreLine: { lineHeight: typography.score.lineHeight },
   section: { gap: spacing.xs },
   sectionHeading: {
     flexDirection: 'row',

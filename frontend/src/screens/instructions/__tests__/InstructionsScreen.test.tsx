@@ -67,6 +67,19 @@ it("states a multi-correct section's own partial marks", async () => {
   expect(screen.getByText(/\+1 for each\. Any wrong option gets −2/)).toBeOnTheScreen();
 });
 
+it('states a scheme that subjects share once', async () => {
+  const sections = [
+    buildScheme(),
+    buildScheme({ name: 'Chemistry' }),
+    buildScheme({ name: 'Mathematics', marksCorrect: 2 }),
+  ];
+  await openInstructions({ sections });
+
+  expect(screen.getByText('Physics, Chemistry')).toBeOnTheScreen();
+  expect(screen.getByText('10 questions in each')).toBeOnTheScreen();
+  expect(screen.getByLabelText('+2 if correct, −1 if wrong')).toBeOnTheScreen();
+});
+
 it('states how many optional questions may be answered', async () => {
   await openInstructions({ sections: [buildScheme({ maxAnsweredCount: 5 })] });
 

@@ -48,6 +48,22 @@ describe('answering', () => {
     expect(server.getValues()).toEqual({ q1: '-1.25' });
   });
 
+  it('chooses an option when its figure is tapped', async () => {
+    const paper = buildPaper();
+    const figure = {
+      type: 'image',
+      url: '/uploads/a',
+      width: 80,
+      height: 80,
+      description: '',
+    } as const;
+    paper.sections[0]?.questions[0]?.options[1]?.blocks.push(figure);
+    await openPlayer(paper);
+    fireEvent.press(screen.getByTestId('figure-image'));
+
+    expect(screen.getByLabelText(/^Option B/)).toBeChecked();
+  });
+
   it('removes an answer with Clear Response', async () => {
     const server = await openPlayer();
     await pressOption('A');

@@ -35,6 +35,12 @@ describe('after an offline submission', () => {
     expect(screen.queryByText(/Provisional/)).toBeNull();
   });
 
+  it('says so when sending by hand fails too', async () => {
+    await pressButton('Try sending now');
+
+    expect(await screen.findByText(/Not sent yet/)).toBeOnTheScreen();
+  });
+
   it('lists the unsent test on Home', async () => {
     act(() => router.replace('/'));
 

@@ -1,4 +1,9 @@
-import { answerQuestion, beginAttempt, getLocalAttempt, setUpAttemptRuntime } from '@test/attemptRuntime';
+import {
+  answerQuestion,
+  beginAttempt,
+  getLocalAttempt,
+  setUpAttemptRuntime,
+} from '@test/attemptRuntime';
 import { buildServerAnswer } from '@test/fakeAttemptApi';
 import { fakeDevice } from '@test/fakeDevice';
 
@@ -21,7 +26,9 @@ describe('with option 0 chosen on this device at 1000 ms', () => {
   ])("the server's option 2 at %d ms merges to %p", (valueChangedAtMs, expectedValue) => {
     const serverAnswer = buildServerAnswer('q1', { value: [2], valueChangedAtMs });
 
-    expect(mergeAnswers(getLocalAttempt(), [serverAnswer]).answers.q1?.value).toEqual(expectedValue);
+    expect(mergeAnswers(getLocalAttempt(), [serverAnswer]).answers.q1?.value).toEqual(
+      expectedValue,
+    );
   });
 
   it('a later mark from another device leaves the value alone', () => {

@@ -42,7 +42,7 @@ const faults = {
 
 const stepArbitrary = fc.record({
   questionId: fc.constantFrom('q1', 'q2', 'q3'),
-  value: fc.constantFrom([0], [1], [2], null),
+  value: fc.constantFrom<number[] | null>([0], [1], [2], null),
   pauseMs: fc.constantFrom(0, 300, 3000),
   fault: fc.constantFrom(...(Object.keys(faults) as (keyof typeof faults)[])),
 });
@@ -61,25 +61,30 @@ function mergeReceivedValues(): Record<string, unknown> {
 setUpAttemptRuntime();
 
 it("delivers each question's last answer through any sequence of faults", async () => {
-  const property = fc.asyncProperty(fc.array(stepArbitrary, { maxLength: 20, size: 'max' }), async (steps) => {
-    await killRuntime();
-    await AsyncStorage.clear();
-    fakeApi.reset();
-    setNetwork('online');
-    await beginAttempt(180);
+  const property = fc.asyncProperty(
+    fc.array(stepArbitrary, { maxLength: 20, size: 'max' }),
+    async (steps) => {
+      await killRuntime();
+      await AsyncStorage.clear();
+      fakeApi.reset();
+      setNetwork('online');
+      await beginAttempt(180);
 
-    for (const { questionId, value, pauseMs, fault } of steps) {
-      answerQuestion(questionId, value);
-      await fakeDevice.advanceTime(pauseMs);
-      await faults[fault]();
-    }
-    updateAttempt(ATTEMPT_ID, queueSubmission);
-    setNetwork('online');
-    await fakeDevice.advanceTime(MINUTE_MS);
+      for (const { questionId, value, pauseMs, fault } of steps) {
+        answerQuestion(questionId, value);
+        await fakeDevice.advanceTime(pauseMs);
+        await faults[fault]();
+      }
+      updateAttempt(ATTEMPT_ID, queueSubmission);
+      setNetwork('online');
+      await fakeDevice.advanceTime(MINUTE_MS);
 
-    const expectedValues = Object.fromEntries(steps.map(({ questionId, value }) => [questionId, value]));
-    expect(mergeReceivedValues()).toEqual(expectedValues);
-    expect(findLocalAttempt()).toBeUndefined();
-  });
+      const expectedValues = Object.fromEntries(
+        steps.map(({ questionId, value }) => [questionId, value]),
+      );
+      expect(mergeReceivedValues()).toEqual(expectedValues);
+      expect(findLocalAttempt()).toBeUndefined();
+    },
+  );
   await fc.assert(property, { seed: 2027, numRuns: 30 });
 });
