@@ -9,6 +9,9 @@ export const WORDING_BY_CODE: Record<string, string> = {
   roleAlreadyChosen: 'This account is already set up with another role.',
 
   attemptNotSubmitted: 'Solutions open after you submit the test.',
+  attemptSubmitted: 'This test has already been submitted.',
+  attemptExpired: 'The time is up, so this test has been submitted.',
+  testIncomplete: 'A question in this test has no answer yet. Complete it first.',
 
   imageTooLarge: 'That image is too large. Choose one under 10 MB.',
   unsupportedImage: 'That file is not an image we can read. Choose a photo or a screenshot.',
