@@ -67,10 +67,11 @@ const mergeBatch = new PreparedStatement<MergeValues, { id: string }>(
       returning 1
     ), visits as (
       select distinct on ("startMs", "questionId") attempt.id, visit_count, visit.*,
-        not exists (
-          select from attempt_visits
+        -- NOT EXISTS lets the planner hash the whole table in place of probing its index.
+        (
+          select true from attempt_visits
           where (attempt_id, question_id, start_ms) = (attempt.id, "questionId", "startMs")
-        ) as is_new
+        ) is null as is_new
       from attempt, jsonb_to_recordset(${sql.placeholder('visits')}) as visit(
         "questionId" uuid, "startMs" int, "endMs" int, "exitAction" exit_action)
       order by "startMs", "questionId", "endMs" desc, "exitAction" desc nulls last

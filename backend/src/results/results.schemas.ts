@@ -16,7 +16,6 @@ export const submissionKindSchema = z
       'late: the submit changed an answer after the grace period or the solutions',
   )
   .meta({ id: 'SubmissionKind' });
-export type SubmissionKind = z.infer<typeof submissionKindSchema>;
 
 const sectionResultSchema = scoreSummarySchema
   .extend({ name: z.string(), subject: subjectSchema.nullable().describe('Null when mixed') })
