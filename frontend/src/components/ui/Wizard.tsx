@@ -21,6 +21,11 @@ type Props = StepProps & {
   nextLabel?: string;
   isNextDisabled?: boolean;
   isNextLoading?: boolean;
+  isWide?: boolean;
+  /** Follows the progress bar. */
+  trailing?: ReactNode;
+  /** Pinned above the next button. */
+  footer?: ReactNode;
   children: ReactNode;
 };
 
@@ -35,6 +40,9 @@ export function Wizard({
   nextLabel = 'Continue',
   isNextDisabled,
   isNextLoading,
+  isWide,
+  trailing,
+  footer,
   children,
 }: Props): ReactElement {
   useAndroidBackButton(onBack);
@@ -42,19 +50,24 @@ export function Wizard({
     <Screen
       // Each step starts scrolled to the top.
       key={stepIndex}
+      isWide={isWide}
       header={
         <View style={styles.header}>
           {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
           <StepProgress stepIndex={stepIndex} stepCount={stepCount} />
+          {trailing}
         </View>
       }
       footer={
-        <Button
-          label={nextLabel}
-          onPress={onNext}
-          isDisabled={isNextDisabled}
-          isLoading={isNextLoading}
-        />
+        <>
+          {footer}
+          <Button
+            label={nextLabel}
+            onPress={onNext}
+            isDisabled={isNextDisabled}
+            isLoading={isNextLoading}
+          />
+        </>
       }
     >
       <View style={styles.heading}>

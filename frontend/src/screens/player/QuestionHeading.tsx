@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MarksBadges } from '@/components/attempt/MarksBadges';
@@ -8,7 +8,10 @@ import { spacing } from '@/theme';
 
 import type { PlayerQuestion } from '@/components/attempt/paperLayout';
 
-type Props = { question: PlayerQuestion; questionCount: number };
+type Props = {
+  question: Pick<PlayerQuestion, 'number' | 'type'> & ComponentProps<typeof MarksBadges>;
+  questionCount: number;
+};
 
 export function QuestionHeading({ question, questionCount }: Props): ReactElement {
   return (
