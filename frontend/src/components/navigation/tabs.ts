@@ -1,5 +1,7 @@
 import House from 'lucide-react-native/icons/house';
 import Layers from 'lucide-react-native/icons/layers';
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
+import Library from 'lucide-react-native/icons/library';
 import UserRound from 'lucide-react-native/icons/user-round';
 
 import type { IconComponent } from '@/components/ui/Icon';
@@ -16,6 +18,8 @@ interface Tab {
 /** Every tab, in display order. Each role starts on its first one. */
 export const TABS: Tab[] = [
   { name: 'index', title: 'Home', icon: House, roles: ['student'] },
+  { name: 'console', title: 'Console', icon: LayoutDashboard, roles: ['editor'] },
+  { name: 'questions', title: 'Questions', icon: Library, roles: ['editor'] },
   { name: 'series', title: 'Series', icon: Layers, roles: ['student'] },
   { name: 'profile', title: 'Profile', icon: UserRound, roles: ['student', 'mentor', 'editor'] },
 ];

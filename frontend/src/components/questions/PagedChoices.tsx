@@ -14,6 +14,7 @@ type Props<Item> = {
   value: string | undefined;
   onSelect: (item: Item) => void;
   emptyMessage: string;
+  excludedValue?: string;
 };
 
 /** The choices of a paged query, for a drawer. */
@@ -23,8 +24,11 @@ export function PagedChoices<Item>({
   value,
   onSelect,
   emptyMessage,
+  excludedValue,
 }: Props<Item>): ReactElement {
-  const items = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const items = (query.data?.pages ?? [])
+    .flatMap((page) => page.items)
+    .filter((item) => toOption(item).value !== excludedValue);
 
   function selectValue(nextValue: string): void {
     const item = items.find((candidate) => toOption(candidate).value === nextValue);

@@ -10,11 +10,12 @@ import { PagedChoices } from './PagedChoices';
 type Props = {
   filter?: TopicFilter;
   topicId: string | undefined;
+  excludedTopicId?: string;
   onSelect: (topic: Schemas['Topic']) => void;
 };
 
 /** A searchable list of topics, for a drawer. */
-export function TopicChoices({ filter, topicId, onSelect }: Props): ReactElement {
+export function TopicChoices({ filter, topicId, excludedTopicId, onSelect }: Props): ReactElement {
   const [search, setSearch] = useState('');
   const query = useInfiniteQuery(
     getTopicListQueryOptions({ ...filter, search: search || undefined }),
@@ -30,6 +31,7 @@ export function TopicChoices({ filter, topicId, onSelect }: Props): ReactElement
           description: `${subject} · ${chapter}`,
         })}
         value={topicId}
+        excludedValue={excludedTopicId}
         onSelect={onSelect}
         emptyMessage={search ? `No topic matches “${search}”.` : 'No topics here yet.'}
       />

@@ -1,0 +1,3 @@
+import { api } from './client';
+
+export const editorOverviewQueryOptions = api.queryOptions('get', '/editor/overview');

@@ -1,0 +1,1 @@
+export { QuestionEditorScreen as default } from '@/screens/question-editor/QuestionEditorScreen';

@@ -1,0 +1,1 @@
+export { FilteredQuestionsScreen as default } from '@/screens/question-bank/FilteredQuestionsScreen';

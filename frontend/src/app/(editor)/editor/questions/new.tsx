@@ -1,0 +1,1 @@
+export { NewQuestionScreen as default } from '@/screens/question-editor/NewQuestionScreen';

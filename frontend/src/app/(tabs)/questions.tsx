@@ -1,0 +1,1 @@
+export { QuestionsTabScreen as default } from '@/screens/question-bank/QuestionsTabScreen';

@@ -1,0 +1,51 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Lock from 'lucide-react-native/icons/lock';
+import { type ReactElement, useState } from 'react';
+
+import type { Schemas } from '@/api/types';
+import { Banner } from '@/components/ui/Banner';
+import { ConfirmDrawer } from '@/components/ui/ConfirmDrawer';
+
+import type { QuestionForm } from './useQuestionForm';
+
+type Props = { form: QuestionForm; question: Schemas['QuestionDetail'] | undefined };
+
+export function EditorNotices({ form, question }: Props): ReactElement {
+  const [isRestored, setIsRestored] = useState(form.hasChanges);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function discardDraft(): void {
+    form.replaceDraft(null);
+    setIsRestored(false);
+    setIsConfirming(false);
+  }
+
+  return (
+    <>
+      {isRestored && form.hasChanges && (
+        <Banner
+          icon={RotateCcw}
+          title="Unsaved changes restored"
+          action={{ label: 'Discard', onPress: () => setIsConfirming(true) }}
+        />
+      )}
+      {question?.isAttempted && (
+        <Banner
+          tone="warning"
+          icon={Lock}
+          title="Students have attempted this"
+          message="You can correct the wording and the explanation. The type and the order of the options are fixed, and the answer changes only by a regrade."
+        />
+      )}
+      <ConfirmDrawer
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title="Discard your changes?"
+        message="Everything that you have not saved in this question will be lost."
+        confirmLabel="Discard changes"
+        isDestructive
+        onConfirm={discardDraft}
+      />
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { z } from 'zod';
+
+import type { Schemas } from '@/api/types';
+import { parseSourceYear, SOURCE_YEAR_ERROR } from '@/components/questions/sourceYear';
+import { formatNumber } from '@/lib/format';
+
+import type { QuestionValues } from './questionValues';
+
+/** Messages by the server's field path, such as `options.1` or `numericRanges.0.max`. */
+export type FieldErrors = Partial<Record<string, string>>;
+
+const MAX_TEXT_LENGTH = 20_000;
+const MAX_OPTION_LENGTH = 2000;
+
+function createSourceSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .refine(
+      (source) => Array.from(source).length <= maxLength,
+      `Shorten this to ${formatNumber(maxLength)} characters.`,
+    );
+}
+
+const boundSchema = z
+  .string()
+  .trim()
+  .overwrite((text) => text.replace('−', '-'))
+  .regex(
+    /^$|^[-+]?(\d{1,9}(\.\d{0,2})?|\.\d{1,2})$/,
+    'Enter a number with up to 9 digits and 2 decimals.',
+  );
+
+const rangeSchema = z
+  .object({ min: boundSchema, max: boundSchema })
+  .refine(({ min, max }) => min !== '' || max === '', {
+    path: ['min'],
+    error: 'Enter the lowest value.',
+  })
+  .refine(({ min, max }) => max === '' || !(Number(max) < Number(min)), {
+    path: ['max'],
+    error: 'This cannot be below the answer.',
+  });
+
+const typedFieldsSchema = z
+  .object({
+    text: createSourceSchema(MAX_TEXT_LENGTH),
+    imageUrl: z.string().nullable(),
+    options: z.array(createSourceSchema(MAX_OPTION_LENGTH)),
+    numericRanges: z.array(rangeSchema),
+    explanation: createSourceSchema(MAX_TEXT_LENGTH),
+    sourceYear: z
+      .string()
+      .refine((text) => text === '' || parseSourceYear(text) !== undefined, SOURCE_YEAR_ERROR),
+  })
+  .refine(({ text, imageUrl }) => text !== '' || imageUrl !== null, {
+    path: ['text'],
+    error: 'Type the question, or add an image of it.',
+  });
+
+type ParseResult = { input: Schemas['QuestionInput'] } | { fieldErrors: FieldErrors };
+
+/** Checks the format of typed fields. The server decides what a published question must have. */
+export function parseQuestionInput(values: QuestionValues): ParseResult {
+  const isNumeric = values.type === 'numeric';
+  const { data, error } = typedFieldsSchema.safeParse({
+    ...values,
+    ...(isNumeric ? { options: [] } : { numericRanges: [] }),
+  });
+  if (error) {
+    const entries = error.issues.map(({ path, message }) => [path.join('.'), message]);
+    return { fieldErrors: Object.fromEntries(entries) };
+  }
+  const input = {
+    ...data,
+    type: values.type,
+    correctOptions: isNumeric ? [] : values.correctOptions,
+    numericRanges: data.numericRanges
+      .filter(({ min }) => min !== '')
+      .map(({ min, max }) => ({ min: Number(min), max: Number(max || min) })),
+    topicId: values.topic?.id ?? null,
+    difficulty: values.difficulty,
+    sourceYear: parseSourceYear(data.sourceYear) ?? null,
+    status: values.status,
+    isOpenForPractice: values.isOpenForPractice,
+  };
+  return { input };
+}
