@@ -303,6 +303,7 @@ CREATE TABLE "graded_responses" (
 	"attempt_id" uuid NOT NULL,
 	"question_id" uuid NOT NULL,
 	"topic_id" uuid NOT NULL,
+	"difficulty" "difficulty" NOT NULL,
 	"outcome" "outcome" NOT NULL,
 	"time_ms" integer NOT NULL,
 	"marked" boolean NOT NULL,

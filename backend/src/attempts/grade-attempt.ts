@@ -63,6 +63,7 @@ function gradeSections(definition: TestDefinition, sheet: AnswerSheet): GradedSe
       return {
         questionId: question.id,
         topicId: question.topicId,
+        difficulty: question.difficulty,
         value,
         outcome,
         marks,

@@ -1,12 +1,13 @@
 import { Module } from '@nestjs/common';
 
 import { AttemptsModule } from '../attempts/attempts.module.js';
+import { ReportsModule } from '../reports/reports.module.js';
 import { HomeController } from './home.controller.js';
 import { HomeRepository } from './home.repository.js';
 import { HomeService } from './home.service.js';
 
 @Module({
-  imports: [AttemptsModule],
+  imports: [AttemptsModule, ReportsModule],
   controllers: [HomeController],
   providers: [HomeService, HomeRepository],
 })

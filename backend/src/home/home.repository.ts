@@ -45,7 +45,7 @@ export class HomeRepository {
   listRecentScores(userId: string, limit: number): Promise<ScoreRow[]> {
     const { attemptId, submittedAt, score, maxScore, accuracy, exam } = attemptResults;
     const isOwn = eq(attemptResults.userId, userId);
-    const newestFirst = [desc(submittedAt), attemptId];
+    const newestFirst = [desc(submittedAt), desc(attemptId)];
     const lastExam = this.database
       .select({ exam })
       .from(attemptResults)
@@ -59,6 +59,14 @@ export class HomeRepository {
       .where(and(isOwn, eq(exam, lastExam)))
       .orderBy(...newestFirst)
       .limit(limit);
+  }
+
+  async listSubmissionTimes(userId: string): Promise<Date[]> {
+    const rows = await this.database
+      .select({ submittedAt: attemptResults.submittedAt })
+      .from(attemptResults)
+      .where(eq(attemptResults.userId, userId));
+    return rows.map(({ submittedAt }) => submittedAt);
   }
 
   countTestsByExam(userId: string): Promise<Home['exams']> {

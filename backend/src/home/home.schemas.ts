@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { examSchema } from '../common/enums.js';
 import { dateTimeSchema, idSchema } from '../common/validation/field-schemas.js';
+import { topicMasterySchema } from '../reports/topics/topic-reports.schemas.js';
 
 const testFields = { testId: idSchema, testTitle: z.string(), exam: examSchema };
 
@@ -39,6 +40,8 @@ export const homeSchema = z
     serverTime: dateTimeSchema,
     runningAttempts: z.array(runningAttemptSchema).describe('Soonest deadline first'),
     lastScore: lastScoreSchema.nullable(),
+    weakTopics: z.array(topicMasterySchema).describe('Up to 3, lowest mastery first'),
+    streakDayCount: z.int().describe('In India Standard Time'),
     exams: z
       .array(z.object({ exam: examSchema, testCount: z.int() }))
       .describe('The number of distinct tests submitted, for each exam that has any'),

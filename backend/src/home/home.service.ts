@@ -2,27 +2,42 @@ import { Injectable } from '@nestjs/common';
 
 import { ExpiryService } from '../attempts/expiry.service.js';
 import { Clock } from '../common/clock.js';
+import { getScoreShare } from '../reports/performance/score-trends.js';
+import { TopicReportsService } from '../reports/topics/topic-reports.service.js';
 import { HomeRepository } from './home.repository.js';
 import type { Home, LastScore, RunningAttempt } from './home.schemas.js';
+import { countStreakDays } from './streak.js';
 
 const RECENT_SCORE_COUNT = 8;
+const WEAK_TOPIC_COUNT = 3;
 
 @Injectable()
 export class HomeService {
   constructor(
     private readonly repository: HomeRepository,
     private readonly expiryService: ExpiryService,
+    private readonly topicReportsService: TopicReportsService,
     private readonly clock: Clock,
   ) {}
 
   async getHome(userId: string): Promise<Home> {
     // This submits overdue attempts, so it precedes the reads of results.
     const runningAttempts = await this.listRunningAttempts(userId);
-    const [lastScore, exams] = await Promise.all([
+    const [lastScore, exams, weakTopics, submissionTimes] = await Promise.all([
       this.findLastScore(userId),
       this.repository.countTestsByExam(userId),
+      this.topicReportsService.listWeakestTopics(userId, WEAK_TOPIC_COUNT),
+      this.repository.listSubmissionTimes(userId),
     ]);
-    return { serverTime: this.clock.now().toISOString(), runningAttempts, lastScore, exams };
+    const now = this.clock.now();
+    return {
+      serverTime: now.toISOString(),
+      runningAttempts,
+      lastScore,
+      weakTopics,
+      streakDayCount: countStreakDays(submissionTimes, now),
+      exams,
+    };
   }
 
   private async listRunningAttempts(userId: string): Promise<RunningAttempt[]> {
@@ -54,8 +69,4 @@ export class HomeService {
       recentScoreShares: scores.map(getScoreShare).reverse(),
     };
   }
-}
-
-function getScoreShare({ score, maxScore }: Pick<LastScore, 'score' | 'maxScore'>): number {
-  return score / maxScore;
 }

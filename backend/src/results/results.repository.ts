@@ -71,7 +71,7 @@ export class ResultsRepository {
     return row;
   }
 
-  listResponses(attemptId: string): Promise<Omit<GradedResponse, 'topicId'>[]> {
+  listResponses(attemptId: string): Promise<Omit<GradedResponse, 'topicId' | 'difficulty'>[]> {
     return this.listResponsesQuery.execute({ attemptId });
   }
 

@@ -87,7 +87,7 @@ export class ResultsService {
     return { ...row.result, ...toStanding(row.cohort), grades: row.grades };
   }
 
-  listResponses(attemptId: string): Promise<Omit<GradedResponse, 'topicId'>[]> {
+  listResponses(attemptId: string): Promise<Omit<GradedResponse, 'topicId' | 'difficulty'>[]> {
     return this.repository.listResponses(attemptId);
   }
 }

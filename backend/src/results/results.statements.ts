@@ -45,10 +45,10 @@ export const applyResultDeltas = new PreparedStatement<{ deltas: string }>(
     ), response_deltas as (
       select sign, "attemptId" as attempt_id, "userId" as user_id, "isCounted" as is_counted,
         "masteryWeight" as weight, "questionId" as question_id, "topicId" as topic_id,
-        "timeMs" as time_ms, outcome, marked, visited, marks, value
+        "timeMs" as time_ms, difficulty, outcome, marked, visited, marks, value
       from result_deltas, jsonb_to_recordset(responses) as response(
         "questionId" uuid, "topicId" uuid, outcome outcome, "timeMs" int, marked boolean,
-        visited boolean, marks numeric, value jsonb)
+        visited boolean, marks numeric, value jsonb, difficulty difficulty)
     ), histogram_upsert as (
       insert into score_histograms as stored (test_id, score, ranked_count, attempt_count)
       select "testId", score, sum(sign * "isRanked"::int), sum(sign)
@@ -62,8 +62,10 @@ export const applyResultDeltas = new PreparedStatement<{ deltas: string }>(
     ), topic_stats_upsert as (${upsertTopicStats}
     ), response_insert as (
       insert into graded_responses
-        (attempt_id, question_id, topic_id, outcome, time_ms, marked, visited, marks, value)
-      select attempt_id, question_id, topic_id, outcome, time_ms, marked, visited, marks, value
+        (attempt_id, question_id, topic_id, outcome, time_ms, marked, visited, marks, value,
+        difficulty)
+      select attempt_id, question_id, topic_id, outcome, time_ms, marked, visited, marks, value,
+        difficulty
       from response_deltas where sign = 1
     )
     insert into attempt_results (

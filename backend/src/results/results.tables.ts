@@ -14,7 +14,7 @@ import {
 
 import { attempts } from '../attempts/attempts.tables.js';
 import { instant } from '../common/database/columns.js';
-import { examEnum } from '../common/database/enums.tables.js';
+import { difficultyEnum, examEnum } from '../common/database/enums.tables.js';
 import type { Subject } from '../common/enums.js';
 import type { ScoreSummary } from '../grading/grading.schemas.js';
 import { answerValue, outcomeEnum } from '../grading/grading.tables.js';
@@ -71,6 +71,8 @@ export const gradedResponses = pgTable(
     attemptId: uuid().notNull(),
     questionId: uuid().notNull(),
     topicId: uuid().notNull(),
+    /** A copy, so that reports need no join with the questions. It does not follow later edits. */
+    difficulty: difficultyEnum().notNull(),
     outcome: outcomeEnum().notNull(),
     timeMs: integer().notNull(),
     marked: boolean().notNull(),
