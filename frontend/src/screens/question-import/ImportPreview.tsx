@@ -49,7 +49,7 @@ export function ImportPreview({ questionImport }: Props): ReactElement {
       <Button
         label={
           options.publish
-            ? `Publish ${formatCount(pendingCount, 'question')}`
+            ? 'Import and publish'
             : `Import ${formatCount(pendingCount, 'draft')}`
         }
         isLoading={start.isPending}
