@@ -1,7 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import { and, between, eq, gt, inArray, sql } from 'drizzle-orm';
 
+import { isAnyOf } from '../common/database/any-of.js';
 import { Database, type Executor } from '../common/database/database.js';
+import { insertRows } from '../common/database/insert-rows.js';
 import { type QuestionRow, questions, topics } from '../questions/questions.tables.js';
 import type { FileSummary, NewTopic, RowRejection } from './question-imports.schemas.js';
 import {
@@ -21,8 +23,8 @@ type BankKey = Pick<QuestionRow, 'contentHash' | 'type' | 'correctOptions' | 'nu
 export class StagingRepository {
   constructor(private readonly database: Database) {}
 
-  async insertRows(rows: StagedRow[]): Promise<void> {
-    if (rows.length > 0) await this.database.insert(stagedRows).values(rows);
+  insertRows(rows: StagedRow[]): Promise<void> {
+    return insertRows(this.database, stagedRows, rows);
   }
 
   listRowsAfter(importId: string, rowNumber: number, limit: number): Promise<StagedRow[]> {
@@ -99,7 +101,7 @@ export class StagingRepository {
     return this.database
       .select({ contentHash, type, correctOptions, numericRanges })
       .from(questions)
-      .where(inArray(contentHash, contentHashes));
+      .where(isAnyOf(contentHash, contentHashes));
   }
 
   countDraftOnlyRows(importId: string): Promise<number> {

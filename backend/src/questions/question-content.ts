@@ -27,7 +27,8 @@ export function listMissingFields(input: QuestionInput): MissingField[] {
 }
 
 export function normalizeSource(source: string): string {
-  return source.normalize('NFC').replaceAll(/\s+/g, ' ').trim();
+  // The pattern skips a single space, which is most of the white space in a question.
+  return source.normalize('NFC').replaceAll(/\s{2,}|[^\S ]/g, ' ').trim();
 }
 
 /** Equal for questions that show a student the same. Case matters: Co is not CO. */
@@ -36,7 +37,9 @@ export function computeContentHash({
   options,
   imageUrl,
 }: Pick<QuestionInput, 'text' | 'options' | 'imageUrl'>): string {
-  const sources = [text, imageUrl ?? '', ...options].map(normalizeSource);
+  // A draft's trailing empty options count as absent.
+  const filledOptions = options.slice(0, options.findLastIndex((option) => option !== '') + 1);
+  const sources = [text, imageUrl ?? '', ...filledOptions].map(normalizeSource);
   return createHash('sha256').update(JSON.stringify(sources)).digest('base64url');
 }
 

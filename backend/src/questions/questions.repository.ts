@@ -3,21 +3,17 @@ import { eq, sql } from 'drizzle-orm';
 
 import { isAnyOf } from '../common/database/any-of.js';
 import { Database, type Executor, type Transaction } from '../common/database/database.js';
+import { insertRows } from '../common/database/insert-rows.js';
 import type { ContentColumns } from './question-content.js';
 import type { QuestionDocuments } from './questions.schemas.js';
 import { type NewQuestionRow, type QuestionRow, questions } from './questions.tables.js';
-
-/** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
-const INSERT_CHUNK_SIZE = 1000;
 
 @Injectable()
 export class QuestionsRepository {
   constructor(private readonly database: Database) {}
 
-  async insertQuestions(executor: Executor, rows: NewQuestionRow[]): Promise<void> {
-    for (let start = 0; start < rows.length; start += INSERT_CHUNK_SIZE) {
-      await executor.insert(questions).values(rows.slice(start, start + INSERT_CHUNK_SIZE));
-    }
+  insertQuestions(executor: Executor, rows: NewQuestionRow[]): Promise<void> {
+    return insertRows(executor, questions, rows);
   }
 
   /** Keeps two concurrent imports from both inserting one question. */
