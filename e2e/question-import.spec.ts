@@ -19,10 +19,14 @@ async function chooseFile(page: Page, content: string): Promise<void> {
   await page.goto('/editor/imports');
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose a file' }).click();
-  await (await chooser).setFiles({ name: 'equations.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+  await (
+    await chooser
+  ).setFiles({ name: 'equations.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
 }
 
-test('an editor previews a file, publishes it, downloads the report and finds it adds nothing twice', async ({ page }) => {
+test('an editor previews a file, publishes it, downloads the report and finds it adds nothing twice', async ({
+  page,
+}) => {
   const content = buildQuestionFile();
   await signIn(page, await getEditorAccount());
 

@@ -12,7 +12,7 @@ import { StagingRepository } from './staging.repository.js';
 import { TopicResolver } from './topic-resolver.js';
 
 export const LEASE_MS = 30 * SECOND_MS;
-const BATCH_SIZE = 200;
+export const BATCH_SIZE = 400;
 const MAX_FAILURE_COUNT = 3;
 
 interface Batch extends TypesetBatch {

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { Injectable } from '@nestjs/common';
 
 import { QuestionBulkService } from '../questions/question-bulk.service.js';
@@ -7,6 +9,8 @@ import type { RowRejection } from './question-imports.schemas.js';
 import type { StagedRow } from './question-imports.tables.js';
 import { getColumnOfField } from './rows/question-columns.js';
 import { convertRows, RowError } from './rows/row-error.js';
+
+const SLICE_SIZE = 25;
 
 export interface TypesetRow extends StagedRow {
   documents: QuestionDocuments;
@@ -25,7 +29,25 @@ export class RowTypesetter {
     private readonly questionBulkService: QuestionBulkService,
   ) {}
 
+  /**
+   * Starts one slice per turn of the event loop, so that requests and the previous batch's
+   * statements proceed in between, while the formulas of all slices typeset concurrently.
+   */
   async typesetRows(stagedRows: StagedRow[]): Promise<TypesetBatch> {
+    const slices: Promise<TypesetBatch>[] = [];
+    let turn = Promise.resolve();
+    for (let start = 0; start < stagedRows.length; start += SLICE_SIZE) {
+      turn = turn.then(() => setImmediate());
+      slices.push(turn.then(() => this.typesetSlice(stagedRows.slice(start, start + SLICE_SIZE))));
+    }
+    const results = await Promise.all(slices);
+    return {
+      rows: results.flatMap(({ rows }) => rows),
+      rejections: results.flatMap(({ rejections }) => rejections),
+    };
+  }
+
+  private async typesetSlice(stagedRows: StagedRow[]): Promise<TypesetBatch> {
     const { converted, rejections } = await convertRows(stagedRows, async (row) => ({
       ...row,
       input: await this.imagesService.storeImages(row.importId, row.input),

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import { toExcerpt, toPlainText } from '../rich-text/rich-document.js';
+import { collapseWhitespace, toExcerpt, toPlainText } from '../rich-text/rich-document.js';
 import type { RichDocument } from '../rich-text/rich-text.schemas.js';
 import {
   type MissingField,
@@ -27,8 +27,7 @@ export function listMissingFields(input: QuestionInput): MissingField[] {
 }
 
 export function normalizeSource(source: string): string {
-  // The pattern skips a single space, which is most of the white space in a question.
-  return source.normalize('NFC').replaceAll(/\s{2,}|[^\S ]/g, ' ').trim();
+  return collapseWhitespace(source.normalize('NFC'));
 }
 
 /** Equal for questions that show a student the same. Case matters: Co is not CO. */

@@ -27,15 +27,19 @@ function getInlineText(inline: RichInline): string {
 
 /** Returns the document as one line of text, with formulas in Unicode instead of TeX. */
 export function toPlainText(document: RichDocument): string {
-  return listLeafBlocks(document)
+  const text = listLeafBlocks(document)
     .map((block) =>
       block.type === 'image'
         ? `[${block.description || 'Figure'}]`
         : block.inlines.map(getInlineText).join(''),
     )
-    .join(' ')
-    .replace(/\s+/g, ' ')
-    .trim();
+    .join(' ');
+  return collapseWhitespace(text);
+}
+
+/** Replaces each run of white space by one space. For speed, a lone space is not matched. */
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
 }
 
 /** Returns the plain text, truncated to `maxLength` code points including the ellipsis. */

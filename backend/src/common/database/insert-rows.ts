@@ -19,8 +19,12 @@ export async function insertRows<Table extends PgTable>(
     return;
   }
   const columns = Object.entries(getTableColumns(table)).filter(([key]) => key in firstRow);
-  const names = columns.map(([key, column]) => sql.identifier(column.keyAsName ? toSnakeCase(key) : column.name));
-  const fields = columns.map(([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`);
+  const names = columns.map(([key, column]) =>
+    sql.identifier(column.keyAsName ? toSnakeCase(key) : column.name),
+  );
+  const fields = columns.map(
+    ([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
+  );
   await executor.execute(sql`
     insert into ${table} (${sql.join(names, sql`, `)})
     select * from jsonb_to_recordset(${JSON.stringify(rows)}::jsonb) as fields (${sql.join(fields, sql`, `)})`);

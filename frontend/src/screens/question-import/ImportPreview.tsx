@@ -48,9 +48,7 @@ export function ImportPreview({ questionImport }: Props): ReactElement {
       )}
       <Button
         label={
-          options.publish
-            ? 'Import and publish'
-            : `Import ${formatCount(pendingCount, 'draft')}`
+          options.publish ? 'Import and publish' : `Import ${formatCount(pendingCount, 'draft')}`
         }
         isLoading={start.isPending}
         onPress={() => start.mutate()}

@@ -27,7 +27,8 @@ export function NewTopicList({ preview: { newTopics, newTopicCount } }: Props): 
             key={index}
             leading={<SubjectCover subject={subject} size={40} />}
             title={name}
-            subtitle={`${subject} · ${chapter} · ${formatCount(questionCount, 'question')}`}
+            subtitle={`${subject} · ${chapter}`}
+            value={formatCount(questionCount, 'row')}
           />
         ))}
       </RowGroup>

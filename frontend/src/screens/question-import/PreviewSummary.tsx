@@ -16,6 +16,7 @@ import { SkeletonList } from '@/components/ui/SkeletonList';
 import { StatGrid } from '@/components/ui/StatGrid';
 import { StatTile } from '@/components/ui/StatTile';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Text } from '@/components/ui/Text';
 import { formatCount, formatNumber } from '@/lib/format';
 
 import { ColumnSummary } from './ColumnSummary';
@@ -51,6 +52,9 @@ export function PreviewSummary({ questionImport, options, onChangeOptions }: Pro
             tone={rejectedCount > 0 ? 'error' : undefined}
           />
         </StatGrid>
+        <Text variant="caption" color="textMuted">
+          Formulas and images are checked during the import.
+        </Text>
       </Card>
       {pendingCount === 0 ? (
         <Banner

@@ -19,7 +19,9 @@ it('saves the filtered questions in the chosen format', async () => {
   await exportSpreadsheet();
   expect(saveDownload).toHaveBeenCalledWith(
     'questions.csv',
-    expect.objectContaining({ url: expect.stringContaining('?subject=Physics&search=a%26b&format=csv') }),
+    expect.objectContaining({
+      url: expect.stringContaining('?subject=Physics&search=a%26b&format=csv'),
+    }),
   );
 });
 

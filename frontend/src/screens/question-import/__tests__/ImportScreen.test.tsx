@@ -1,5 +1,9 @@
 import { fakeApi } from '@test/fakeApi';
-import { buildImportPreview, buildQuestionImport, buildRejection } from '@test/fixtures/questionImports';
+import {
+  buildImportPreview,
+  buildQuestionImport,
+  buildRejection,
+} from '@test/fixtures/questionImports';
 import { buildUser } from '@test/fixtures/users';
 import { renderApp } from '@test/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -14,8 +18,13 @@ async function openImport(overrides: Partial<QuestionImport> = {}): Promise<void
   let questionImport = buildQuestionImport(overrides);
   fakeApi.on('get', IMPORT_PATH, () => questionImport);
   fakeApi.on('post', START_PATH, () => (questionImport = buildQuestionImport(RUNNING)));
-  fakeApi.on('get', '/editor/question-imports/{id}/preview', () => buildImportPreview({ draftOnlyCount: 2 }));
-  fakeApi.on('get', '/editor/question-imports/{id}/rejections', () => ({ items: [buildRejection()], nextCursor: null }));
+  fakeApi.on('get', '/editor/question-imports/{id}/preview', () =>
+    buildImportPreview({ draftOnlyCount: 2 }),
+  );
+  fakeApi.on('get', '/editor/question-imports/{id}/rejections', () => ({
+    items: [buildRejection()],
+    nextCursor: null,
+  }));
   await renderApp({ url: '/editor/imports/import-1', user: buildUser({ role: 'editor' }) });
   await screen.findByText(/bank\.csv/);
 }
@@ -61,7 +70,9 @@ describe('the preview', () => {
     turnOn('Open for practice');
     pressButton('Import and publish');
     await screen.findByLabelText('60% done');
-    expect(fakeApi.getRequests('post', START_PATH)).toMatchObject([{ body: { publish: true, openForPractice: true } }]);
+    expect(fakeApi.getRequests('post', START_PATH)).toMatchObject([
+      { body: { publish: true, openForPractice: true } },
+    ]);
   });
 
   it('shows a failure to start', async () => {
@@ -90,7 +101,9 @@ describe('the preview', () => {
 describe('a started import', () => {
   it('turns into its report when it finishes', async () => {
     await openImport(RUNNING);
-    fakeApi.on('get', IMPORT_PATH, () => buildQuestionImport({ status: 'completed', pendingCount: 0, publishedCount: 7 }));
+    fakeApi.on('get', IMPORT_PATH, () =>
+      buildQuestionImport({ status: 'completed', pendingCount: 0, publishedCount: 7 }),
+    );
     expect(await screen.findByText('Row 5')).toBeOnTheScreen();
     expect(screen.getByLabelText('Published: 7')).toBeOnTheScreen();
   });

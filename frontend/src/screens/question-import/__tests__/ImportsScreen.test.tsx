@@ -76,7 +76,11 @@ describe('uploading a file', () => {
   it('names the columns that the file lacks', async () => {
     await openImports();
     const errors = [{ field: 'answer', code: 'missingColumns', message: 'technical detail' }];
-    fakeApi.fail('post', '/editor/question-imports', { status: 400, code: 'missingColumns', errors });
+    fakeApi.fail('post', '/editor/question-imports', {
+      status: 400,
+      code: 'missingColumns',
+      errors,
+    });
     await pressButton('Choose a file');
     expect(await screen.findByText(/columns are missing: answer\./)).toBeOnTheScreen();
   });
