@@ -60,12 +60,20 @@ export class FileStager {
     );
     const audited = await convertRows(parsed.converted, (row) => {
       const keys = bankKeys.filter(({ contentHash }) => contentHash === row.contentHash);
-      return this.audit.classifyRow(row, keys) === 'new' ? this.toStagedRow(row) : null;
+      return { row, ...this.audit.classifyRow(row, keys) };
     });
-    const newRows = audited.converted.filter((row) => row !== null);
+    const newRows = audited.converted
+      .filter(({ kind }) => kind === 'new')
+      .map(({ row }) => this.toStagedRow(row));
+    const duplicates = audited.converted.flatMap((item) =>
+      item.kind === 'inBank'
+        ? { importId: this.importId, rowNumber: item.row.rowNumber, questionId: item.questionId }
+        : [],
+    );
     this.counts.rowCount += rows.length;
     this.counts.duplicateCount += audited.converted.length - newRows.length;
     await this.repository.insertRows(newRows);
+    await this.repository.insertDuplicates(duplicates);
     await this.rejectRows([...parsed.rejections, ...audited.rejections]);
   }
 

@@ -116,12 +116,17 @@ export class ImportRunner {
       const results = await this.questionBulkService.insertQuestions(transaction, questions);
       const inserted = questions.filter((_question, index) => !results[index]?.isDuplicate);
       const publishedCount = inserted.filter(({ input }) => input.status === 'published').length;
+      const duplicates = batch.rows.flatMap(({ rowNumber }, index) => {
+        const result = results[index];
+        return result?.isDuplicate ? { importId: id, rowNumber, questionId: result.id } : [];
+      });
+      await this.stagingRepository.insertDuplicates(duplicates, transaction);
       await this.stagingRepository.insertRejections(id, rejections, transaction);
       await this.stagingRepository.deleteRowRange(transaction, id, startCheckpoint, endCheckpoint);
       return this.repository.updateImport(transaction, id, ['running'], {
         publishedCount: current.publishedCount + publishedCount,
         draftCount: current.draftCount + inserted.length - publishedCount,
-        duplicateCount: current.duplicateCount + questions.length - inserted.length,
+        duplicateCount: current.duplicateCount + duplicates.length,
         rejectedCount: current.rejectedCount + rejections.length,
         checkpointRowNumber: endCheckpoint,
         failureCount: 0,

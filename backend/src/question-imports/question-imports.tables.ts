@@ -12,6 +12,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { bytea, instant } from '../common/database/columns.js';
+import { questions } from '../questions/questions.tables.js';
 import {
   type FileSummary,
   importStatusSchema,
@@ -86,6 +87,25 @@ export const stagedImages = pgTable(
   (table) => [primaryKey({ columns: [table.importId, table.reference] })],
 );
 export type StagedImage = typeof stagedImages.$inferSelect;
+
+/** The question that each skipped row repeats, so that a test built from the file lacks none. */
+export const duplicateRows = pgTable(
+  'question_import_duplicates',
+  {
+    importId: uuid()
+      .notNull()
+      .references(() => questionImports.id, { onDelete: 'cascade' }),
+    rowNumber: integer().notNull(),
+    questionId: uuid()
+      .notNull()
+      .references(() => questions.id, { onDelete: 'cascade' }),
+  },
+  (table) => [
+    primaryKey({ columns: [table.importId, table.rowNumber] }),
+    index('question_import_duplicates_question_index').on(table.questionId),
+  ],
+);
+export type DuplicateRow = typeof duplicateRows.$inferSelect;
 
 export const rowRejections = pgTable(
   'question_import_rejections',

@@ -167,6 +167,22 @@ describe('importing', () => {
     expect(await getImport(editor, id)).toMatchObject({ draftCount: 0, duplicateCount: 1 });
   });
 
+  it('gives the test builder the whole paper, rows skipped as duplicates included', async () => {
+    const inBank = await createQuestion(editor, { correctOptions: [1] });
+    const csv = buildQuestionCsv([{}, { question: inBank.text }, {}, { question: inBank.text }]);
+    const { id: importId } = await importFile(app, editor, csv);
+    const [first, last] = await listImportedQuestions(editor, importId);
+
+    const response = await editor.post('/editor/test-builder/split-import', {
+      exam: 'jeeMain',
+      importId,
+    });
+
+    expect(response.body.sections).toMatchObject([
+      { questionIds: [first!.id, inBank.id, last!.id] },
+    ]);
+  });
+
   it('leaves the exams of an existing topic alone when the file names none', async () => {
     await createTopic(editor, { chapter: 'Waves', name: 'Waves', exams: ['neet'] });
     const { id } = await importFile(app, editor, buildQuestionCsv([{ chapter: 'Waves' }]));

@@ -7,6 +7,8 @@ import { insertRows } from '../common/database/insert-rows.js';
 import { type QuestionRow, questions, topics } from '../questions/questions.tables.js';
 import type { FileSummary, NewTopic, RowRejection } from './question-imports.schemas.js';
 import {
+  type DuplicateRow,
+  duplicateRows,
   rowRejections,
   type StagedImage,
   stagedImages,
@@ -16,7 +18,10 @@ import {
 
 const MAX_LISTED_TOPIC_COUNT = 50;
 
-type BankKey = Pick<QuestionRow, 'contentHash' | 'type' | 'correctOptions' | 'numericRanges'>;
+type BankKey = Pick<
+  QuestionRow,
+  'id' | 'contentHash' | 'type' | 'correctOptions' | 'numericRanges'
+>;
 
 /** The rows, images and rejections of imports, and what the bank already holds of them. */
 @Injectable()
@@ -61,6 +66,10 @@ export class StagingRepository {
       .where(and(eq(stagedRows.importId, importId), between(stagedRows.rowNumber, first, last)));
   }
 
+  insertDuplicates(rows: DuplicateRow[], executor: Executor = this.database): Promise<void> {
+    return insertRows(executor, duplicateRows, rows);
+  }
+
   async insertImage(image: StagedImage): Promise<void> {
     await this.database.insert(stagedImages).values(image).onConflictDoNothing();
   }
@@ -97,9 +106,9 @@ export class StagingRepository {
   }
 
   listBankKeys(contentHashes: string[]): Promise<BankKey[]> {
-    const { contentHash, type, correctOptions, numericRanges } = questions;
+    const { id, contentHash, type, correctOptions, numericRanges } = questions;
     return this.database
-      .select({ contentHash, type, correctOptions, numericRanges })
+      .select({ id, contentHash, type, correctOptions, numericRanges })
       .from(questions)
       .where(isAnyOf(contentHash, contentHashes));
   }

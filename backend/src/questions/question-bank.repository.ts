@@ -18,6 +18,7 @@ import {
 import { isAnyOf } from '../common/database/any-of.js';
 import { Database, type Executor } from '../common/database/database.js';
 import type { Difficulty, QuestionType } from '../common/enums.js';
+import { duplicateRows } from '../question-imports/question-imports.tables.js';
 import type { BulkAction, BulkActionResult, QuestionFilter } from './question-bank.schemas.js';
 import {
   fromContainingTests,
@@ -166,19 +167,24 @@ export class QuestionBankRepository {
     return rowCount ?? 0;
   }
 
+  /** In the order of the file, with the question that each skipped duplicate repeats. */
   async listImportedIds(
     importId: string,
     rowNumbers: [first: number, last: number],
     limit: number,
   ): Promise<string[]> {
-    const rows = await this.database
-      .select({ id: questions.id })
-      .from(questions)
-      .where(
-        and(eq(questions.importId, importId), between(questions.importRowNumber, ...rowNumbers)),
-      )
-      .orderBy(questions.importRowNumber)
-      .limit(limit);
+    const { rows } = await this.database.execute<{ id: string }>(sql`
+      select id from (
+        select ${questions.id} as id, ${questions.importRowNumber} as row_number
+        from ${questions} where ${eq(questions.importId, importId)}
+        union all
+        select ${duplicateRows.questionId}, ${duplicateRows.rowNumber}
+        from ${duplicateRows} where ${eq(duplicateRows.importId, importId)}
+      ) as file_rows
+      where ${between(sql`row_number`, ...rowNumbers)}
+      group by id
+      order by min(row_number)
+      limit ${limit}`);
     return rows.map((row) => row.id);
   }
 

@@ -14,6 +14,8 @@ export interface AuditedRow {
   hasNumberedKey: boolean;
 }
 
+type Classification = { kind: 'new' | 'repeated' } | { kind: 'inBank'; questionId: string };
+
 interface FirstOccurrence {
   rowNumber: number;
   keySignature: string;
@@ -32,10 +34,11 @@ export class KeyAudit {
   }
 
   /** `bankKeys` are those of the bank's questions with equal content. Throws RowError. */
-  classifyRow(row: AuditedRow, bankKeys: Key[]): 'new' | 'duplicate' {
+  classifyRow(row: AuditedRow, bankKeys: (Key & { id: string })[]): Classification {
     const keySignature = getKeySignature(row.key);
-    if (bankKeys.some((key) => getKeySignature(key) === keySignature)) {
-      return 'duplicate';
+    const bankQuestion = bankKeys.find((key) => getKeySignature(key) === keySignature);
+    if (bankQuestion) {
+      return { kind: 'inBank', questionId: bankQuestion.id };
     }
     if (bankKeys.length > 0) {
       const detail =
@@ -46,10 +49,10 @@ export class KeyAudit {
     if (!first) {
       this.occurrences.set(row.contentHash, { rowNumber: row.rowNumber, keySignature });
       if (row.hasNumberedKey) this.numberedAnswers.set(row.rowNumber, row.answer);
-      return 'new';
+      return { kind: 'new' };
     }
     if (first.keySignature === keySignature) {
-      return 'duplicate';
+      return { kind: 'repeated' };
     }
     first.conflictingRowNumber ??= row.rowNumber;
     throw createConflictError(first.rowNumber);

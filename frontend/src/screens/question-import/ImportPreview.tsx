@@ -19,7 +19,7 @@ type Props = { questionImport: QuestionImport };
 type Tab = 'summary' | 'samples' | 'rejections';
 
 export function ImportPreview({ questionImport }: Props): ReactElement {
-  const { id, pendingCount, rejectedCount } = questionImport;
+  const { id, pendingCount, duplicateCount, rejectedCount } = questionImport;
   const [tab, setTab] = useState<Tab>('summary');
   const [options, setOptions] = useState<ImportOptions>({ publish: false, openForPractice: false });
   const start = useMutation({ mutationFn: () => startImport(id, options) });
@@ -41,15 +41,13 @@ export function ImportPreview({ questionImport }: Props): ReactElement {
       <Tabs options={tabs} value={tab} onChange={changeTab} />
     </>
   );
-  const footer = pendingCount > 0 && (
+  const footer = pendingCount + duplicateCount > 0 && (
     <>
       {start.error && (
         <Banner tone="error" title="Couldn’t start" message={getErrorMessage(start.error)} />
       )}
       <Button
-        label={
-          options.publish ? 'Import and publish' : `Import ${formatCount(pendingCount, 'draft')}`
-        }
+        label={getStartLabel(pendingCount, options)}
         isLoading={start.isPending}
         onPress={() => start.mutate()}
       />
@@ -75,4 +73,10 @@ export function ImportPreview({ questionImport }: Props): ReactElement {
       {isList && <RejectionList questionImport={questionImport} />}
     </Screen>
   );
+}
+
+function getStartLabel(newCount: number, { publish }: ImportOptions): string {
+  // The test builder can take a file of duplicates as a paper, in the order of its rows.
+  if (newCount === 0) return 'Keep for the test builder';
+  return publish ? 'Import and publish' : `Import ${formatCount(newCount, 'draft')}`;
 }

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
 import { getErrorMessage } from '@/api/errors';
@@ -12,15 +13,15 @@ import { StaleDataBanner } from '@/components/ui/StaleDataBanner';
 import { formatCount } from '@/lib/format';
 
 import { ImportOutcome } from './ImportOutcome';
+import { getAddedCount } from './importProgress';
 import { RejectionList } from './RejectionList';
 
 type Props = { questionImport: QuestionImport; query: QueryState<QuestionImport> };
 
 /** A started import: its progress while it runs, then its counts and rejected rows. */
 export function ImportReport({ questionImport, query }: Props): ReactElement {
-  const { id, status, publish, openForPractice, pendingCount } = questionImport;
+  const { status } = questionImport;
   const isRunning = status === 'running';
-  const resume = useMutation({ mutationFn: () => startImport(id, { publish, openForPractice }) });
 
   useEffect(() => {
     if (!isRunning) void invalidateImportedContent();
@@ -39,7 +40,28 @@ export function ImportReport({ questionImport, query }: Props): ReactElement {
       </Screen>
     );
   }
-  const footer = status === 'failed' && (
+  const viewButton = getAddedCount(questionImport) > 0 && (
+    <Button
+      label="View questions"
+      onPress={() => router.push(`/editor/questions?importId=${questionImport.id}`)}
+    />
+  );
+  const footer =
+    status === 'failed' ? <ResumePrompt questionImport={questionImport} /> : viewButton;
+  return (
+    <Screen header={header} footer={footer} isScrollable={false} isPadded={false}>
+      <RejectionList
+        questionImport={questionImport}
+        header={<ImportOutcome questionImport={questionImport} />}
+      />
+    </Screen>
+  );
+}
+
+function ResumePrompt({ questionImport }: Pick<Props, 'questionImport'>): ReactElement {
+  const { id, publish, openForPractice, pendingCount } = questionImport;
+  const resume = useMutation({ mutationFn: () => startImport(id, { publish, openForPractice }) });
+  return (
     <>
       <Banner
         tone="error"
@@ -56,13 +78,5 @@ export function ImportReport({ questionImport, query }: Props): ReactElement {
         onPress={() => resume.mutate()}
       />
     </>
-  );
-  return (
-    <Screen header={header} footer={footer} isScrollable={false} isPadded={false}>
-      <RejectionList
-        questionImport={questionImport}
-        header={<ImportOutcome questionImport={questionImport} />}
-      />
-    </Screen>
   );
 }
