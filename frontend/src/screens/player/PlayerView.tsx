@@ -69,7 +69,7 @@ export function PlayerView({ player, notice }: Props): ReactElement | null {
       {isPaperShown ? (
         <QuestionPaper paperLayout={layout} phaseIndex={tab.phaseIndex} onSelect={showQuestion} />
       ) : (
-        <QuestionView key={question.id} player={player} question={question} />
+        <QuestionView player={player} question={question} />
       )}
       {notice}
       <Drawer

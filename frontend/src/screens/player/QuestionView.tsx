@@ -1,5 +1,5 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import { memo, type ReactElement } from 'react';
+import { memo, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { countAnswered } from '@/components/attempt/paletteState';
@@ -21,11 +21,17 @@ type Props = { player: Player; question: PlayerQuestion };
 /** Each part selects its own state, so an answer does not render the question's text again. */
 export const QuestionView = memo(function QuestionView({ player, question }: Props): ReactElement {
   const { paper, questions } = player.layout;
+  const scrollRef = useRef<ScrollView>(null);
+  // The option rows and the keypad stay mounted between questions; only the rich text is keyed.
+  useLayoutEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [question]);
+
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
       <QuestionHeading question={question} questionCount={questions.length} />
       <QuestionNotes player={player} question={question} />
-      <RichText document={question.text} glyphs={paper.glyphs} />
+      <RichText key={question.id} document={question.text} glyphs={paper.glyphs} />
       {question.type === 'numeric' ? (
         <NumericAnswer player={player} question={question} />
       ) : (
@@ -72,7 +78,7 @@ function Option({ player, question, document, index }: OptionProps): ReactElemen
       onPress={() => selectOption(player, question, index)}
     >
       <ImageZoomContext value={false}>
-        <RichText document={document} glyphs={player.layout.paper.glyphs} />
+        <RichText key={question.id} document={document} glyphs={player.layout.paper.glyphs} />
       </ImageZoomContext>
     </OptionRow>
   );

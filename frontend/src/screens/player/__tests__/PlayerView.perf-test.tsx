@@ -1,12 +1,15 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { measureRenders } from 'reassure';
 
 import { createPaperLayout } from '@/components/attempt/paperLayout';
 import { AppProviders } from '@/components/navigation/AppProviders';
-import { ATTEMPT_ID } from '@test/fakeAttemptApi';
-import { beginAttempt, setUpAttemptRuntime } from '@test/attemptRuntime';
-import { fakeDevice } from '@test/fakeDevice';
+import { startLocalAttempt } from '@/store/attempts/attemptLifecycle';
+import { tickAttempt, useAttemptStore } from '@/store/attempts/attemptStore';
+import { getLocalAttempt } from '@test/attemptRuntime';
+import { ATTEMPT_ID, serveAttempt } from '@test/fakeAttemptApi';
 import { buildPaper } from '@test/fixtures/papers';
-import { pressButton, pressOption } from '@test/playerDriver';
+import { buildUser } from '@test/fixtures/users';
+import { signInAs } from '@test/session';
 
 import { PlayerView } from '../PlayerView';
 
@@ -23,30 +26,47 @@ const paper = buildPaper(
 );
 const player = { attemptId: ATTEMPT_ID, layout: createPaperLayout(paper) };
 
-function measurePlayer(scenario: () => Promise<void>): Promise<unknown> {
+async function startNewAttempt(): Promise<void> {
+  useAttemptStore.setState({ loadStatus: 'ready', attempts: {} });
+  serveAttempt(paper);
+  await startLocalAttempt(paper.testId);
+}
+
+/** reassure needs real timers, so the tick is called directly, with the clock a second later. */
+function tickOneSecond(): void {
+  const attempt = getLocalAttempt();
+  const clock = { ...attempt.clock, elapsedMs: attempt.clock.elapsedMs + 1000 };
+  act(() => tickAttempt({ ...attempt, clock }));
+}
+
+function measurePlayer(scenario: () => void): Promise<unknown> {
   return measureRenders(<PlayerView player={player} notice={null} />, {
     wrapper: AppProviders,
-    scenario,
+    beforeEach: startNewAttempt,
+    scenario: async () => scenario(),
   });
 }
 
-setUpAttemptRuntime();
-beforeEach(() => beginAttempt(paper.durationMin));
+beforeEach(() => signInAs(buildUser()));
 
-test('10 timer ticks in a 180-question paper', async () => {
-  await measurePlayer(async () => {
-    for (let count = 0; count < 10; count += 1) await fakeDevice.advanceTime(1000);
+test('opening a 180-question paper', async () => {
+  await measurePlayer(() => undefined);
+});
+
+test('opening it and 10 timer ticks', async () => {
+  await measurePlayer(() => {
+    for (let count = 0; count < 10; count += 1) tickOneSecond();
   });
 });
 
-test('4 answer taps in a 180-question paper', async () => {
-  await measurePlayer(async () => {
-    for (const letter of ['A', 'B', 'C', 'D']) await pressOption(letter);
+test('opening it and 4 answer taps', async () => {
+  await measurePlayer(() => {
+    for (const option of screen.getAllByRole('radio')) fireEvent.press(option);
   });
 });
 
-test('10 next questions in a 180-question paper', async () => {
-  await measurePlayer(async () => {
-    for (let count = 0; count < 10; count += 1) await pressButton('Save & Next');
+test('opening it and 10 next questions', async () => {
+  await measurePlayer(() => {
+    for (let count = 0; count < 10; count += 1) fireEvent.press(screen.getByText('Save & Next'));
   });
 });
