@@ -12,6 +12,8 @@ CREATE TYPE "public"."subject" AS ENUM('Physics', 'Chemistry', 'Mathematics', 'B
 CREATE TYPE "public"."outcome" AS ENUM('correct', 'partial', 'wrong', 'skipped', 'bonus', 'overLimit');--> statement-breakpoint
 CREATE TYPE "public"."purchase_status" AS ENUM('pending', 'paid', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."import_status" AS ENUM('reading', 'ready', 'running', 'completed', 'failed');--> statement-breakpoint
+CREATE TYPE "public"."question_report_reason" AS ENUM('wrongKey', 'unclearQuestion', 'wrongExplanation', 'displayProblem', 'other');--> statement-breakpoint
+CREATE TYPE "public"."question_report_status" AS ENUM('open', 'fixed', 'dismissed');--> statement-breakpoint
 CREATE TYPE "public"."question_status" AS ENUM('draft', 'published');--> statement-breakpoint
 CREATE TABLE "attempt_answers" (
 	"attempt_id" uuid NOT NULL,
@@ -54,6 +56,7 @@ CREATE TABLE "attempts" (
 	"submission_kind" "submission_kind",
 	"time_used_ms" integer,
 	"key_served_at" timestamp (3) with time zone,
+	"regrade_version" integer DEFAULT 0 NOT NULL,
 	"visit_count" integer DEFAULT 0 NOT NULL,
 	"value_change_count" integer DEFAULT 0 NOT NULL,
 	CONSTRAINT "attempts_submitted_has_submission" CHECK (num_nonnulls("attempts"."submitted_at", "attempts"."submission_kind", "attempts"."time_used_ms") = case "attempts"."status" when 'submitted' then 3 else 0 end)
@@ -242,6 +245,35 @@ CREATE TABLE "question_import_rows" (
 	CONSTRAINT "question_import_rows_import_id_row_number_pk" PRIMARY KEY("import_id","row_number")
 );
 --> statement-breakpoint
+CREATE TABLE "confirmed_keys" (
+	"question_id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "key_analyses" (
+	"test_id" uuid PRIMARY KEY NOT NULL,
+	"content_version" integer NOT NULL,
+	"ranked_count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "key_flags" (
+	"question_id" uuid NOT NULL,
+	"test_id" uuid NOT NULL,
+	"value" jsonb NOT NULL,
+	"chosen_count" integer NOT NULL,
+	"answered_count" integer NOT NULL,
+	CONSTRAINT "key_flags_question_id_test_id_pk" PRIMARY KEY("question_id","test_id")
+);
+--> statement-breakpoint
+CREATE TABLE "question_reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"question_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"reason" "question_report_reason" NOT NULL,
+	"comment" text NOT NULL,
+	"status" "question_report_status" DEFAULT 'open' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "questions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"ordinal" bigint GENERATED ALWAYS AS IDENTITY (sequence name "questions_ordinal_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -279,6 +311,31 @@ CREATE TABLE "topics" (
 	"subject" "subject" NOT NULL,
 	"chapter" text NOT NULL,
 	"name" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "regrades" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"ordinal" bigint GENERATED ALWAYS AS IDENTITY (sequence name "regrades_ordinal_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"question_id" uuid NOT NULL,
+	"change" jsonb NOT NULL,
+	"checkpoint_test_id" uuid DEFAULT '00000000-0000-0000-0000-000000000000' NOT NULL,
+	"checkpoint_attempt_id" uuid DEFAULT '00000000-0000-0000-0000-000000000000' NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"processed_count" integer DEFAULT 0 NOT NULL,
+	"changed_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"checkpoint_at" timestamp (3) with time zone NOT NULL,
+	"completed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "score_changes" (
+	"attempt_id" uuid NOT NULL,
+	"content_version" integer NOT NULL,
+	"old_score" numeric(10, 4) NOT NULL,
+	"new_score" numeric(10, 4) NOT NULL,
+	"question_ids" uuid[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "score_changes_attempt_id_content_version_pk" PRIMARY KEY("attempt_id","content_version")
 );
 --> statement-breakpoint
 CREATE TABLE "attempt_results" (
@@ -395,7 +452,15 @@ ALTER TABLE "question_import_duplicates" ADD CONSTRAINT "question_import_duplica
 ALTER TABLE "question_import_rejections" ADD CONSTRAINT "question_import_rejections_import_id_question_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."question_imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "question_import_images" ADD CONSTRAINT "question_import_images_import_id_question_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."question_imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "question_import_rows" ADD CONSTRAINT "question_import_rows_import_id_question_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."question_imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "confirmed_keys" ADD CONSTRAINT "confirmed_keys_question_id_questions_id_fk" FOREIGN KEY ("question_id") REFERENCES "public"."questions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "key_analyses" ADD CONSTRAINT "key_analyses_test_id_tests_id_fk" FOREIGN KEY ("test_id") REFERENCES "public"."tests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "key_flags" ADD CONSTRAINT "key_flags_question_id_questions_id_fk" FOREIGN KEY ("question_id") REFERENCES "public"."questions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "key_flags" ADD CONSTRAINT "key_flags_test_id_key_analyses_test_id_fk" FOREIGN KEY ("test_id") REFERENCES "public"."key_analyses"("test_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "question_reports" ADD CONSTRAINT "question_reports_question_id_questions_id_fk" FOREIGN KEY ("question_id") REFERENCES "public"."questions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "question_reports" ADD CONSTRAINT "question_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "questions" ADD CONSTRAINT "questions_topic_id_topics_id_fk" FOREIGN KEY ("topic_id") REFERENCES "public"."topics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "regrades" ADD CONSTRAINT "regrades_question_id_questions_id_fk" FOREIGN KEY ("question_id") REFERENCES "public"."questions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "score_changes" ADD CONSTRAINT "score_changes_attempt_id_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."attempts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attempt_results" ADD CONSTRAINT "attempt_results_attempt_id_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."attempts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "topic_stats" ADD CONSTRAINT "topic_stats_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -418,6 +483,10 @@ CREATE INDEX "purchases_series_index" ON "purchases" USING btree ("series_id");-
 CREATE INDEX "question_import_duplicates_question_index" ON "question_import_duplicates" USING btree ("question_id");--> statement-breakpoint
 CREATE INDEX "question_imports_created_index" ON "question_imports" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "question_imports_lease_index" ON "question_imports" USING btree ("lease_expires_at") WHERE "question_imports"."status" = 'running';--> statement-breakpoint
+CREATE INDEX "key_flags_test_index" ON "key_flags" USING btree ("test_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "question_reports_open_unique" ON "question_reports" USING btree ("question_id","user_id") WHERE "question_reports"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "question_reports_question_index" ON "question_reports" USING btree ("question_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "question_reports_user_index" ON "question_reports" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "questions_ordinal_index" ON "questions" USING btree ("ordinal","topic_id","status","type","difficulty","source_year","is_open_for_practice","id");--> statement-breakpoint
 CREATE INDEX "questions_topic_index" ON "questions" USING btree ("topic_id","status","type","is_open_for_practice","difficulty","id");--> statement-breakpoint
 CREATE INDEX "questions_incomplete_index" ON "questions" USING btree ("ordinal") WHERE cardinality("questions"."missing_fields") > 0;--> statement-breakpoint
@@ -426,6 +495,8 @@ CREATE INDEX "questions_content_hash_index" ON "questions" USING btree ("content
 CREATE INDEX "questions_import_index" ON "questions" USING btree ("import_id","import_row_number");--> statement-breakpoint
 CREATE INDEX "questions_search_index" ON "questions" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "topics_name_unique" ON "topics" USING btree ("subject",lower("chapter"),lower("name"));--> statement-breakpoint
+CREATE INDEX "regrades_question_index" ON "regrades" USING btree ("question_id","ordinal");--> statement-breakpoint
+CREATE INDEX "regrades_running_index" ON "regrades" USING btree ("ordinal") WHERE "regrades"."completed_at" is null;--> statement-breakpoint
 CREATE INDEX "attempt_results_user_index" ON "attempt_results" USING btree ("user_id","submitted_at");--> statement-breakpoint
 CREATE INDEX "graded_responses_question_index" ON "graded_responses" USING btree ("question_id");--> statement-breakpoint
 CREATE INDEX "uploads_owner_id_index" ON "uploads" USING btree ("owner_id");

@@ -11,7 +11,9 @@ import { HomeModule } from './home/home.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
 import { PurchasesModule } from './purchases/purchases.module.js';
 import { QuestionImportsModule } from './question-imports/question-imports.module.js';
+import { QuestionQualityModule } from './question-quality/question-quality.module.js';
 import { QuestionsModule } from './questions/questions.module.js';
+import { RegradesModule } from './regrades/regrades.module.js';
 import { ReportsModule } from './reports/reports.module.js';
 import { ResultsModule } from './results/results.module.js';
 import { RichTextModule } from './rich-text/rich-text.module.js';
@@ -27,7 +29,9 @@ import { UsersModule } from './users/users.module.js';
     NotificationsModule,
     PurchasesModule,
     QuestionImportsModule,
+    QuestionQualityModule,
     QuestionsModule,
+    RegradesModule,
     ReportsModule,
     ResultsModule,
     RichTextModule,

@@ -8,6 +8,11 @@ import { AttemptsRepository, type VersionedAttempt } from './attempts.repository
 import { gradeAttempt } from './grade-attempt.js';
 import { TestDefinitionsService } from './test-definitions.service.js';
 
+export interface RegradedResult {
+  oldResult: NewResult;
+  newResult: NewResult;
+}
+
 /** Changes the results of several attempts at once. Call at most one method per transaction. */
 @Injectable()
 export class AttemptGradingService {
@@ -32,15 +37,22 @@ export class AttemptGradingService {
     await this.resultsService.replaceResults(transaction, [], results);
   }
 
-  /** Grades the submitted ones among `attemptIds` again, with the committed key. */
-  async regradeAttempts(transaction: Transaction, attemptIds: string[]): Promise<NewResult[]> {
+  /**
+   * Grades the submitted ones among `attemptIds` again, with the committed key. No later submit of
+   * any of them can use an earlier key.
+   */
+  async regradeAttempts(transaction: Transaction, attemptIds: string[]): Promise<RegradedResult[]> {
     const attempts = await this.repository.lockByIds(transaction, attemptIds);
+    await this.repository.updateRegradeVersions(transaction, attemptIds);
     const results: NewResult[] = [];
     for (const attempt of attempts.filter(({ status }) => status === 'submitted')) {
       results.push(await this.gradeStoredAnswers(transaction, attempt));
     }
-    await this.resultsService.replaceResults(transaction, attemptIds, results);
-    return results;
+    const oldResults = await this.resultsService.replaceResults(transaction, attemptIds, results);
+    return results.flatMap((newResult) => {
+      const oldResult = oldResults.find(({ attemptId }) => attemptId === newResult.attemptId);
+      return oldResult ? [{ oldResult, newResult }] : [];
+    });
   }
 
   /** Takes a user out of every statistic. `transaction` must go on to delete the user. */

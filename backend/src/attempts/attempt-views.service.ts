@@ -9,7 +9,7 @@ import type { AttemptResult } from '../results/results.schemas.js';
 import { ResultsService } from '../results/results.service.js';
 import type { AnswerSheet } from './answer-sheet.js';
 import { AnswersRepository } from './answers.repository.js';
-import type { VersionedAttempt } from './attempts.repository.js';
+import { AttemptsRepository, type VersionedAttempt } from './attempts.repository.js';
 import type { Attempt, AttemptAnswer } from './attempts.schemas.js';
 import type { TestDefinition } from './test-definition.js';
 import { TestDefinitionsService } from './test-definitions.service.js';
@@ -19,6 +19,7 @@ import { TestDefinitionsService } from './test-definitions.service.js';
 export class AttemptViewsService {
   constructor(
     private readonly database: Database,
+    private readonly repository: AttemptsRepository,
     private readonly answersRepository: AnswersRepository,
     private readonly definitionsService: TestDefinitionsService,
     private readonly resultsService: ResultsService,
@@ -50,7 +51,7 @@ export class AttemptViewsService {
   }
 
   private async findResult(
-    { id, submissionKind, unrankedReason }: VersionedAttempt,
+    { id, submissionKind, unrankedReason, regradeVersion }: VersionedAttempt,
     definition: TestDefinition,
   ): Promise<AttemptResult | null> {
     if (submissionKind === null) {
@@ -72,7 +73,23 @@ export class AttemptViewsService {
           return grade ? [{ questionId, number, sectionName, topicName, excerpt, ...grade }] : [];
         },
       ),
+      scoreChanges: regradeVersion > 0 ? await this.listScoreChanges(id, definition) : [],
     };
+  }
+
+  private async listScoreChanges(
+    attemptId: string,
+    { questions }: TestDefinition,
+  ): Promise<AttemptResult['scoreChanges']> {
+    const rows = await this.repository.listScoreChanges(attemptId);
+    return rows.map(({ oldScore, newScore, questionIds, createdAt }) => ({
+      oldScore,
+      newScore,
+      questions: questions
+        .filter(({ id }) => questionIds.includes(id))
+        .map(({ id, number }) => ({ id, number })),
+      createdAt: createdAt.toISOString(),
+    }));
   }
 }
 

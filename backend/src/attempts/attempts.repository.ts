@@ -5,6 +5,7 @@ import { tests } from '../catalog/catalog.tables.js';
 import { isAnyOf } from '../common/database/any-of.js';
 import { Database, type Executor, type Transaction } from '../common/database/database.js';
 import { PreparedSelection, PreparedStatement } from '../common/database/prepared-statement.js';
+import { type ScoreChangeRow, scoreChanges } from '../regrades/regrades.tables.js';
 import type { Submission } from './attempt-rules.js';
 import { type AttemptRow, attempts } from './attempts.tables.js';
 
@@ -141,6 +142,22 @@ export class AttemptsRepository {
     submission: Submission,
   ): Promise<void> {
     await updateSubmission.execute(transaction, { ...submission, id });
+  }
+
+  async updateRegradeVersions(transaction: Transaction, ids: string[]): Promise<void> {
+    await transaction
+      .update(attempts)
+      .set({ regradeVersion: sql`${tests.contentVersion}` })
+      .from(tests)
+      .where(and(hasTest, isAnyOf(attempts.id, ids)));
+  }
+
+  listScoreChanges(attemptId: string): Promise<ScoreChangeRow[]> {
+    return this.database
+      .select()
+      .from(scoreChanges)
+      .where(eq(scoreChanges.attemptId, attemptId))
+      .orderBy(scoreChanges.contentVersion);
   }
 
   async abandonRunning(userId: string, id: string, now: Date): Promise<void> {

@@ -49,6 +49,11 @@ export const attempts = pgTable(
     timeUsedMs: integer(),
     /** When the key first reached the user while a late submit was still possible. */
     keyServedAt: instant(),
+    /**
+     * The content version at which a regrade last processed this attempt, or 0. A statement that
+     * waits for the row lock sees the current value of this column, but not that of the test's.
+     */
+    regradeVersion: integer().notNull().default(0),
     visitCount: integer().notNull().default(0),
     valueChangeCount: integer().notNull().default(0),
   },

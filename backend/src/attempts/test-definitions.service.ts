@@ -11,6 +11,8 @@ const MAX_CACHED_QUESTION_COUNT = 50_000;
 export interface TestVersion {
   testId: string;
   contentVersion: number;
+  /** Of an attempt; later than `contentVersion` when its lock waited for a regrade. */
+  regradeVersion?: number;
 }
 
 @Injectable()
@@ -28,10 +30,11 @@ export class TestDefinitionsService {
    */
   async getDefinition(
     executor: Executor,
-    { testId, contentVersion }: TestVersion,
+    { testId, contentVersion, regradeVersion = 0 }: TestVersion,
   ): Promise<TestDefinition> {
+    const minVersion = Math.max(contentVersion, regradeVersion);
     const cachedDefinition = this.definitions.get(testId);
-    if (cachedDefinition && cachedDefinition.test.contentVersion >= contentVersion) {
+    if (cachedDefinition && cachedDefinition.test.contentVersion >= minVersion) {
       return cachedDefinition;
     }
     const rows = await this.repository.listDefinitionRows(executor, testId);

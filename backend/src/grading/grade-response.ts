@@ -66,7 +66,7 @@ export function getAcceptedOptions({
   return gradingOverride?.kind === 'acceptedOptions' ? gradingOverride.options : correctOptions;
 }
 
-function isWithinRanges(value: string, ranges: readonly NumericRange[]): boolean {
+export function isWithinRanges(value: string, ranges: readonly NumericRange[]): boolean {
   const hundredths = toHundredths(value);
   return ranges.some(
     ({ min, max }) => toHundredths(min) <= hundredths && hundredths <= toHundredths(max),

@@ -6,7 +6,12 @@ import { Database, type Executor, type Transaction } from '../common/database/da
 import { insertRows } from '../common/database/insert-rows.js';
 import type { ContentColumns } from './question-content.js';
 import type { QuestionDocuments } from './questions.schemas.js';
-import { type NewQuestionRow, type QuestionRow, questions } from './questions.tables.js';
+import {
+  type KeyColumns,
+  type NewQuestionRow,
+  type QuestionRow,
+  questions,
+} from './questions.tables.js';
 
 @Injectable()
 export class QuestionsRepository {
@@ -55,7 +60,7 @@ export class QuestionsRepository {
   async updateQuestion(
     executor: Executor,
     id: string,
-    columns: ContentColumns,
+    columns: ContentColumns | KeyColumns,
     updatedAt: Date,
   ): Promise<void> {
     await executor

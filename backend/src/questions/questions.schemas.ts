@@ -40,6 +40,17 @@ const gradingOverrideSchema = z
   .describe('Set by a regrade; takes precedence over the key');
 export type GradingOverride = z.infer<typeof gradingOverrideSchema>;
 
+export const optionIndexesSchema = z
+  .array(boundedInteger(0, OPTION_COUNT - 1))
+  .max(OPTION_COUNT, `must have at most ${OPTION_COUNT} items`)
+  .overwrite((indexes) => [...new Set(indexes)].toSorted((left, right) => left - right))
+  .default([]);
+
+export const numericRangesSchema = z
+  .array(numericRangeSchema)
+  .max(MAX_RANGE_COUNT, `must have at most ${MAX_RANGE_COUNT} items`)
+  .default([]);
+
 const questionFieldsSchema = z.object({
   type: questionTypeSchema,
   text: boundedText(0, 20_000),
@@ -52,15 +63,8 @@ const questionFieldsSchema = z.object({
     .array(boundedText(0, 2000))
     .max(OPTION_COUNT, `must have at most ${OPTION_COUNT} items`)
     .default([]),
-  correctOptions: z
-    .array(boundedInteger(0, OPTION_COUNT - 1))
-    .max(OPTION_COUNT, `must have at most ${OPTION_COUNT} items`)
-    .overwrite((indexes) => [...new Set(indexes)].toSorted((left, right) => left - right))
-    .default([]),
-  numericRanges: z
-    .array(numericRangeSchema)
-    .max(MAX_RANGE_COUNT, `must have at most ${MAX_RANGE_COUNT} items`)
-    .default([]),
+  correctOptions: optionIndexesSchema,
+  numericRanges: numericRangesSchema,
   explanation: boundedText(0, 20_000).default(''),
   topicId: idSchema.nullable().default(null),
   difficulty: difficultySchema.default('intermediate'),

@@ -124,3 +124,4 @@ export const questions = pgTable(
 
 export type QuestionRow = typeof questions.$inferSelect;
 export type NewQuestionRow = typeof questions.$inferInsert;
+export type KeyColumns = Pick<QuestionRow, 'correctOptions' | 'numericRanges' | 'gradingOverride'>;

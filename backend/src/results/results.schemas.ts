@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { subjectSchema } from '../common/enums.js';
-import { idSchema } from '../common/validation/field-schemas.js';
+import { dateTimeSchema, idSchema } from '../common/validation/field-schemas.js';
 import { outcomeSchema, scoreSummarySchema } from '../grading/grading.schemas.js';
 
 export const unrankedReasonSchema = z
@@ -42,6 +42,15 @@ const difficultQuestionSchema = z
   })
   .meta({ id: 'DifficultQuestion' });
 
+const scoreChangeSchema = z
+  .object({
+    oldScore: z.number(),
+    newScore: z.number(),
+    questions: z.array(z.object({ id: idSchema, number: z.int() })),
+    createdAt: dateTimeSchema,
+  })
+  .meta({ id: 'ScoreChange' });
+
 export const attemptResultSchema = scoreSummarySchema
   .extend({
     ...standingSchema.shape,
@@ -52,6 +61,7 @@ export const attemptResultSchema = scoreSummarySchema
     timeUsedSec: z.int(),
     sections: z.array(sectionResultSchema).describe('One per tab of the player'),
     difficultQuestions: z.array(difficultQuestionSchema),
+    scoreChanges: z.array(scoreChangeSchema).describe('Made by regrades, oldest first'),
   })
   .meta({ id: 'AttemptResult' });
 export type AttemptResult = z.infer<typeof attemptResultSchema>;

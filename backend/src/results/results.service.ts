@@ -23,15 +23,15 @@ export class ResultsService {
   /**
    * Removes the results of `removedAttemptIds` and adds `newResults`. The caller holds the row lock
    * of each of these attempts, and calls this once per transaction: statistics are locked in key
-   * order within one call only.
+   * order within one call only. Returns the removed results.
    */
   async replaceResults(
     transaction: Transaction,
     removedAttemptIds: string[],
     newResults: NewResult[],
-  ): Promise<void> {
+  ): Promise<ResultWithResponses[]> {
     if (removedAttemptIds.length === 0 && newResults.length === 0) {
-      return;
+      return [];
     }
     const removed =
       removedAttemptIds.length > 0
@@ -52,6 +52,7 @@ export class ResultsService {
         removed.map(({ testId }) => testId),
       );
     }
+    return removed;
   }
 
   /** Makes the topic statistics follow questions whose topic an editor has changed. */

@@ -21,7 +21,7 @@ import { answerValue, outcomeEnum } from '../grading/grading.tables.js';
 import { users } from '../users/users.tables.js';
 import type { SectionResult } from './results.schemas.js';
 
-const MARKS = { precision: 10, scale: 4, mode: 'number' } as const;
+export const MARKS = { precision: 10, scale: 4, mode: 'number' } as const;
 
 export type SubjectResult = ScoreSummary & { subject: Subject };
 
