@@ -25,6 +25,12 @@ export const WORDING_BY_CODE: Record<string, string> = {
   regradeRequired:
     'Students have attempted this question, so its answer changes only by a regrade.',
 
+  testHasDraftQuestions: 'This test cannot be published while a question is a draft.',
+  testAttempted: 'This test has been attempted, so its questions, marks and time are locked.',
+  seriesHasTests: 'This series still has tests. Move or delete them first.',
+  seriesHasPurchases: 'Students have bought this series, so it can only be unpublished.',
+  seriesTestsChanged: 'A test has just joined this series. Check the order and save again.',
+
   downloadFailed: 'The file could not be downloaded. Check your connection and try again.',
   importStarted: 'This import has already started.',
   fileTooLarge: 'The limit is 200 MB, also once unzipped. Split the file and try again.',

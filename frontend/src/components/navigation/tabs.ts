@@ -21,5 +21,6 @@ export const TABS: Tab[] = [
   { name: 'console', title: 'Console', icon: LayoutDashboard, roles: ['editor'] },
   { name: 'questions', title: 'Questions', icon: Library, roles: ['editor'] },
   { name: 'series', title: 'Series', icon: Layers, roles: ['student'] },
+  { name: 'catalog', title: 'Series', icon: Layers, roles: ['editor'] },
   { name: 'profile', title: 'Profile', icon: UserRound, roles: ['student', 'mentor', 'editor'] },
 ];

@@ -1,0 +1,1 @@
+export { SeriesOverviewScreen as default } from '@/screens/series-builder/SeriesOverviewScreen';

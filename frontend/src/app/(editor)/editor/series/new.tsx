@@ -1,0 +1,1 @@
+export { SeriesBuilderScreen as default } from '@/screens/series-builder/SeriesBuilderScreen';

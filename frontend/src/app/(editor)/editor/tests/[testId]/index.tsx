@@ -1,0 +1,1 @@
+export { TestOverviewScreen as default } from '@/screens/test-builder/TestOverviewScreen';

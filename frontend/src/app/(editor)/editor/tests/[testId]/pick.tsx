@@ -1,0 +1,1 @@
+export { QuestionPickerScreen as default } from '@/screens/test-builder/QuestionPickerScreen';

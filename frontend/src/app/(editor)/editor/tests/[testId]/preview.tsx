@@ -1,0 +1,1 @@
+export { TestPreviewScreen as default } from '@/screens/test-builder/TestPreviewScreen';

@@ -1,0 +1,1 @@
+export { TestBuilderScreen as default } from '@/screens/test-builder/TestBuilderScreen';

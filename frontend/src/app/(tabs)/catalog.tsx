@@ -1,0 +1,1 @@
+export { EditorCatalogScreen as default } from '@/screens/series-builder/EditorCatalogScreen';

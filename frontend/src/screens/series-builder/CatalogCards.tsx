@@ -1,0 +1,93 @@
+import { router, type Href } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Schemas } from '@/api/types';
+import { SubjectCover } from '@/components/illustrations/SubjectCover';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { formatCount, formatDuration, formatPrice } from '@/lib/format';
+import { examLabels, kindLabels, type Subject } from '@/lib/labels';
+import { spacing } from '@/theme';
+
+type CardProps = {
+  item: { title: string; published: boolean };
+  href: Href;
+  subject: Subject | null;
+  /** One line each; an undefined one is omitted. */
+  facts: (string | undefined)[];
+  badges: ReactNode;
+};
+
+function CatalogCard({ item, href, subject, facts, badges }: CardProps): ReactElement {
+  return (
+    <Card onPress={() => router.navigate(href)} style={styles.card}>
+      <SubjectCover subject={subject} size={56} />
+      <View style={styles.details}>
+        <Text variant="header" numberOfLines={3}>
+          {item.title}
+        </Text>
+        <Text variant="meta" color="textMuted">
+          {facts.filter(Boolean).join('\n')}
+        </Text>
+        <View style={styles.badges}>
+          {item.published ? (
+            <Badge label="Published" tone="success" />
+          ) : (
+            <Badge label="Draft" tone="info" />
+          )}
+          {badges}
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+export function EditorSeriesCard({ series }: { series: Schemas['SeriesSummary'] }): ReactElement {
+  const facts = [
+    examLabels[series.exam],
+    kindLabels[series.kind],
+    formatCount(series.testCount, 'test'),
+  ];
+  return (
+    <CatalogCard
+      item={series}
+      href={`/editor/series/${series.id}`}
+      subject={series.mainSubject}
+      facts={[facts.join(' · ')]}
+      badges={<Badge label={formatPrice(series.priceInr)} tone="accent" />}
+    />
+  );
+}
+
+type TestProps = { test: Schemas['EditorTestSummary'] | Schemas['SeriesTest'] };
+
+export function EditorTestCard({ test }: TestProps): ReactElement {
+  const summary = 'seriesTitle' in test ? test : undefined;
+  const [subject = null, ...otherSubjects] = test.subjects;
+  const size = `${formatCount(test.questionCount, 'question')} · ${formatDuration(test.durationMin * 60)}`;
+  return (
+    <CatalogCard
+      item={test}
+      href={`/editor/tests/${test.id}`}
+      subject={otherSubjects.length === 0 ? subject : null}
+      facts={[summary?.seriesTitle, size]}
+      badges={
+        <>
+          {summary?.isAttempted && <Badge label="Attempted" tone="accent" icon={Lock} />}
+          {test.published && summary?.isSeriesPublished === false && (
+            <Badge label="Series is a draft" tone="warning" />
+          )}
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row' },
+  details: { flex: 1, gap: 2 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs },
+});
