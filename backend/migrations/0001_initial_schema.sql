@@ -338,6 +338,58 @@ CREATE TABLE "score_changes" (
 	CONSTRAINT "score_changes_attempt_id_content_version_pk" PRIMARY KEY("attempt_id","content_version")
 );
 --> statement-breakpoint
+CREATE TABLE "cohort_deltas" (
+	"id" bigint GENERATED ALWAYS AS IDENTITY (sequence name "cohort_deltas_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"test_id" uuid NOT NULL,
+	"sign" smallint NOT NULL,
+	"sections" jsonb NOT NULL,
+	"question_ids" uuid[] NOT NULL,
+	"outcomes" "outcome"[] NOT NULL,
+	"times_sec" smallint[] NOT NULL,
+	"option_masks" smallint[] NOT NULL,
+	CONSTRAINT "cohort_deltas_test_id_id_pk" PRIMARY KEY("test_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "question_cohorts" (
+	"test_id" uuid NOT NULL,
+	"question_id" uuid NOT NULL,
+	"student_count" integer NOT NULL,
+	"answered_count" integer NOT NULL,
+	"correct_count" integer NOT NULL,
+	"bonus_count" integer NOT NULL,
+	"option_counts" integer[] NOT NULL,
+	"median_time_sec" double precision,
+	CONSTRAINT "question_cohorts_test_id_question_id_pk" PRIMARY KEY("test_id","question_id")
+);
+--> statement-breakpoint
+CREATE TABLE "question_time_bins" (
+	"test_id" uuid NOT NULL,
+	"question_id" uuid NOT NULL,
+	"time_sec" smallint NOT NULL,
+	"seen_count" integer NOT NULL,
+	"correct_count" integer NOT NULL,
+	CONSTRAINT "question_time_bins_test_id_question_id_time_sec_pk" PRIMARY KEY("test_id","question_id","time_sec")
+);
+--> statement-breakpoint
+CREATE TABLE "section_cohorts" (
+	"test_id" uuid NOT NULL,
+	"section_index" smallint NOT NULL,
+	"student_count" integer NOT NULL,
+	"score" numeric NOT NULL,
+	"correct_count" integer NOT NULL,
+	"wrong_count" integer NOT NULL,
+	"time_sec" bigint NOT NULL,
+	CONSTRAINT "section_cohorts_test_id_section_index_pk" PRIMARY KEY("test_id","section_index")
+);
+--> statement-breakpoint
+CREATE TABLE "test_cohorts" (
+	"test_id" uuid PRIMARY KEY NOT NULL,
+	"student_count" integer NOT NULL,
+	"correct_shares" json NOT NULL,
+	"median_times_sec" json NOT NULL,
+	"solver_times_sec" json NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "attempt_results" (
 	"attempt_id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -361,6 +413,11 @@ CREATE TABLE "attempt_results" (
 	"time_used_sec" integer NOT NULL,
 	"sections" jsonb NOT NULL,
 	"subjects" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "attempt_traces" (
+	"attempt_id" uuid PRIMARY KEY NOT NULL,
+	"trace" json NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "graded_responses" (
@@ -462,6 +519,7 @@ ALTER TABLE "questions" ADD CONSTRAINT "questions_topic_id_topics_id_fk" FOREIGN
 ALTER TABLE "regrades" ADD CONSTRAINT "regrades_question_id_questions_id_fk" FOREIGN KEY ("question_id") REFERENCES "public"."questions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "score_changes" ADD CONSTRAINT "score_changes_attempt_id_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."attempts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attempt_results" ADD CONSTRAINT "attempt_results_attempt_id_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."attempts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attempt_traces" ADD CONSTRAINT "attempt_traces_attempt_id_attempt_results_attempt_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."attempt_results"("attempt_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "topic_stats" ADD CONSTRAINT "topic_stats_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "attempts_number_unique" ON "attempts" USING btree ("user_id","test_id","attempt_number");--> statement-breakpoint
@@ -497,6 +555,7 @@ CREATE INDEX "questions_search_index" ON "questions" USING gin ("search_text" gi
 CREATE UNIQUE INDEX "topics_name_unique" ON "topics" USING btree ("subject",lower("chapter"),lower("name"));--> statement-breakpoint
 CREATE INDEX "regrades_question_index" ON "regrades" USING btree ("question_id","ordinal");--> statement-breakpoint
 CREATE INDEX "regrades_running_index" ON "regrades" USING btree ("ordinal") WHERE "regrades"."completed_at" is null;--> statement-breakpoint
+CREATE INDEX "question_cohorts_question_index" ON "question_cohorts" USING btree ("question_id");--> statement-breakpoint
 CREATE INDEX "attempt_results_user_index" ON "attempt_results" USING btree ("user_id","submitted_at");--> statement-breakpoint
 CREATE INDEX "graded_responses_question_index" ON "graded_responses" USING btree ("question_id");--> statement-breakpoint
 CREATE INDEX "uploads_owner_id_index" ON "uploads" USING btree ("owner_id");

@@ -15,6 +15,7 @@ import { QuestionQualityModule } from './question-quality/question-quality.modul
 import { QuestionsModule } from './questions/questions.module.js';
 import { RegradesModule } from './regrades/regrades.module.js';
 import { ReportsModule } from './reports/reports.module.js';
+import { StrategyModule } from './reports/strategy/strategy.module.js';
 import { ResultsModule } from './results/results.module.js';
 import { RichTextModule } from './rich-text/rich-text.module.js';
 import { UploadsModule } from './uploads/uploads.module.js';
@@ -35,6 +36,7 @@ import { UsersModule } from './users/users.module.js';
     ReportsModule,
     ResultsModule,
     RichTextModule,
+    StrategyModule,
     UploadsModule,
     UsersModule,
   ],

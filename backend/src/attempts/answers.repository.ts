@@ -8,6 +8,7 @@ import {
   type AnswerSheet,
   buildAnswerSheet,
   type StoredAnswer,
+  type StoredValueChange,
   type StoredVisit,
 } from './answer-sheet.js';
 import type { AnswerBatch } from './answers.schemas.js';
@@ -101,7 +102,11 @@ const mergeBatch = new PreparedStatement<MergeValues, { id: string }>(
 
 const selectSheet = new PreparedStatement<
   { attemptId: string },
-  { answers: StoredAnswer[] | null; visits: StoredVisit[] | null }
+  {
+    answers: StoredAnswer[] | null;
+    visits: StoredVisit[] | null;
+    changes: StoredValueChange[] | null;
+  }
 >(
   'select_answer_sheet',
   sql`
@@ -112,9 +117,13 @@ const selectSheet = new PreparedStatement<
         from attempt_answers where attempt_id = ${sql.placeholder('attemptId')}
       ) as answer
     ) as answers, (
-      select json_agg(json_build_array(question_id, start_ms, end_ms) order by start_ms, question_id)
+      select json_agg(
+        json_build_array(question_id, start_ms, end_ms, exit_action) order by start_ms, question_id)
       from attempt_visits where attempt_id = ${sql.placeholder('attemptId')}
-    ) as visits`,
+    ) as visits, (
+      select json_agg(json_build_array(question_id, changed_at_ms, value) order by changed_at_ms)
+      from attempt_value_changes where attempt_id = ${sql.placeholder('attemptId')}
+    ) as changes`,
 );
 
 @Injectable()
@@ -142,7 +151,9 @@ export class AnswersRepository {
   }
 
   async getSheet(executor: Executor, attemptId: string): Promise<AnswerSheet> {
-    const { answers, visits } = getFirstRow(await selectSheet.execute(executor, { attemptId }));
-    return buildAnswerSheet(answers ?? [], visits ?? []);
+    const { answers, visits, changes } = getFirstRow(
+      await selectSheet.execute(executor, { attemptId }),
+    );
+    return buildAnswerSheet(answers ?? [], visits ?? [], changes ?? []);
   }
 }

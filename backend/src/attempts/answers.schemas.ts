@@ -20,6 +20,7 @@ export type AnswerChange = z.infer<typeof answerChangeSchema>;
 export const exitActionSchema = z
   .enum(['suspend', 'navigate', 'submit', 'markAndNext', 'saveAndNext'])
   .meta({ id: 'ExitAction' });
+export type ExitAction = z.infer<typeof exitActionSchema>;
 
 export const visitSchema = z
   .object({

@@ -9,7 +9,7 @@ import { gradeAttempt } from './grade-attempt.js';
 import { TestDefinitionsService } from './test-definitions.service.js';
 
 export interface RegradedResult {
-  oldResult: NewResult;
+  oldResult: Omit<NewResult, 'trace'>;
   newResult: NewResult;
 }
 

@@ -19,7 +19,10 @@ export function isSubmittedByDevice({ status, submissionKind }: AttemptRow): boo
 }
 
 /** Tells whether a submit that arrives at `now` may change answers and stay ranked. */
-export function isWithinGrace({ endsAt, keyServedAt }: AttemptRow, now: Date): boolean {
+export function isWithinGrace(
+  { endsAt, keyServedAt }: Pick<AttemptRow, 'endsAt' | 'keyServedAt'>,
+  now: Date,
+): boolean {
   return now <= addMs(endsAt, RANKED_GRACE_MS) && (keyServedAt === null || now < keyServedAt);
 }
 

@@ -6,16 +6,14 @@ import { sumMarks } from '../grading/decimal.js';
 import { getMaxScore, gradeSection } from '../grading/grade-section.js';
 import type { ScoreSummary } from '../grading/grading.schemas.js';
 import { summarizeResponses } from '../grading/score-summary.js';
-import type { GradedResponse } from '../results/results.repository.js';
 import type { SectionResult } from '../results/results.schemas.js';
 import type { NewResult } from '../results/results.service.js';
 import type { SubjectResult } from '../results/results.tables.js';
 import type { AnswerSheet } from './answer-sheet.js';
 import { isSameValue } from './answer-value.js';
 import type { AttemptRow } from './attempts.tables.js';
-import { type DefinedSection, findCommonSubject, type TestDefinition } from './test-definition.js';
-
-type GradedSection = DefinedSection & { responses: GradedResponse[] };
+import { findCommonSubject, type TestDefinition } from './test-definition.js';
+import { type GradedSection, traceAttempt } from './trace-attempt.js';
 
 export function gradeAttempt(
   attempt: AttemptRow,
@@ -37,6 +35,7 @@ export function gradeAttempt(
     sections: summarizeTabs(sections),
     subjects: summarizeSubjects(sections),
     responses: sections.flatMap(({ responses }) => responses),
+    trace: traceAttempt(definition, sections, sheet),
   };
 }
 

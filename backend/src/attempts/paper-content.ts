@@ -45,7 +45,7 @@ export function buildPaper(
 export function buildSolutions(
   definition: TestDefinition,
   documentsById: DocumentsById,
-): SharedContent<Omit<Solutions, 'glyphs' | 'responses'>> {
+): SharedContent<Omit<Solutions, 'glyphs' | 'responses' | 'cohort'>> {
   const questions = definition.sections.flatMap((section) =>
     section.questions.map((question) => ({
       ...toPaperQuestion(question, documentsById),

@@ -71,6 +71,15 @@ const solutionResponseSchema = attemptAnswerSchema
   .extend({ outcome: outcomeSchema, marks: z.number() })
   .meta({ id: 'SolutionResponse' });
 
+const solutionsCohortSchema = z
+  .object({
+    studentCount: z.int(),
+    correctShares: z.array(z.number().nullable()).describe('From 0 to 1; null after full marks'),
+    medianTimesSec: z.array(z.number().nullable()).describe('Null when nobody spent time on it'),
+  })
+  .describe('The ranked attempts of the test. The lists are in the order of questions')
+  .meta({ id: 'SolutionsCohort' });
+
 export const solutionsSchema = z
   .object({
     testId: idSchema,
@@ -78,6 +87,7 @@ export const solutionsSchema = z
     questions: z.array(solutionQuestionSchema),
     glyphs: glyphTableSchema,
     responses: z.array(solutionResponseSchema).describe('In the order of questions'),
+    cohort: solutionsCohortSchema.nullable().describe('Null until 10 students have submitted'),
   })
   .meta({ id: 'Solutions' });
 export type Solutions = z.infer<typeof solutionsSchema>;

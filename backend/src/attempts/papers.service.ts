@@ -10,6 +10,7 @@ import {
   finishGzipJson,
   type GzipJsonPrefix,
 } from '../common/http/gzip-json.js';
+import { CohortsService } from '../results/cohorts.service.js';
 import { ResultsService } from '../results/results.service.js';
 import { RichTextService } from '../rich-text/rich-text.service.js';
 import { AttemptsRepository } from './attempts.repository.js';
@@ -46,6 +47,7 @@ export class PapersService {
     private readonly attemptsService: AttemptsService,
     private readonly definitionsService: TestDefinitionsService,
     private readonly resultsService: ResultsService,
+    private readonly cohortsService: CohortsService,
     private readonly richTextService: RichTextService,
     private readonly clock: Clock,
   ) {}
@@ -65,7 +67,21 @@ export class PapersService {
     await this.attemptsRepository.recordKeyServed(this.database, attempt, this.clock.now());
     const definition = await this.definitionsService.getDefinition(this.database, attempt);
     const prefix = await this.getPrefix({ kind: 'solutions', definition });
-    return finishGzipJson(prefix, { responses: await this.listResponses(attemptId, definition) });
+    return finishGzipJson(prefix, {
+      responses: await this.listResponses(attemptId, definition),
+      cohort: await this.findCohort(attempt.testId),
+    });
+  }
+
+  private async findCohort(testId: string): Promise<Solutions['cohort']> {
+    const figures = await this.cohortsService.findFigures(testId);
+    return (
+      figures && {
+        studentCount: figures.studentCount,
+        correctShares: figures.correctShares,
+        medianTimesSec: figures.medianTimesSec,
+      }
+    );
   }
 
   private async listResponses(

@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import type { Transaction } from '../common/database/database.js';
 import { NotFoundError } from '../common/errors/api-error.js';
 import type { Grade } from '../grading/grade-response.js';
+import type { AttemptTrace } from './attempt-trace.js';
 import { getMasteryWeight } from './mastery-weight.js';
 import {
   type CohortCounts,
@@ -13,7 +14,7 @@ import {
 import type { Standing } from './results.schemas.js';
 import type { AttemptResultRow } from './results.tables.js';
 
-export type NewResult = Omit<ResultWithResponses, 'masteryWeight'>;
+export type NewResult = Omit<ResultWithResponses, 'masteryWeight'> & { trace: AttemptTrace };
 
 /** The only writer of results, graded responses, score histograms and topic statistics. */
 @Injectable()

@@ -2,6 +2,7 @@ import { inArray, sql } from 'drizzle-orm';
 
 import { PreparedStatement } from '../common/database/prepared-statement.js';
 import { ASSESSED_OUTCOMES, CORRECT_OUTCOMES } from '../grading/score-summary.js';
+import { insertCohortDeltas } from './cohorts.statements.js';
 
 const isAssessed = inArray(sql`outcome`, ASSESSED_OUTCOMES);
 const isCorrect = inArray(sql`outcome`, CORRECT_OUTCOMES);
@@ -41,7 +42,7 @@ export const applyResultDeltas = new PreparedStatement<{ deltas: string }>(
         "masteryWeight" numeric, score numeric, "maxScore" numeric, "questionCount" int,
         "correctCount" int, "partialCount" int, "wrongCount" int, "skippedCount" int,
         "bonusCount" int, accuracy float8, "timeSec" int, "timeUsedSec" int, sections jsonb,
-        subjects jsonb, responses jsonb)
+        subjects jsonb, responses jsonb, trace json)
     ), response_deltas as (
       select sign, "attemptId" as attempt_id, "userId" as user_id, "isCounted" as is_counted,
         "masteryWeight" as weight, "questionId" as question_id, "topicId" as topic_id,
@@ -60,6 +61,10 @@ export const applyResultDeltas = new PreparedStatement<{ deltas: string }>(
         ranked_count = stored.ranked_count + excluded.ranked_count,
         attempt_count = stored.attempt_count + excluded.attempt_count
     ), topic_stats_upsert as (${upsertTopicStats}
+    ), cohort_delta_insert as (${insertCohortDeltas}
+    ), trace_insert as (
+      insert into attempt_traces (attempt_id, trace)
+      select "attemptId", trace from result_deltas where sign = 1
     ), response_insert as (
       insert into graded_responses
         (attempt_id, question_id, topic_id, outcome, time_ms, marked, visited, marks, value,

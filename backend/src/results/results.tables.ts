@@ -4,6 +4,7 @@ import {
   doublePrecision,
   index,
   integer,
+  json,
   jsonb,
   numeric,
   pgTable,
@@ -19,6 +20,7 @@ import type { Subject } from '../common/enums.js';
 import type { ScoreSummary } from '../grading/grading.schemas.js';
 import { answerValue, outcomeEnum } from '../grading/grading.tables.js';
 import { users } from '../users/users.tables.js';
+import type { AttemptTrace } from './attempt-trace.js';
 import type { SectionResult } from './results.schemas.js';
 
 export const MARKS = { precision: 10, scale: 4, mode: 'number' } as const;
@@ -85,6 +87,14 @@ export const gradedResponses = pgTable(
     index('graded_responses_question_index').on(table.questionId),
   ],
 );
+
+/** Apart from `attemptResults`, whose rows it would make several times wider. */
+export const attemptTraces = pgTable('attempt_traces', {
+  attemptId: uuid()
+    .primaryKey()
+    .references(() => attemptResults.attemptId, { onDelete: 'cascade' }),
+  trace: json().$type<AttemptTrace>().notNull(),
+});
 
 export const scoreHistograms = pgTable(
   'score_histograms',
