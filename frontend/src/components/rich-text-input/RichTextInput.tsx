@@ -11,11 +11,11 @@ import { useImageAttachment } from '@/hooks/useImageAttachment';
 import { spacing, useTheme } from '@/theme';
 
 import { AttachmentStatus } from './AttachmentStatus';
-import { RichTextPreview } from './RichTextPreview';
+import { PreviewContent } from './RichTextPreview';
 import type { Snippet } from './snippets';
 import { hasMarkup, insertImage, insertSnippet } from './sourceEditing';
 import { SymbolBar } from './SymbolBar';
-import { useRichTextPreview } from './useRichTextPreview';
+import { type RichTextPreviewState, useRichTextPreview } from './useRichTextPreview';
 import { useSourceCursor } from './useSourceCursor';
 
 type Props = FieldFrameProps & {
@@ -54,8 +54,8 @@ export function RichTextInput({
     applyEdit((source, selection) => insertImage(source, selection, url)),
   );
   const isPreviewed = preview !== 'none' && hasMarkup(value);
-  const { formulaError } = useRichTextPreview(isPreviewed ? value : '');
-  const error = formulaError ?? frameProps.error;
+  const previewState = useRichTextPreview(isPreviewed ? value : '');
+  const error = previewState.formulaError ?? frameProps.error;
 
   function insertSymbol(snippet: Snippet): void {
     applyEdit((source, selection) => insertSnippet(source, selection, snippet));
@@ -102,14 +102,14 @@ export function RichTextInput({
           />
           {trailing}
         </View>
-        {isPreviewed && preview === 'document' && <InlinePreview source={value} />}
+        {isPreviewed && preview === 'document' && <InlinePreview state={previewState} />}
       </View>
       <AttachmentStatus attachment={attachment} />
     </FieldFrame>
   );
 }
 
-function InlinePreview({ source }: { source: string }): ReactElement {
+function InlinePreview({ state }: { state: RichTextPreviewState }): ReactElement {
   const { colors } = useTheme();
   const previewColors = { borderColor: colors.divider, backgroundColor: colors.background };
   return (
@@ -117,7 +117,7 @@ function InlinePreview({ source }: { source: string }): ReactElement {
       <Text variant="caption" color="textMuted">
         Students see
       </Text>
-      <RichTextPreview source={source} />
+      <PreviewContent state={state} />
     </View>
   );
 }

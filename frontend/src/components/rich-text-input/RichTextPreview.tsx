@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';
 import { spacing } from '@/theme';
 
-import { useRichTextPreview } from './useRichTextPreview';
+import { type RichTextPreviewState, useRichTextPreview } from './useRichTextPreview';
 
 type Props = {
   source: string;
@@ -18,9 +18,18 @@ type Props = {
 
 /** Draws unsaved source with the student's renderer. Only an editor may request a preview. */
 export function RichTextPreview({ source, size, placeholder }: Props): ReactElement {
-  const { content, hasFailed, retry } = useRichTextPreview(source);
-  if (content) return <RichText {...content} size={size} />;
+  const previewState = useRichTextPreview(source);
   if (source.trim() === '') return <Text color="textMuted">{placeholder}</Text>;
+  return <PreviewContent state={previewState} size={size} />;
+}
+
+type ContentProps = Pick<Props, 'size'> & { state: RichTextPreviewState };
+
+export function PreviewContent({
+  state: { content, hasFailed, retry },
+  size,
+}: ContentProps): ReactElement {
+  if (content) return <RichText {...content} size={size} />;
   if (!hasFailed) return <Skeleton height={22} width="60%" />;
   return (
     <View style={styles.failure}>

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { Banner } from '@/components/ui/Banner';
 import { HeroCard } from '@/components/ui/HeroCard';
-import { StatGrid } from '@/components/ui/StatGrid';
 import { StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
 import { formatCount, formatNumber } from '@/lib/format';
@@ -28,11 +27,11 @@ export function ContentCounts({ counts }: { counts: Schemas['ContentCounts'] }):
             {formatCount(draftQuestionCount, 'draft')}
           </Text>
         </View>
-        <StatGrid>
+        <View style={styles.tiles}>
           <StatTile label="Live tests" value={formatNumber(counts.visibleTestCount)} />
           <StatTile label="Series" value={formatNumber(counts.seriesCount)} />
           <StatTile label="Topics" value={formatNumber(counts.topicCount)} />
-        </StatGrid>
+        </View>
       </HeroCard>
       {incompleteQuestionCount > 0 && (
         <Banner
@@ -48,4 +47,5 @@ export function ContentCounts({ counts }: { counts: Schemas['ContentCounts'] }):
 
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -33,7 +33,7 @@ function getTestAction({ counts, draftTests: [draftTest] }: Schemas['EditorOverv
     return {
       description: 'Your test is published. Students see it once its series is published too.',
       actionLabel: 'Open series',
-      href: '/editor-series',
+      href: '/catalog',
     };
   }
   const description = 'Pick its questions, set the time and publish it for students.';

@@ -2,27 +2,26 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Tags from 'lucide-react-native/icons/tags';
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getQuestionCountQueryOptions, getQuestionListQueryOptions } from '@/api/questions';
 import { ActiveFilterChips } from '@/components/questions/ActiveFilterChips';
 import { type BankFilter, toQuestionFilter } from '@/components/questions/bankFilter';
 import { QuestionFilterDrawer } from '@/components/questions/QuestionFilterDrawer';
-import { QuestionFilterFields } from '@/components/questions/QuestionFilterFields';
 import { QuestionRow } from '@/components/questions/QuestionRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
-import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { useIsWideScreen } from '@/hooks/useIsWideScreen';
-import { layout, spacing, useTheme } from '@/theme';
+import { layout, spacing } from '@/theme';
 
 import { BankHeader } from './BankHeader';
 import { BulkActionBar } from './BulkActionBar';
 import { BulkActionDrawers } from './BulkActionDrawers';
 import { EmptyBank } from './EmptyBank';
+import { FilterPanel } from './FilterPanel';
 import { SelectionLine } from './SelectionLine';
 import { useBulkAction } from './useBulkAction';
 import { useQuestionSelection } from './useQuestionSelection';
@@ -70,7 +69,7 @@ export function QuestionBank({ initialFilter, isTab }: Props): ReactElement {
               />
             )}
           </View>
-          {!isWide && (
+          {!isWide && !selection.isActive && (
             <ActiveFilterChips
               filter={bankFilter}
               onChange={setBankFilter}
@@ -111,22 +110,6 @@ export function QuestionBank({ initialFilter, isTab }: Props): ReactElement {
   );
 }
 
-type PanelProps = { filter: BankFilter; onChange: (filter: BankFilter) => void };
-
-function FilterPanel({ filter, onChange }: PanelProps): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      style={[styles.panel, { borderColor: colors.divider }]}
-      contentContainerStyle={styles.panelContent}
-    >
-      <SectionHeader title="Filters" action={{ label: 'Clear all', onPress: () => onChange({}) }} />
-      <QuestionFilterFields filter={filter} onChange={onChange} />
-    </ScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
@@ -137,6 +120,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: layout.gutter,
     paddingBottom: spacing.xs,
   },
-  panel: { flexGrow: 0, width: 300, borderRightWidth: 1 },
-  panelContent: { gap: spacing.md, paddingHorizontal: layout.gutter, paddingVertical: spacing.md },
 });

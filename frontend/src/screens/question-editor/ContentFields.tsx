@@ -11,7 +11,7 @@ import { questionTypeLabels, toSelectOptions } from '@/lib/labels';
 
 import { NumericRangeFields } from './NumericRangeFields';
 import { OptionFields } from './OptionFields';
-import type { QuestionValues } from './questionValues';
+import { formatAnswer, type QuestionValues, toQuestionValues } from './questionValues';
 import type { QuestionForm } from './useQuestionForm';
 
 type Props = {
@@ -37,9 +37,12 @@ export function ContentFields({ form, question, hasInlinePreview }: Props): Reac
   const { fieldErrors, changeValues } = form;
   const { values } = form.draft;
   const preview = hasInlinePreview ? 'document' : 'errors';
-  const isKeyLocked = question?.isAttempted ?? false;
-  // A draft can differ from a type that a test has fixed since; it must be able to change back.
-  const isTypeLocked = question?.type === values.type && (isKeyLocked || question.testCount > 0);
+  // A draft that predates a restriction can differ from the saved value, and must be able to return to it.
+  const isKeyLocked =
+    question?.isAttempted === true &&
+    formatAnswer(values) === formatAnswer(toQuestionValues(question));
+  const isTypeLocked =
+    question?.type === values.type && (question.isAttempted || question.testCount > 0);
 
   function changeType(type: QuestionValues['type']): void {
     const hasTooManyKeys = type === 'singleMCQ' && values.correctOptions.length > 1;

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage, hasErrorCode } from '@/api/errors';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 import { useIsUploadingImage } from '@/hooks/useImageAttachment';
 import { spacing } from '@/theme';
 
@@ -22,7 +22,7 @@ type Props = {
 function getFailureMessage({ fieldErrors, saveError }: QuestionForm): string | undefined {
   if (!saveError || hasErrorCode(saveError, 'validationFailed')) {
     const labels = listFieldLabels(fieldErrors);
-    if (labels.length > 0) return `Check: ${labels.join(', ')}`;
+    if (labels.length > 0) return `Check: ${labels.join(', ')}.`;
   }
   if (hasErrorCode(saveError, 'versionConflict'))
     return 'Another editor has changed this question.';
@@ -45,7 +45,11 @@ export function EditorFooter({
 
   return (
     <>
-      {failureMessage && <Banner tone="error" title="Not saved" message={failureMessage} />}
+      {failureMessage && (
+        <Text role="alert" aria-live="polite" variant="label" color="error">
+          Not saved. {failureMessage}
+        </Text>
+      )}
       <View style={styles.buttons}>
         {canAddAnother && (
           <Button

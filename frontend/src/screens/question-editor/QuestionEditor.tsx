@@ -115,6 +115,7 @@ export function QuestionEditor({
       />
       {question && question.version !== form.draft.baseVersion && (
         <ConflictDrawer
+          key={question.version}
           isOpen={hasErrorCode(form.saveError, 'versionConflict')}
           form={form}
           question={question}

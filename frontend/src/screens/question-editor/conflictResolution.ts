@@ -1,7 +1,7 @@
 import { questionStatusLabels } from '@/components/questions/questionWording';
-import { difficultyLabels, getOptionLetter, questionTypeLabels } from '@/lib/labels';
+import { difficultyLabels, getOptionLetter } from '@/lib/labels';
 
-import { EMPTY_VALUES, formatRanges, type QuestionValues } from './questionValues';
+import { EMPTY_VALUES, formatAnswer, type QuestionValues } from './questionValues';
 
 export type ConflictSide = 'mine' | 'theirs';
 
@@ -44,14 +44,6 @@ function createOptionField(index: number): MergeField {
       ),
     }),
   };
-}
-
-function formatAnswer({ type, correctOptions, numericRanges }: QuestionValues): string {
-  const key =
-    type === 'numeric'
-      ? formatRanges(numericRanges)
-      : correctOptions.map(getOptionLetter).join(', ');
-  return `${questionTypeLabels[type]}: ${key || 'no answer'}`;
 }
 
 const MERGE_FIELDS: MergeField[] = [

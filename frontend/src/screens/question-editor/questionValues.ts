@@ -1,4 +1,5 @@
 import type { Schemas } from '@/api/types';
+import { getOptionLetter, questionTypeLabels } from '@/lib/labels';
 
 export type RangeValues = { min: string; max: string };
 
@@ -77,4 +78,13 @@ export function formatRanges(ranges: RangeValues[]): string {
     .map(({ min, max }) => [min.trim(), max.trim()].filter(Boolean).join(' to '))
     .filter(Boolean)
     .join(' or ');
+}
+
+/** `Single correct: B`, `Numeric: 1.2 to 1.3`. */
+export function formatAnswer({ type, correctOptions, numericRanges }: QuestionValues): string {
+  const key =
+    type === 'numeric'
+      ? formatRanges(numericRanges)
+      : correctOptions.map(getOptionLetter).join(', ');
+  return `${questionTypeLabels[type]}: ${key || 'no answer'}`;
 }

@@ -63,7 +63,7 @@ function ChapterSuggestions({ subject, text, onSelect }: SuggestionProps): React
   const { data } = useInfiniteQuery(getChapterListQueryOptions({ subject }));
   const searchText = text.trim().toLowerCase();
   const options = (data?.pages[0]?.items ?? [])
-    .filter(({ chapter }) => chapter.toLowerCase().includes(searchText))
+    .filter(({ chapter }) => chapter !== text && chapter.toLowerCase().includes(searchText))
     .map(({ chapter }) => ({ value: chapter, label: chapter }));
   if (options.length === 0) return null;
   return <ChipRow isInsideGutter options={options} value={text} onChange={onSelect} />;

@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { formatCount } from '@/lib/format';
-import { examLabels, subjectTones } from '@/lib/labels';
+import { type Exam, examLabels, subjectTones } from '@/lib/labels';
 import { radii, spacing } from '@/theme';
 
 type Props = {
@@ -17,6 +17,11 @@ type Props = {
   onPress: () => void;
 };
 
+function formatExams(exams: Exam[]): string {
+  if (exams.length === Object.keys(examLabels).length) return 'All exams';
+  return exams.map((exam) => examLabels[exam]).join(', ');
+}
+
 export function TopicRow({ topic, previousTopic, onPress }: Props): ReactElement {
   const { subject, chapter, questionCount, publishedCount } = topic;
   const startsChapter = previousTopic?.subject !== subject || previousTopic.chapter !== chapter;
@@ -24,7 +29,7 @@ export function TopicRow({ topic, previousTopic, onPress }: Props): ReactElement
   const facts = [
     formatCount(questionCount, 'question'),
     draftCount > 0 && formatCount(draftCount, 'draft'),
-    topic.exams.map((exam) => examLabels[exam]).join(', '),
+    formatExams(topic.exams),
   ];
   return (
     <>

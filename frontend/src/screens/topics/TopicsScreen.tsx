@@ -94,7 +94,8 @@ export function TopicsScreen(): ReactElement {
       />
       {selectedTopic && (
         <TopicDrawers
-          key={selectedTopic.id}
+          // The edit form reads the topic at mount, so a changed topic needs a new one.
+          key={JSON.stringify(selectedTopic)}
           topic={selectedTopic}
           openDrawer={openDrawer === 'new' ? undefined : openDrawer}
           onOpenDrawer={setOpenDrawer}
