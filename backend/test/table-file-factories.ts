@@ -16,7 +16,10 @@ export function buildZip(files: Record<string, string | Buffer>): Promise<Buffer
 }
 
 /** Like a spreadsheet, it writes shared strings and leaves out empty rows and cells. */
-export function buildXlsx(sheets: Record<string, XlsxCell[][]>): Promise<Buffer> {
+export function buildXlsx(
+  sheets: Record<string, XlsxCell[][]>,
+  otherFiles: Record<string, string> = {},
+): Promise<Buffer> {
   const strings: string[] = [];
   const formats = ['General'];
   function writeCell(cell: XlsxCell, address: string): string {
@@ -39,6 +42,7 @@ export function buildXlsx(sheets: Record<string, XlsxCell[][]>): Promise<Buffer>
     `<worksheet><sheetData>${joinXml(rows, writeRow)}</sheetData></worksheet>`,
   ]);
   return buildZip({
+    ...otherFiles,
     ...Object.fromEntries(sheetFiles),
     'xl/workbook.xml': `<workbook><sheets>${joinXml(names, (name, index) => `<sheet name="${name}" r:id="r${index}"/>`)}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships>${joinXml(names, (_name, index) => `<Relationship Id="r${index}" Target="worksheets/sheet${index}.xml"/>`)}</Relationships>`,

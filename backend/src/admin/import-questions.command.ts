@@ -87,6 +87,9 @@ function describeFile({ rowCount }: QuestionImport, summary: FileSummary): strin
     `Rows: ${rowCount}`,
     `Columns: ${columns.join(', ')}`,
     `Ignored columns: ${summary.ignoredColumns.join(', ') || 'none'}`,
+    ...(summary.hasEmbeddedImages
+      ? ['Warning: pictures placed in the workbook are not imported']
+      : []),
     `New topics: ${summary.newTopicCount}`,
     `Rows that can only be drafts (no explanation, or status draft): ${summary.draftOnlyCount}`,
   ];

@@ -29,7 +29,11 @@ export class FileStager {
     private readonly stageImages: ImageStager,
   ) {}
 
-  async stageTable({ header, rows }: Table<QuestionColumn>): Promise<StagingResult> {
+  async stageTable({
+    header,
+    rows,
+    hasEmbeddedImages = false,
+  }: Table<QuestionColumn>): Promise<StagingResult> {
     for await (const batch of toBatches(rows, BATCH_SIZE)) {
       await this.stageBatch(batch);
     }
@@ -47,6 +51,7 @@ export class FileStager {
       ignoredColumns: header.cells.flatMap(({ title, column }) =>
         title && !column ? [title] : [],
       ),
+      hasEmbeddedImages,
       draftOnlyCount: await this.repository.countDraftOnlyRows(this.importId),
       ...(await this.repository.summarizeNewTopics(this.importId)),
     };

@@ -92,6 +92,7 @@ export type NewTopic = z.infer<typeof newTopicSchema>;
 const fileSummarySchema = z.object({
   recognizedColumns: z.array(z.object({ title: z.string(), column: questionColumnSchema })),
   ignoredColumns: z.array(z.string()),
+  hasEmbeddedImages: z.boolean().describe('The workbook holds pictures, which are not imported'),
   newTopicCount: z.int(),
   newTopics: z.array(newTopicSchema).describe('The first 50'),
   draftOnlyCount: z.int().describe('Pending rows that are incomplete or marked as drafts'),

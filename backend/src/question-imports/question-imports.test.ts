@@ -3,6 +3,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { createQuestion, createTopic } from '../../test/content-factories.js';
 import {
   buildFigure,
+  buildFileRow,
   buildQuestionCsv,
   getImport,
   importFile,
@@ -12,7 +13,7 @@ import {
   stageFile,
   uploadFile,
 } from '../../test/question-import-factories.js';
-import { buildZip } from '../../test/table-file-factories.js';
+import { buildXlsx, buildZip } from '../../test/table-file-factories.js';
 import { type TestUser, useTestApp } from '../../test/test-app.js';
 import { DAY_MS } from '../common/durations.js';
 
@@ -77,6 +78,16 @@ describe('preview', () => {
     expect((await getPreview(buildQuestionCsv([{ Author: 'Meera' }]))).ignoredColumns).toEqual([
       'Author',
     ]);
+  });
+
+  it('warns of pictures placed in a workbook', async () => {
+    const row = buildFileRow();
+    const workbook = await buildXlsx(
+      { Sheet: [Object.keys(row), Object.values(row)] },
+      { 'xl/media/image1.png': 'x' },
+    );
+
+    expect((await getPreview(workbook)).hasEmbeddedImages).toBe(true);
   });
 
   it('lists only the topics that the bank lacks', async () => {

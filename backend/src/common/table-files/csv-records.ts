@@ -9,6 +9,8 @@ export const CSV_DELIMITERS = [',', ';', '\t', '|'];
 
 /** Above the largest valid row, so that an unclosed quote cannot buffer the whole file. */
 const MAX_RECORD_BYTES = 1024 * 1024;
+/** Wider than any spreadsheet. Further delimiters count towards MAX_RECORD_BYTES. */
+const MAX_FIELD_COUNT = 20_000;
 
 interface ParsedRecord {
   record: string[];
@@ -27,6 +29,7 @@ export async function* readCsvRecords(
     ltrim: true,
     raw: true,
     max_record_size: MAX_RECORD_BYTES,
+    ignore_last_delimiters: MAX_FIELD_COUNT,
   });
   // A failure destroys the parser, whose iterator then throws it.
   pipeline(input, decodeUtf8, parser, () => undefined);

@@ -203,6 +203,7 @@ describe('refused files', () => {
     ['a header alone', 'noRows', () => 'name,value\n'],
     ['two headers for one column', 'repeatedColumn', () => 'name,value,amount\na,1,2'],
     ['a quote open at the end', 'unclosedQuote', () => 'name,value\n"a,1\nb,2'],
+    ['a row of endless delimiters', 'unclosedQuote', () => `name,value\n${','.repeat(2_000_000)}`],
     ['XLS', 'unsupportedFileFormat', () => Buffer.from('d0cf11e0a1b11ae1', 'hex')],
     [
       'a truncated archive',

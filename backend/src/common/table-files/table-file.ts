@@ -35,6 +35,8 @@ export interface Table<Column extends string> {
   rows: AsyncIterable<TableRow<Column>>;
   /** Undefined unless the table came in a ZIP archive. */
   attachments?: Attachments;
+  /** The workbook has pictures placed on its sheets, which are not read. */
+  hasEmbeddedImages?: boolean;
 }
 
 type TableConsumer<Column extends string, Result> = (table: Table<Column>) => Promise<Result>;
@@ -148,7 +150,8 @@ async function openXlsxTable<Column extends string>(
     candidates.push({ name, readRecords, header: await findHeader(readRecords(), format) });
   }
   assertSingleTable(candidates.filter(isComplete).map(({ name }) => name));
-  return openBestCandidate(candidates, false);
+  const hasEmbeddedImages = archive.listPaths().some((path) => path.startsWith('xl/media/'));
+  return { ...openBestCandidate(candidates, false), hasEmbeddedImages };
 }
 
 /** One sheet of a workbook, or a CSV file under one delimiter. */

@@ -2,6 +2,9 @@ import type { Cell, SheetRecord } from './cells.js';
 import { MAX_ROW_COUNT, TableFileError } from './table-file-error.js';
 import type { TableHeader } from './table-header.js';
 
+/** The last row of a spreadsheet, which bounds the empty rows too. */
+const MAX_ROW_NUMBER = 1_048_576;
+
 export interface TableRow<Column extends string> {
   /** As a spreadsheet shows it. */
   rowNumber: number;
@@ -21,12 +24,15 @@ export async function* readTableRows<Column extends string>(
   let rowCount = 0;
   let firstRowWidth: number | undefined;
   for await (const { rowNumber, cells } of records) {
+    if (rowNumber > MAX_ROW_NUMBER) {
+      throw createTooManyRowsError();
+    }
     if (rowNumber <= header.rowNumber || !holdsData(cells, header)) {
       continue;
     }
     rowCount += 1;
     if (rowCount > MAX_ROW_COUNT) {
-      throw new TableFileError('tooManyRows', `file must have at most ${MAX_ROW_COUNT} rows`);
+      throw createTooManyRowsError();
     }
     // Some programs end every row with a delimiter, so the first row may widen the table.
     firstRowWidth ??= cells.length;
@@ -37,6 +43,10 @@ export async function* readTableRows<Column extends string>(
   if (rowCount === 0) {
     throw new TableFileError('noRows', 'file has no rows under its header');
   }
+}
+
+function createTooManyRowsError(): TableFileError {
+  return new TableFileError('tooManyRows', `file must have at most ${MAX_ROW_COUNT} rows`);
 }
 
 function hasText(cell: Cell): boolean {

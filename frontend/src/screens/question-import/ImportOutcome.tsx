@@ -55,7 +55,7 @@ export function ImportOutcome({ questionImport }: Props): ReactElement {
             tone={publishedCount > 0 ? 'success' : undefined}
           />
           <StatTile label="Drafts" value={formatNumber(draftCount)} />
-          <StatTile label="Duplicates skipped" value={formatNumber(duplicateCount)} />
+          <StatTile label="Duplicates" value={formatNumber(duplicateCount)} />
           <StatTile
             label="To fix"
             value={formatNumber(rejectedCount)}

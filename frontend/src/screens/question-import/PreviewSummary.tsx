@@ -87,6 +87,13 @@ export function PreviewSummary({ questionImport, options, onChangeOptions }: Pro
                 message="A row stays a draft when it has no explanation or is marked as one."
               />
             )}
+            {preview.hasEmbeddedImages && (
+              <Banner
+                tone="warning"
+                title="Pictures in the sheet are left out"
+                message="To keep them, put them in a ZIP with the sheet and name them in the image column."
+              />
+            )}
             <ColumnSummary preview={preview} />
             {preview.newTopicCount > 0 && <NewTopicList preview={preview} />}
           </>
