@@ -9,6 +9,7 @@ CREATE TYPE "public"."exam" AS ENUM('jeeMain', 'jeeAdvanced', 'neet', 'mhtCet', 
 CREATE TYPE "public"."question_type" AS ENUM('singleMCQ', 'multiMCQ', 'numeric');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('student', 'mentor', 'editor');--> statement-breakpoint
 CREATE TYPE "public"."subject" AS ENUM('Physics', 'Chemistry', 'Mathematics', 'Biology');--> statement-breakpoint
+CREATE TYPE "public"."friendship_status" AS ENUM('pending', 'accepted', 'declined');--> statement-breakpoint
 CREATE TYPE "public"."outcome" AS ENUM('correct', 'partial', 'wrong', 'skipped', 'bonus', 'overLimit');--> statement-breakpoint
 CREATE TYPE "public"."purchase_status" AS ENUM('pending', 'paid', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."import_status" AS ENUM('reading', 'ready', 'running', 'completed', 'failed');--> statement-breakpoint
@@ -154,6 +155,22 @@ CREATE TABLE "rate_limit_counters" (
 	"key_hash" text PRIMARY KEY NOT NULL,
 	"request_count" integer NOT NULL,
 	"window_ends_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "friendships" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"recipient_id" uuid NOT NULL,
+	"status" "friendship_status" NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "friendships_has_two_users" CHECK ("friendships"."sender_id" <> "friendships"."recipient_id")
+);
+--> statement-breakpoint
+CREATE TABLE "mentor_invites" (
+	"student_id" uuid PRIMARY KEY NOT NULL,
+	"code" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "mentor_invites_code_unique" UNIQUE("code")
 );
 --> statement-breakpoint
 CREATE TABLE "mentor_links" (
@@ -412,7 +429,8 @@ CREATE TABLE "attempt_results" (
 	"time_sec" integer NOT NULL,
 	"time_used_sec" integer NOT NULL,
 	"sections" jsonb NOT NULL,
-	"subjects" jsonb NOT NULL
+	"subjects" jsonb NOT NULL,
+	"ordinal" bigint GENERATED ALWAYS AS IDENTITY (sequence name "attempt_results_ordinal_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1)
 );
 --> statement-breakpoint
 CREATE TABLE "attempt_traces" (
@@ -451,6 +469,24 @@ CREATE TABLE "topic_stats" (
 	"weighted_attempted" numeric NOT NULL,
 	"weighted_correct" numeric NOT NULL,
 	CONSTRAINT "topic_stats_user_id_topic_id_pk" PRIMARY KEY("user_id","topic_id")
+);
+--> statement-breakpoint
+CREATE TABLE "weekly_score_histograms" (
+	"exam" "exam" NOT NULL,
+	"week_start" date NOT NULL,
+	"score" numeric(14, 4) NOT NULL,
+	"student_count" integer NOT NULL,
+	CONSTRAINT "weekly_score_histograms_exam_week_start_score_pk" PRIMARY KEY("exam","week_start","score")
+);
+--> statement-breakpoint
+CREATE TABLE "weekly_scores" (
+	"user_id" uuid NOT NULL,
+	"exam" "exam" NOT NULL,
+	"week_start" date NOT NULL,
+	"score" numeric(14, 4) NOT NULL,
+	"test_count" integer NOT NULL,
+	"ordinal" bigint GENERATED ALWAYS AS IDENTITY (sequence name "weekly_scores_ordinal_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	CONSTRAINT "weekly_scores_user_id_exam_week_start_pk" PRIMARY KEY("user_id","exam","week_start")
 );
 --> statement-breakpoint
 CREATE TABLE "glyphs" (
@@ -497,6 +533,9 @@ ALTER TABLE "test_questions" ADD CONSTRAINT "test_questions_question_id_question
 ALTER TABLE "test_sections" ADD CONSTRAINT "test_sections_test_id_tests_id_fk" FOREIGN KEY ("test_id") REFERENCES "public"."tests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tests" ADD CONSTRAINT "tests_series_id_series_id_fk" FOREIGN KEY ("series_id") REFERENCES "public"."series"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tests" ADD CONSTRAINT "tests_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "friendships" ADD CONSTRAINT "friendships_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "friendships" ADD CONSTRAINT "friendships_recipient_id_users_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mentor_invites" ADD CONSTRAINT "mentor_invites_student_id_users_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mentor_links" ADD CONSTRAINT "mentor_links_mentor_id_users_id_fk" FOREIGN KEY ("mentor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mentor_links" ADD CONSTRAINT "mentor_links_student_id_users_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -521,6 +560,7 @@ ALTER TABLE "score_changes" ADD CONSTRAINT "score_changes_attempt_id_attempts_id
 ALTER TABLE "attempt_results" ADD CONSTRAINT "attempt_results_attempt_id_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."attempts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attempt_traces" ADD CONSTRAINT "attempt_traces_attempt_id_attempt_results_attempt_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."attempt_results"("attempt_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "topic_stats" ADD CONSTRAINT "topic_stats_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "weekly_scores" ADD CONSTRAINT "weekly_scores_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "attempts_number_unique" ON "attempts" USING btree ("user_id","test_id","attempt_number");--> statement-breakpoint
 CREATE UNIQUE INDEX "attempts_in_progress_unique" ON "attempts" USING btree ("user_id","test_id") WHERE "attempts"."status" = 'inProgress';--> statement-breakpoint
@@ -533,6 +573,9 @@ CREATE INDEX "test_questions_question_index" ON "test_questions" USING btree ("q
 CREATE INDEX "tests_series_index" ON "tests" USING btree ("series_id","position");--> statement-breakpoint
 CREATE INDEX "tests_owner_index" ON "tests" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "tests_ordinal_index" ON "tests" USING btree ("ordinal") WHERE "tests"."series_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "friendships_pair_unique" ON "friendships" USING btree (least("sender_id", "recipient_id"),greatest("sender_id", "recipient_id"));--> statement-breakpoint
+CREATE INDEX "friendships_sender_index" ON "friendships" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "friendships_recipient_index" ON "friendships" USING btree ("recipient_id");--> statement-breakpoint
 CREATE INDEX "mentor_links_student_index" ON "mentor_links" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "notifications_inbox_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_actor_id_index" ON "notifications" USING btree ("actor_id");--> statement-breakpoint
@@ -557,5 +600,7 @@ CREATE INDEX "regrades_question_index" ON "regrades" USING btree ("question_id",
 CREATE INDEX "regrades_running_index" ON "regrades" USING btree ("ordinal") WHERE "regrades"."completed_at" is null;--> statement-breakpoint
 CREATE INDEX "question_cohorts_question_index" ON "question_cohorts" USING btree ("question_id");--> statement-breakpoint
 CREATE INDEX "attempt_results_user_index" ON "attempt_results" USING btree ("user_id","submitted_at");--> statement-breakpoint
+CREATE INDEX "attempt_results_leaderboard_index" ON "attempt_results" USING btree ("test_id",(-"score"),"ordinal") WHERE "attempt_results"."is_ranked";--> statement-breakpoint
 CREATE INDEX "graded_responses_question_index" ON "graded_responses" USING btree ("question_id");--> statement-breakpoint
+CREATE INDEX "weekly_scores_leaderboard_index" ON "weekly_scores" USING btree ("exam","week_start",(-"score"),"ordinal") WHERE "weekly_scores"."test_count" > 0;--> statement-breakpoint
 CREATE INDEX "uploads_owner_id_index" ON "uploads" USING btree ("owner_id");

@@ -6,8 +6,12 @@ import { AuthModule } from './auth/auth.module.js';
 import { CatalogModule } from './catalog/catalog.module.js';
 import { CommonModule } from './common/common.module.js';
 import type { Config } from './common/config/config.js';
+import { FriendsModule } from './friends/friends.module.js';
 import { HealthController } from './health/health.controller.js';
 import { HomeModule } from './home/home.module.js';
+import { LeaderboardsModule } from './leaderboards/leaderboards.module.js';
+import { MentorsModule } from './mentors/mentors.module.js';
+import { StudentsModule } from './mentors/students/students.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
 import { PurchasesModule } from './purchases/purchases.module.js';
 import { QuestionImportsModule } from './question-imports/question-imports.module.js';
@@ -26,7 +30,10 @@ import { UsersModule } from './users/users.module.js';
     AttemptsModule,
     AuthModule,
     CatalogModule,
+    FriendsModule,
     HomeModule,
+    LeaderboardsModule,
+    MentorsModule,
     NotificationsModule,
     PurchasesModule,
     QuestionImportsModule,
@@ -37,6 +44,7 @@ import { UsersModule } from './users/users.module.js';
     ResultsModule,
     RichTextModule,
     StrategyModule,
+    StudentsModule,
     UploadsModule,
     UsersModule,
   ],

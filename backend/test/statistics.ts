@@ -20,6 +20,19 @@ const rebuiltTopicStats = sql`
   ) as flags
   where is_counted group by user_id, topic_id having sum(answered + time_ms) > 0`;
 
+const storedWeeklyScores = sql`
+  select user_id, exam, week_start, score, test_count from weekly_scores where test_count <> 0`;
+
+const rebuiltWeeklyScores = sql`
+  select user_id, exam, date_trunc('week', submitted_at at time zone interval '+05:30')::date,
+    sum(score), count(*)
+  from attempt_results where is_ranked group by 1, 2, 3`;
+
+const storedWeeklyHistograms = sql`select * from weekly_score_histograms where student_count <> 0`;
+
+const rebuiltWeeklyHistograms = sql`
+  select exam, week_start, score, count(*) from weekly_scores where test_count > 0 group by 1, 2, 3`;
+
 const orphanedResponses = sql`
   select attempt_id, question_id from graded_responses
   where not exists (select from attempt_results where attempt_id = graded_responses.attempt_id)`;
@@ -29,6 +42,8 @@ export async function listStatisticsDifferences(database: Database): Promise<obj
   const results = await Promise.all([
     database.execute(selectDifference(sql`table score_histograms`, rebuiltHistograms)),
     database.execute(selectDifference(sql`table topic_stats`, rebuiltTopicStats)),
+    database.execute(selectDifference(storedWeeklyScores, rebuiltWeeklyScores)),
+    database.execute(selectDifference(storedWeeklyHistograms, rebuiltWeeklyHistograms)),
     database.execute(orphanedResponses),
   ]);
   return results.flatMap(({ rows }) => rows);

@@ -4,6 +4,12 @@ import { ApiError } from '../common/errors/api-error.js';
 import type { AuthUser } from '../common/http/access.js';
 import { MentorLinksRepository } from './mentor-links.repository.js';
 
+export class NotLinkedError extends ApiError {
+  constructor(studentId: string) {
+    super(403, 'notLinked', `studentId ${studentId} is not linked to this user`);
+  }
+}
+
 @Injectable()
 export class MentorAccessService {
   constructor(private readonly mentorLinksRepository: MentorLinksRepository) {}
@@ -16,6 +22,6 @@ export class MentorAccessService {
     if (studentId === user.id || (await this.mentorLinksRepository.hasLink(user.id, studentId))) {
       return studentId;
     }
-    throw new ApiError(403, 'notLinked', `studentId ${studentId} is not linked to this user`);
+    throw new NotLinkedError(studentId);
   }
 }

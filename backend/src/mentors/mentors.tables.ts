@@ -1,4 +1,4 @@
-import { index, pgTable, unique, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 
 import { instant } from '../common/database/columns.js';
 import { users } from '../users/users.tables.js';
@@ -21,3 +21,15 @@ export const mentorLinks = pgTable(
     index('mentor_links_student_index').on(table.studentId),
   ],
 );
+
+/** A student's latest invite. Using it deletes the row. */
+export const mentorInvites = pgTable('mentor_invites', {
+  studentId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  code: text().notNull().unique('mentor_invites_code_unique'),
+  expiresAt: instant().notNull(),
+});
+
+export type MentorLinkRow = typeof mentorLinks.$inferSelect;
+export type MentorInviteRow = typeof mentorInvites.$inferSelect;

@@ -3,6 +3,7 @@ import { inArray, sql } from 'drizzle-orm';
 import { PreparedStatement } from '../common/database/prepared-statement.js';
 import { ASSESSED_OUTCOMES, CORRECT_OUTCOMES } from '../grading/score-summary.js';
 import { insertCohortDeltas } from './cohorts.statements.js';
+import { weeklyScoreUpserts } from './weekly-scores.statements.js';
 
 const isAssessed = inArray(sql`outcome`, ASSESSED_OUTCOMES);
 const isCorrect = inArray(sql`outcome`, CORRECT_OUTCOMES);
@@ -65,7 +66,7 @@ export const applyResultDeltas = new PreparedStatement<{ deltas: string }>(
     ), trace_insert as (
       insert into attempt_traces (attempt_id, trace)
       select "attemptId", trace from result_deltas where sign = 1
-    ), response_insert as (
+    ), ${weeklyScoreUpserts}, response_insert as (
       insert into graded_responses
         (attempt_id, question_id, topic_id, outcome, time_ms, marked, visited, marks, value,
         difficulty)

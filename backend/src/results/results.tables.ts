@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -59,8 +60,15 @@ export const attemptResults = pgTable(
     timeUsedSec: integer().notNull(),
     sections: jsonb().$type<SectionResult[]>().notNull(),
     subjects: jsonb().$type<SubjectResult[]>().notNull(),
+    /** Orders equal scores, so that a leaderboard's cursor needs no attempt id. */
+    ordinal: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
   },
-  (table) => [index('attempt_results_user_index').on(table.userId, table.submittedAt)],
+  (table) => [
+    index('attempt_results_user_index').on(table.userId, table.submittedAt),
+    index('attempt_results_leaderboard_index')
+      .on(table.testId, sql`(-${table.score})`, table.ordinal)
+      .where(sql`${table.isRanked}`),
+  ],
 );
 
 /**
@@ -125,5 +133,5 @@ export const topicStats = pgTable(
   (table) => [primaryKey({ columns: [table.userId, table.topicId] })],
 );
 
-export type AttemptResultRow = typeof attemptResults.$inferSelect;
+export type AttemptResultRow = Omit<typeof attemptResults.$inferSelect, 'ordinal'>;
 export type GradedResponseRow = typeof gradedResponses.$inferSelect;

@@ -13,13 +13,10 @@ import {
   WRONG,
 } from '../../test/attempt-factories.js';
 import { createQuestion, createTest, createTopic } from '../../test/content-factories.js';
+import { changeFirstKey, deleteUser, regradeAttempts } from '../../test/result-changes.js';
 import { listStatisticsDifferences } from '../../test/statistics.js';
 import { useTestApp } from '../../test/test-app.js';
-import { AttemptGradingService } from '../attempts/attempt-grading.service.js';
-import { tests } from '../catalog/catalog.tables.js';
 import { DAY_MS, HOUR_MS } from '../common/durations.js';
-import { type QuestionRow, questions } from '../questions/questions.tables.js';
-import { users } from '../users/users.tables.js';
 import { topicStats } from './results.tables.js';
 
 const app = useTestApp();
@@ -36,27 +33,6 @@ async function listTopicStats(userId: string) {
     ...row,
     mastery: Number(row.weightedCorrect) / Number(row.weightedAttempted),
   }));
-}
-
-async function changeFirstKey(test: TestFixture, key: Partial<QuestionRow>) {
-  await app.database.update(questions).set(key).where(eq(questions.id, test.questionIds[0]!));
-  await app.database
-    .update(tests)
-    .set({ contentVersion: sql`${tests.contentVersion} + 1` })
-    .where(eq(tests.id, test.testId));
-}
-
-function regrade(attemptIds: string[]) {
-  return app.database.transaction((transaction) =>
-    app.nest.get(AttemptGradingService).regradeAttempts(transaction, attemptIds),
-  );
-}
-
-function deleteUser(userId: string) {
-  return app.database.transaction(async (transaction) => {
-    await app.nest.get(AttemptGradingService).removeUserResults(transaction, userId);
-    await transaction.delete(users).where(eq(users.id, userId));
-  });
 }
 
 describe('rank and percentile', () => {
@@ -145,9 +121,9 @@ describe('replacing results', () => {
   it('turns −1 into +4 after a corrected key', async () => {
     const test = await createSimpleTest(app, 1);
     const { id, getResult } = await sitAsNewStudent(test, [WRONG]);
-    await changeFirstKey(test, { correctOptions: WRONG });
+    await changeFirstKey(app, test, { correctOptions: WRONG });
 
-    await regrade([id]);
+    await regradeAttempts(app, [id]);
 
     expect(await getResult()).toMatchObject({ score: 4, isRanked: true, attemptCount: 1 });
   });
@@ -155,9 +131,9 @@ describe('replacing results', () => {
   it('takes a dropped question out of mastery', async () => {
     const test = await createSimpleTest(app, 2);
     const { id, student } = await sitAsNewStudent(test, [WRONG, RIGHT]);
-    await changeFirstKey(test, { gradingOverride: { kind: 'dropped' } });
+    await changeFirstKey(app, test, { gradingOverride: { kind: 'dropped' } });
 
-    await regrade([id]);
+    await regradeAttempts(app, [id]);
 
     expect(await listTopicStats(student.id)).toMatchObject([{ attempted: 1, mastery: 1 }]);
   });
@@ -167,7 +143,7 @@ describe('replacing results', () => {
     const topper = await sitAsNewStudent(test, [RIGHT]);
     const { getResult } = await sitAsNewStudent(test, [WRONG]);
 
-    await deleteUser(topper.student.id);
+    await deleteUser(app, topper.student.id);
 
     expect(await getResult()).toMatchObject({ rank: 1, rankedCount: 1 });
   });
@@ -189,15 +165,15 @@ describe('replacing results', () => {
     await Promise.all(
       sittings.slice(0, 16).map(({ student, attempt }) => getAttempt(student, attempt.id)),
     );
-    await changeFirstKey(test, { correctOptions: WRONG });
+    await changeFirstKey(app, test, { correctOptions: WRONG });
 
     await Promise.all([
       app.runBackgroundWork(),
-      regrade(attemptIds.slice(0, 12)),
-      regrade(attemptIds.slice(6).reverse()),
+      regradeAttempts(app, attemptIds.slice(0, 12)),
+      regradeAttempts(app, attemptIds.slice(6).reverse()),
       ...sittings.map(({ student, attempt }, index) =>
         index % 4 === 0
-          ? deleteUser(student.id)
+          ? deleteUser(app, student.id)
           : submitAttempt(student, attempt.id, {
               answers: buildAnswers(test.questionIds, getValues(~index), 2000),
             }),

@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { Database, type Executor } from '../common/database/database.js';
+import type { Role } from '../common/enums.js';
 import { type NewUserRow, type UserRow, users } from './users.tables.js';
 
 @Injectable()
@@ -25,6 +26,14 @@ export class UsersRepository {
 
   async findByEmail(email: string): Promise<UserRow | undefined> {
     const [row] = await this.database.select().from(users).where(eq(users.email, email));
+    return row;
+  }
+
+  async findByLinkCode(linkCode: string, role: Role): Promise<UserRow | undefined> {
+    const [row] = await this.database
+      .select()
+      .from(users)
+      .where(and(eq(users.linkCode, linkCode), eq(users.role, role)));
     return row;
   }
 
