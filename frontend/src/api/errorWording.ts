@@ -13,6 +13,8 @@ export const WORDING_BY_CODE: Record<string, string> = {
   attemptExpired: 'The time is up, so this test has been submitted.',
   testIncomplete: 'A question in this test has no answer yet. Complete it first.',
 
+  notLinked: 'You are not linked to this student, so their reports are private.',
+
   imageTooLarge: 'That image is too large. Choose one under 10 MB.',
   unsupportedImage: 'That file is not an image we can read. Choose a photo or a screenshot.',
   topicExists: 'This chapter already has a topic with that name. Merge the two instead.',

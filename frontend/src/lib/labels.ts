@@ -10,6 +10,8 @@ export const examLabels = {
 };
 export type Exam = keyof typeof examLabels;
 
+export const examFilterLabels = { ...examLabels, all: 'All exams' };
+
 export const classLevelLabels = { XI: 'Class XI', XII: 'Class XII', dropper: 'Dropper' };
 
 export const roleLabels = { student: 'Student', mentor: 'Mentor', editor: 'Editor' };

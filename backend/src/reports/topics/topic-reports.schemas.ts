@@ -18,13 +18,11 @@ export const topicMasterySchema = z
   .meta({ id: 'TopicMastery' });
 export type TopicMastery = z.infer<typeof topicMasterySchema>;
 
-const accuracySchema = z
-  .object({
-    answeredCount: z.int(),
-    correctCount: z.int(),
-    accuracy: z.number().nullable().describe('From 0 to 1; null when nothing was answered'),
-  })
-  .meta({ id: 'Accuracy' });
+const accuracySchema = z.object({
+  answeredCount: z.int(),
+  correctCount: z.int(),
+  accuracy: z.number().nullable().describe('From 0 to 1; null when nothing was answered'),
+});
 export type Accuracy = z.infer<typeof accuracySchema>;
 
 const coverageSchema = z

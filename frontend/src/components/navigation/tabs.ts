@@ -1,3 +1,4 @@
+import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import House from 'lucide-react-native/icons/house';
 import Layers from 'lucide-react-native/icons/layers';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
@@ -21,6 +22,7 @@ export const TABS: Tab[] = [
   { name: 'console', title: 'Console', icon: LayoutDashboard, roles: ['editor'] },
   { name: 'questions', title: 'Questions', icon: Library, roles: ['editor'] },
   { name: 'series', title: 'Series', icon: Layers, roles: ['student'] },
+  { name: 'reports', title: 'Reports', icon: ChartNoAxesColumn, roles: ['student'] },
   { name: 'catalog', title: 'Series', icon: Layers, roles: ['editor'] },
   { name: 'profile', title: 'Profile', icon: UserRound, roles: ['student', 'mentor', 'editor'] },
 ];

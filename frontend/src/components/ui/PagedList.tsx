@@ -24,6 +24,8 @@ type Props<Item> = {
   /** Scrolls with the items. It remounts when the first page arrives, so it holds no input. */
   header?: ReactNode;
   gap?: number;
+  /** Replaces `query.refetch` on pull to refresh, when the header has data of its own. */
+  onRefresh?: () => Promise<unknown>;
 };
 
 /** A virtualized list over an infinite query, with the states of `QueryView` and a paging footer. */
@@ -35,10 +37,11 @@ export function PagedList<Item>({
   empty,
   header,
   gap = spacing.md,
+  onRefresh,
 }: Props<Item>): ReactElement {
   const items = getVisibleData(query)?.pages.flatMap((page) => page.items);
   const isStale = items !== undefined && query.isRefetchError;
-  const refreshControl = <PullToRefresh onRefresh={query.refetch} />;
+  const refreshControl = <PullToRefresh onRefresh={onRefresh ?? query.refetch} />;
   const listHeader = (isStale || Boolean(header)) && (
     <View style={styles.header}>
       {isStale && <StaleDataBanner query={query} />}

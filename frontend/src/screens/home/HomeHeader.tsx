@@ -1,7 +1,9 @@
+import Flame from 'lucide-react-native/icons/flame';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
+import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useNow';
 import { useCurrentUser } from '@/store/authStore';
@@ -11,7 +13,7 @@ import { getGreeting } from './greeting';
 
 const GREETING_INTERVAL_MS = 60_000;
 
-export function HomeHeader(): ReactElement {
+export function HomeHeader({ streakDayCount }: { streakDayCount: number }): ReactElement {
   const { displayName } = useCurrentUser();
   const now = useNow(GREETING_INTERVAL_MS);
   return (
@@ -25,6 +27,9 @@ export function HomeHeader(): ReactElement {
           {displayName}
         </Text>
       </View>
+      {streakDayCount > 0 && (
+        <Badge label={`${streakDayCount}-day streak`} tone="warning" icon={Flame} />
+      )}
     </View>
   );
 }

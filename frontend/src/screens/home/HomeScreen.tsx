@@ -1,26 +1,31 @@
 import { useQuery } from '@tanstack/react-query';
 import { router, useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { homeQueryOptions } from '@/api/home';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonList } from '@/components/ui/SkeletonList';
 import { useCurrentUser } from '@/store/authStore';
-import { radii } from '@/theme';
+import { radii, spacing } from '@/theme';
 
 import { ExamCards } from './ExamCards';
 import { HomeHeader } from './HomeHeader';
 import { LastScoreCard } from './LastScoreCard';
+import { QuickLinks } from './QuickLinks';
 import { RunningAttempts } from './RunningAttempts';
+import { WeakTopics } from './WeakTopics';
 
 function HomeSkeleton(): ReactElement {
   return (
     <>
       <Skeleton height={148} radius={radii.card} />
+      <Skeleton height={76} radius={radii.card} />
       <Skeleton height={24} width={120} />
-      <Skeleton height={104} radius={radii.card} />
+      <SkeletonList rowCount={3} rowHeight={44} />
     </>
   );
 }
@@ -52,13 +57,23 @@ export function HomeScreen(): ReactElement {
   );
 
   return (
-    <Screen header={<HomeHeader />} hasTabBar onRefresh={refetch}>
+    <Screen
+      header={<HomeHeader streakDayCount={homeQuery.data?.streakDayCount ?? 0} />}
+      hasTabBar
+      onRefresh={refetch}
+    >
       <RunningAttempts home={homeQuery.data} receivedAtMs={homeQuery.dataUpdatedAt} />
       <QueryView query={homeQuery} skeleton={<HomeSkeleton />}>
-        {({ runningAttempts, lastScore, exams }) => (
+        {({ runningAttempts, lastScore, weakTopics, exams }) => (
           <>
-            {lastScore && <LastScoreCard lastScore={lastScore} />}
+            {lastScore && (
+              <View style={styles.tiles}>
+                <LastScoreCard lastScore={lastScore} />
+              </View>
+            )}
             {!lastScore && runningAttempts.length === 0 && <FirstTestPrompt />}
+            <QuickLinks />
+            {lastScore && <WeakTopics topics={weakTopics} />}
             <ExamCards exams={exams} />
           </>
         )}
@@ -66,3 +81,7 @@ export function HomeScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', gap: spacing.md },
+});

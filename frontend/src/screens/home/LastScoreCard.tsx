@@ -1,70 +1,41 @@
 import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import TrendingDown from 'lucide-react-native/icons/trending-down';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { Badge } from '@/components/ui/Badge';
+import { Sparkline } from '@/components/charts/Sparkline';
+import { ScoreText } from '@/components/reports/ScoreText';
+import { ShareChangeBadge } from '@/components/reports/ShareChangeBadge';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { formatDate, formatNumber, formatSignedNumber } from '@/lib/format';
+import { formatDate } from '@/lib/format';
 import { spacing } from '@/theme';
-
-import { Sparkline } from './Sparkline';
 
 type LastScore = NonNullable<Schemas['Home']['lastScore']>;
 
-/** Tests differ in their maximum, so the change is in percentage points of it. */
-function ScoreChangeBadge({ shareChange }: { shareChange: number }): ReactElement {
-  const points = Math.round(shareChange * 100);
-  if (points === 0) return <Badge label="Same as the test before" />;
-  return (
-    <Badge
-      label={`${formatSignedNumber(points)}% on the test before`}
-      tone={points > 0 ? 'success' : 'error'}
-      icon={points > 0 ? TrendingUp : TrendingDown}
-    />
-  );
-}
-
+/** A tile that fills its row, or shares it with another. */
 export function LastScoreCard({ lastScore }: { lastScore: LastScore }): ReactElement {
   const { attemptId, testTitle, submittedAt, score, maxScore, scoreShareChange } = lastScore;
   return (
     <Card style={styles.card} onPress={() => router.push(`/attempts/${attemptId}/result`)}>
-      <View style={styles.row}>
-        <Text variant="meta" color="textMuted">
-          Last score · {formatDate(submittedAt)}
-        </Text>
-        <Icon icon={ChevronRight} size={20} color="textMuted" />
-      </View>
-      <View style={styles.row}>
-        <Text variant="stat" isTabular>
-          {formatNumber(score)}
-          <Text variant="meta" color="textMuted">
-            {` / ${formatNumber(maxScore)}`}
-          </Text>
-        </Text>
-        {lastScore.recentScoreShares.length > 1 && (
-          <Sparkline values={lastScore.recentScoreShares} />
-        )}
-      </View>
-      <Text variant="row" numberOfLines={2}>
+      <Text variant="meta" color="textMuted">
+        Last score · {formatDate(submittedAt)}
+      </Text>
+      <ScoreText score={score} maxScore={maxScore} variant="stat" />
+      <Text variant="meta" color="textSecondary" numberOfLines={1}>
         {testTitle}
       </Text>
-      {scoreShareChange !== null && <ScoreChangeBadge shareChange={scoreShareChange} />}
+      {scoreShareChange !== null && (
+        <View style={styles.trend}>
+          <ShareChangeBadge shareChange={scoreShareChange} context="on the test before" isCompact />
+          <Sparkline values={lastScore.recentScoreShares} />
+        </View>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
+  card: { flex: 1, gap: spacing.xs },
+  trend: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: spacing.xs },
 });

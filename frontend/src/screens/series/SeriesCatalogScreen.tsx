@@ -10,14 +10,13 @@ import { PageTitle } from '@/components/ui/PageTitle';
 import { PickerPill } from '@/components/ui/PickerPill';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
-import { examLabels, kindLabels, parseLabelKey, toSelectOptions } from '@/lib/labels';
+import { examFilterLabels, kindLabels, parseLabelKey, toSelectOptions } from '@/lib/labels';
 import { useCurrentUser } from '@/store/authStore';
 import { layout, spacing } from '@/theme';
 
 import { EmptyCatalog } from './EmptyCatalog';
 import { SeriesCard, SeriesCardSkeleton } from './SeriesCard';
 
-const examFilterLabels = { ...examLabels, all: 'All exams' };
 const kindFilterLabels = { all: 'All', ...kindLabels };
 
 /** The exam and kind filters are route parameters, so that other screens can link to them. */

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fakeApi } from '@test/fakeApi';
 import { buildHome, buildLastScore, buildRunningAttempt } from '@test/fixtures/home';
+import { buildTopicMastery } from '@test/fixtures/reports';
 import { renderApp } from '@test/renderApp';
 
 const EMPTY_STATE = 'No tests taken yet – start a chapter test.';
@@ -21,7 +22,39 @@ describe('Home', () => {
     await renderApp();
 
     expect(await screen.findByText('187 / 300')).toBeOnTheScreen();
-    expect(screen.getByText('+8% on the test before')).toBeOnTheScreen();
+    expect(screen.getByLabelText('+8% on the test before')).toBeOnTheScreen();
+  });
+
+  it('shows the streak', async () => {
+    fakeApi.on('get', '/home', () => buildHome({ streakDayCount: 6 }));
+    await renderApp();
+
+    expect(await screen.findByText('6-day streak')).toBeOnTheScreen();
+  });
+
+  it('shows no streak of zero days', async () => {
+    fakeApi.on('get', '/home', () => buildHome());
+    await renderApp();
+    await screen.findByText(EMPTY_STATE);
+
+    expect(screen.queryByText(/streak/)).not.toBeOnTheScreen();
+  });
+
+  it('lists a weak topic with its mastery rounded down', async () => {
+    const weakTopics = [buildTopicMastery({ name: 'Optics', mastery: 0.499 })];
+    fakeApi.on('get', '/home', () => buildHome({ lastScore: buildLastScore(), weakTopics }));
+    await renderApp();
+
+    expect(await screen.findByRole('button', { name: /^Optics: 49% mastery/ })).toBeOnTheScreen();
+  });
+
+  it('opens Reports from its quick link', async () => {
+    fakeApi.on('get', '/home', () => buildHome());
+    const app = await renderApp();
+
+    fireEvent.press(await screen.findByRole('link', { name: 'Reports' }));
+
+    expect(app.getPathname()).toBe('/reports');
   });
 
   it('counts the tests taken for each exam', async () => {
