@@ -43,6 +43,13 @@ describe('uploading', () => {
     await editor.post(IMPORTS_PATH, {}).expect(400);
   });
 
+  it('refuses a body that ends inside the file', async () => {
+    const body =
+      '--x\r\nContent-Disposition: form-data; name="file"; filename="a.csv"\r\n\r\nquestion';
+
+    await editor.post(IMPORTS_PATH).type('multipart/form-data; boundary=x').send(body).expect(400);
+  });
+
   it('counts new, duplicate and rejected rows', async () => {
     const csv = buildQuestionCsv([{ question: 'Twice' }, { question: 'Twice' }, { answer: 'E' }]);
 

@@ -5,7 +5,7 @@ import { pipeline } from 'node:stream/promises';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
-import { ValidationError } from '../errors/api-error.js';
+import { ApiError, ValidationError } from '../errors/api-error.js';
 import { createFileTooLargeError, MAX_FILE_BYTES } from './table-file-error.js';
 import { withTemporaryDirectory } from './temporary-directory.js';
 
@@ -35,7 +35,9 @@ export async function withUploadedFile<Result>(
     throw createFileTooLargeError();
   }
   const part = request.isMultipart()
-    ? await request.file({ limits: { fileSize: MAX_FILE_BYTES }, throwFileSizeLimit: false })
+    ? await request
+        .file({ limits: { fileSize: MAX_FILE_BYTES }, throwFileSizeLimit: false })
+        .catch(throwUploadError)
     : undefined;
   if (!part) {
     const message = 'file must be a part of a multipart/form-data body';
@@ -43,7 +45,7 @@ export async function withUploadedFile<Result>(
   }
   return withTemporaryDirectory(async (directory) => {
     const path = join(directory, 'upload');
-    await pipeline(part.file, createWriteStream(path));
+    await pipeline(part.file, createWriteStream(path)).catch(throwUploadError);
     if (part.file.truncated) {
       throw createFileTooLargeError();
     }
@@ -53,4 +55,11 @@ export async function withUploadedFile<Result>(
       .replaceAll('\0', '');
     return use({ path, name });
   });
+}
+
+/** A failed system call is the server's fault; any other error is a truncated or malformed body. */
+function throwUploadError(error: Error): never {
+  throw 'syscall' in error
+    ? error
+    : new ApiError(400, 'malformedRequest', `multipart body is incomplete: ${error.message}`);
 }
