@@ -118,6 +118,7 @@ test('typed text survives a restart of the app', async ({ page }) => {
   await page.reload();
 
   await expect(getField(page, 'Question')).toHaveValue('Half of a question');
+  await expect(page.getByText('Unsaved changes restored')).toBeVisible();
 });
 
 test('publishing lists what is missing until the question is complete', async ({ page }) => {

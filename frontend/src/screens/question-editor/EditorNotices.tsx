@@ -11,18 +11,16 @@ import type { QuestionForm } from './useQuestionForm';
 type Props = { form: QuestionForm; question: Schemas['QuestionDetail'] | undefined };
 
 export function EditorNotices({ form, question }: Props): ReactElement {
-  const [isRestored, setIsRestored] = useState(form.hasChanges);
   const [isConfirming, setIsConfirming] = useState(false);
 
   function discardDraft(): void {
     form.replaceDraft(null);
-    setIsRestored(false);
     setIsConfirming(false);
   }
 
   return (
     <>
-      {isRestored && form.hasChanges && (
+      {form.isRestored && (
         <Banner
           icon={RotateCcw}
           title="Unsaved changes restored"

@@ -37,6 +37,8 @@ export interface SaveOptions {
 export interface QuestionForm {
   draft: QuestionDraft;
   hasChanges: boolean;
+  /** The changes were made before this screen opened. */
+  isRestored: boolean;
   fieldErrors: FieldErrors;
   saveError: unknown;
   isSaving: boolean;
@@ -70,6 +72,7 @@ export function useQuestionForm({
 }: QuestionFormOptions): QuestionForm {
   const { id: userId } = useCurrentUser();
   const [fieldErrors, setFieldErrors] = useState<FieldErrors>({});
+  const [isDraftStartedHere, setIsDraftStartedHere] = useState(false);
   const storedDraft = useQuestionDrafts()[draftKey];
   const baseValues = question ? toQuestionValues(question) : initialValues;
   const draft = storedDraft ?? {
@@ -112,10 +115,12 @@ export function useQuestionForm({
   return {
     draft,
     hasChanges: storedDraft !== undefined,
+    isRestored: storedDraft !== undefined && !isDraftStartedHere,
     fieldErrors,
     saveError: mutation.error,
     isSaving: mutation.isPending,
     changeValues: (changes) => {
+      if (!storedDraft) setIsDraftStartedHere(true);
       storeQuestionDraft(userId, draftKey, { ...draft, values: { ...draft.values, ...changes } });
       setFieldErrors(removeFieldErrors(fieldErrors, Object.keys(changes)));
       if (mutation.isError) mutation.reset();

@@ -1,9 +1,11 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { Schemas } from '@/api/types';
 import { fillField, pressControl, renderEditorApp } from '@test/editorApp';
 import { fakeApi } from '@test/fakeApi';
 import { buildOverview, buildQuestionDetail, buildTopic } from '@test/fixtures/questions';
+import { buildUser } from '@test/fixtures/users';
+import { signInAs } from '@test/session';
 
 import { useQuestionDraftStore } from '../questionDraftStore';
 
@@ -126,5 +128,21 @@ describe('a new question', () => {
     await pressControl(/Unfinished question/);
 
     expect(await screen.findByLabelText('Question')).toHaveDisplayValue('Find the range.');
+  });
+
+  it('is emptied when its restored changes are discarded', async () => {
+    await pressControl('Back');
+    await pressControl(/Unfinished question/);
+
+    await pressControl('Discard');
+    await pressControl('Discard changes');
+
+    expect(screen.getByLabelText('Question')).toHaveDisplayValue('');
+  });
+
+  it('is not shown to another account on the same device', async () => {
+    await act(() => signInAs(buildUser({ id: 'other-editor', role: 'editor' })));
+
+    expect(await screen.findByLabelText('Question')).toHaveDisplayValue('');
   });
 });
