@@ -9,6 +9,7 @@ import { generateContent } from './generate-content.js';
 import { loadAttempts, type SampleAttempt } from './load-attempts.js';
 import { loadCatalog, type SampleTest } from './load-catalog.js';
 import { loadCohort } from './load-cohort.js';
+import { loadErrorReports } from './load-error-reports.js';
 import { loadQuestions, type SampleQuestion } from './load-questions.js';
 import { scheduleCohortAttempts, scheduleTestStudentAttempts } from './schedule-attempts.js';
 
@@ -46,5 +47,13 @@ export async function loadSampleData(
     ...cohort.flatMap((student) => scheduleCohortAttempts(student, tests, now)),
   ]);
   clock.setTime(now);
-  return { testLogins, cohort, questions: [...storedQuestions.values()], tests, attempts };
+  const sampleData = {
+    testLogins,
+    cohort,
+    questions: [...storedQuestions.values()],
+    tests,
+    attempts,
+  };
+  await loadErrorReports(app, clock, sampleData);
+  return sampleData;
 }

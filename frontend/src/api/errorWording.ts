@@ -24,6 +24,9 @@ export const WORDING_BY_CODE: Record<string, string> = {
   questionInPublishedTest: 'A published test uses this question, so it must stay published.',
   questionAttempted: 'Students have attempted this question, so none of its parts can be removed.',
   optionsReordered: 'Students have attempted this question, so its options must keep their order.',
+  questionAlreadyReported: 'You have already reported this question. An editor will check it.',
+  keyUnchanged: 'This is how the question is marked already. Go back to choose something else.',
+  questionHasNoKey: 'This question has no answer yet. Add one in the question editor.',
   regradeRequired:
     'Students have attempted this question, so its answer changes only by a regrade.',
 

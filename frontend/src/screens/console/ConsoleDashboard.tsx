@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { useIsWideScreen } from '@/hooks/useIsWideScreen';
+import { NeedsAttentionSection } from '@/screens/question-quality/NeedsAttentionSection';
 import { spacing } from '@/theme';
 
 import { ContentCounts } from './ContentCounts';
@@ -25,6 +26,7 @@ export function ConsoleDashboard({ overview }: Props): ReactElement {
         {isSetUp ? <ContentCounts counts={counts} /> : <SetupGuide overview={overview} />}
         {isSetUp && <QuickActions />}
         <UnsavedQuestions />
+        <NeedsAttentionSection />
         <DraftTests overview={overview} />
       </View>
       <View style={column}>

@@ -15,7 +15,7 @@ import { radii } from '@/theme';
 import { ConsoleDashboard } from './ConsoleDashboard';
 
 function refreshConsole(): Promise<void> {
-  return invalidatePaths('/editor/overview', '/editor/question-imports');
+  return invalidatePaths('/editor/overview', '/editor/needs-attention', '/editor/question-imports');
 }
 
 export function ConsoleScreen(): ReactElement {

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactElement, useState } from 'react';
@@ -32,7 +33,8 @@ export function EditorNotices({ form, question }: Props): ReactElement {
           tone="warning"
           icon={Lock}
           title="Students have attempted this"
-          message="You can correct the wording and the explanation. The type and the order of the options are fixed, and the answer changes only by a regrade."
+          message="You can correct the wording and the explanation. The type and the order of the options are fixed, and the answer changes only by a regrade. See its reports, figures and regrades."
+          onPress={() => router.navigate(`/editor/questions/${question.id}/quality`)}
         />
       )}
       <ConfirmDrawer

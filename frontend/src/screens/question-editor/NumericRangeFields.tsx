@@ -1,38 +1,16 @@
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { NumericRangeInputs } from '@/components/questions/NumericRangeInputs';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
-import { spacing } from '@/theme';
 
-import { EMPTY_RANGE, formatRanges, type RangeValues } from './questionValues';
+import { formatRanges } from './questionValues';
 import type { QuestionForm } from './useQuestionForm';
 
 type Props = { form: QuestionForm; isKeyLocked: boolean };
 
-const MAX_RANGE_COUNT = 10;
-// The numeric keypads of iOS have no minus key.
-const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
-
 export function NumericRangeFields({ form, isKeyLocked }: Props): ReactElement {
-  const { fieldErrors, changeValues } = form;
   const ranges = form.draft.values.numericRanges;
-
-  function changeRange(index: number, changes: Partial<RangeValues>): void {
-    changeValues({
-      numericRanges: ranges.map((range, rangeIndex) =>
-        rangeIndex === index ? { ...range, ...changes } : range,
-      ),
-    });
-  }
-
-  function removeRange(index: number): void {
-    changeValues({ numericRanges: ranges.filter((_, rangeIndex) => rangeIndex !== index) });
-  }
-
   if (isKeyLocked) {
     return (
       <FieldFrame label="Answer">
@@ -41,54 +19,10 @@ export function NumericRangeFields({ form, isKeyLocked }: Props): ReactElement {
     );
   }
   return (
-    <>
-      {ranges.map(({ min, max }, index) => {
-        const label = index === 0 ? 'Answer' : `Answer ${index + 1}`;
-        return (
-          <View key={index} style={styles.range}>
-            <View style={styles.bound}>
-              <TextField
-                label={label}
-                keyboardType={KEYBOARD_TYPE}
-                value={min}
-                onChangeText={(text) => changeRange(index, { min: text })}
-                error={fieldErrors[`numericRanges.${index}.min`] ?? fieldErrors.numericRanges}
-              />
-            </View>
-            <View style={styles.bound}>
-              <TextField
-                label="Up to"
-                aria-label={`${label} up to`}
-                labelAction={
-                  index > 0 ? { label: 'Remove', onPress: () => removeRange(index) } : undefined
-                }
-                placeholder="Optional"
-                keyboardType={KEYBOARD_TYPE}
-                value={max}
-                onChangeText={(text) => changeRange(index, { max: text })}
-                error={fieldErrors[`numericRanges.${index}.max`]}
-              />
-            </View>
-          </View>
-        );
-      })}
-      <Text variant="meta" color="textMuted">
-        Fill in “Up to” to accept a range. Both ends count as correct.
-      </Text>
-      {ranges.length < MAX_RANGE_COUNT && (
-        <Button
-          variant="outline"
-          size="small"
-          icon={Plus}
-          label="Accept another answer"
-          onPress={() => changeValues({ numericRanges: [...ranges, EMPTY_RANGE] })}
-        />
-      )}
-    </>
+    <NumericRangeInputs
+      ranges={ranges}
+      fieldErrors={form.fieldErrors}
+      onChange={(numericRanges) => form.changeValues({ numericRanges })}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  range: { flexDirection: 'row', gap: spacing.md },
-  bound: { flex: 1 },
-});

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Schemas } from '@/api/types';
+import { rangeSchema, toNumericRanges } from '@/components/questions/numericRanges';
 import { parseSourceYear, SOURCE_YEAR_ERROR } from '@/components/questions/sourceYear';
 import { formatNumber } from '@/lib/format';
 
@@ -21,26 +22,6 @@ function createSourceSchema(maxLength: number): z.ZodString {
       `Shorten this to ${formatNumber(maxLength)} characters.`,
     );
 }
-
-const boundSchema = z
-  .string()
-  .trim()
-  .overwrite((text) => text.replace('−', '-'))
-  .regex(
-    /^$|^[-+]?(\d{1,9}(\.\d{0,2})?|\.\d{1,2})$/,
-    'Enter a number with up to 9 digits and 2 decimals.',
-  );
-
-const rangeSchema = z
-  .object({ min: boundSchema, max: boundSchema })
-  .refine(({ min, max }) => min !== '' || max === '', {
-    path: ['min'],
-    error: 'Enter the lowest value.',
-  })
-  .refine(({ min, max }) => max === '' || !(Number(max) < Number(min)), {
-    path: ['max'],
-    error: 'This cannot be below the answer.',
-  });
 
 const typedFieldsSchema = z
   .object({
@@ -75,9 +56,7 @@ export function parseQuestionInput(values: QuestionValues): ParseResult {
     ...data,
     type: values.type,
     correctOptions: isNumeric ? [] : values.correctOptions,
-    numericRanges: data.numericRanges
-      .filter(({ min }) => min !== '')
-      .map(({ min, max }) => ({ min: Number(min), max: Number(max || min) })),
+    numericRanges: toNumericRanges(data.numericRanges),
     topicId: values.topic?.id ?? null,
     difficulty: values.difficulty,
     sourceYear: parseSourceYear(data.sourceYear) ?? null,

@@ -1,7 +1,6 @@
 import type { Schemas } from '@/api/types';
+import { EMPTY_RANGE, type RangeValues } from '@/components/questions/numericRanges';
 import { getOptionLetter, questionTypeLabels } from '@/lib/labels';
-
-export type RangeValues = { min: string; max: string };
 
 /** A question as typed. It keeps the fields of every type, so that changing the type loses none. */
 export interface QuestionValues extends Pick<
@@ -17,12 +16,9 @@ export interface QuestionValues extends Pick<
   | 'status'
   | 'isOpenForPractice'
 > {
-  /** An empty `max` means exactly `min`. */
   numericRanges: RangeValues[];
   sourceYear: string;
 }
-
-export const EMPTY_RANGE: RangeValues = { min: '', max: '' };
 
 export const EMPTY_VALUES: QuestionValues = {
   type: 'singleMCQ',

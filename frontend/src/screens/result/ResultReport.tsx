@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import type { Schemas } from '@/api/types';
 import { Banner } from '@/components/ui/Banner';
+import { RegradeNotices } from '@/screens/regrade/RegradeNotices';
 
 import { DifficultQuestions } from './DifficultQuestions';
 import { submissionNotices, unrankedExplanations } from './resultWording';
@@ -17,6 +18,7 @@ export function ResultReport({ attempt, result }: Props): ReactElement {
   return (
     <>
       <ScoreHero testTitle={attempt.testTitle} result={result} />
+      <RegradeNotices attemptId={attempt.id} result={result} />
       {result.unrankedReason && (
         <Banner
           title="This attempt is unranked"

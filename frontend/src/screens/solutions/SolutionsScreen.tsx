@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import ListFilter from 'lucide-react-native/icons/list-filter';
-import { useLayoutEffect, useRef, type ReactElement } from 'react';
+import { Fragment, useLayoutEffect, useRef, type ReactElement } from 'react';
 
 import { getSolutionsQueryOptions } from '@/api/results';
 import { Banner } from '@/components/ui/Banner';
@@ -12,6 +12,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen, type ScreenScrollRef } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { ReportErrorButton } from '@/screens/question-quality/ReportErrorButton';
 import { radii } from '@/theme';
 
 import type { SolutionFilter } from './solutionEntries';
@@ -65,7 +66,10 @@ export function SolutionsScreen(): ReactElement {
       <QueryView query={query} skeleton={<SolutionSkeleton />}>
         {({ glyphs }) =>
           entry ? (
-            <SolutionView key={questionId} entry={entry} glyphs={glyphs} />
+            <Fragment key={questionId}>
+              <SolutionView entry={entry} glyphs={glyphs} />
+              <ReportErrorButton questionId={entry.question.id} />
+            </Fragment>
           ) : (
             <EmptyState
               illustration="done"

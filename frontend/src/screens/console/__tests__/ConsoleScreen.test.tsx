@@ -13,6 +13,7 @@ const SET_UP_COUNTS = {
 };
 
 beforeEach(() => {
+  fakeApi.on('get', '/editor/needs-attention', () => ({ items: [], nextCursor: null }));
   fakeApi.on('get', '/editor/question-imports', () => ({ items: [], nextCursor: null }));
 });
 

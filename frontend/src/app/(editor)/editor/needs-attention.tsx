@@ -1,0 +1,1 @@
+export { NeedsAttentionScreen as default } from '@/screens/question-quality/NeedsAttentionScreen';

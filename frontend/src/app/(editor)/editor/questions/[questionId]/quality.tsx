@@ -1,0 +1,1 @@
+export { QuestionQualityScreen as default } from '@/screens/question-quality/QuestionQualityScreen';

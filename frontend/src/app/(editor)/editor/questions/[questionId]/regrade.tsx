@@ -1,0 +1,1 @@
+export { RegradeScreen as default } from '@/screens/regrade/RegradeScreen';

@@ -1,0 +1,1 @@
+export { RegradeProgressScreen as default } from '@/screens/regrade/RegradeProgressScreen';
