@@ -30,6 +30,11 @@ export default defineConfig({
     launchOptions: { executablePath: findChromiumPath() },
     screenshot: 'only-on-failure',
   },
+  projects: [
+    // It needs the empty database, so it runs alone before every other journey.
+    { name: 'empty database', testMatch: '*.setup.ts' },
+    { name: 'journeys', dependencies: ['empty database'] },
+  ],
   webServer: [
     {
       name: 'API',

@@ -17,8 +17,6 @@ import {
   type SelectionReview,
   selectionReviewSchema,
   selectionSchema,
-  type SplitRequest,
-  splitRequestSchema,
   type SplitResult,
   splitResultSchema,
 } from './test-builder.schemas.js';
@@ -42,14 +40,6 @@ export class TestBuilderController {
   @Returns(fillResultSchema)
   fillSections(@Body({ schema: fillRequestSchema }) request: FillRequest): Promise<FillResult> {
     return this.builderService.fillSections(request);
-  }
-
-  @Post('split')
-  @Returns(splitResultSchema)
-  splitSelection(
-    @Body({ schema: splitRequestSchema }) request: SplitRequest,
-  ): Promise<SplitResult> {
-    return this.builderService.splitSelection(request);
   }
 
   @Post('split-import')

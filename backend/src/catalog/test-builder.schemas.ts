@@ -129,11 +129,6 @@ export const selectionSchema = z.object({
 });
 export type Selection = z.infer<typeof selectionSchema>;
 
-export const splitRequestSchema = selectionSchema
-  .extend({ exam: examSchema })
-  .meta({ id: 'SplitRequest' });
-export type SplitRequest = z.infer<typeof splitRequestSchema>;
-
 export const importSplitRequestSchema = z
   .object({
     exam: examSchema,

@@ -18,7 +18,6 @@ import type {
   PatternList,
   Selection,
   SelectionReview,
-  SplitRequest,
   SplitResult,
 } from './test-builder.schemas.js';
 import { TestsRepository } from './tests.repository.js';
@@ -63,11 +62,6 @@ export class TestBuilderService {
     return { questions, warnings: listWarnings(questions, listQuestionIds(savedSections)) };
   }
 
-  async splitSelection({ exam, ...selection }: SplitRequest): Promise<SplitResult> {
-    const review = await this.reviewSelection(selection);
-    return toSplitResult(exam, splitIntoSections(groupBySubjectAndType(review.questions)), review);
-  }
-
   /** Keeps the file order, unless that takes more sections than a test may have. */
   async splitImport({
     exam,
@@ -98,7 +92,7 @@ export class TestBuilderService {
     const sections = splitIntoSections(review.questions);
     return sections.length <= MAX_SECTION_COUNT
       ? toSplitResult(exam, sections, review)
-      : this.splitSelection({ exam, questionIds });
+      : toSplitResult(exam, splitIntoSections(groupBySubjectAndType(review.questions)), review);
   }
 
   private async fillSection(

@@ -16,7 +16,7 @@ type Props = {
 
 /** The cover of a test or a series. */
 export function Cover({ item, subject = null, caption }: Props): ReactElement {
-  const { gradient, motif } = getCoverArt(subject);
+  const { gradient, motif } = getCoverArt(subject, item.kind);
   return (
     <HeroCard gradient={gradient} style={styles.cover}>
       <View style={styles.heading}>

@@ -4,19 +4,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { getImportPreviewQueryOptions } from '@/api/questionImports';
 import type { Schemas } from '@/api/types';
-import { getSpokenText } from '@/components/rich-text/richDocument';
-import { RichText } from '@/components/rich-text/RichText';
+import { QuestionWithKey } from '@/components/questions/QuestionWithKey';
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
-import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { OptionRow } from '@/components/ui/OptionRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Text } from '@/components/ui/Text';
 import { formatNumber } from '@/lib/format';
 import { questionTypeLabels } from '@/lib/labels';
-import { formatNumericKey } from '@/screens/solutions/answerReview';
 import { spacing } from '@/theme';
 
 export function PreviewSamples({ importId }: { importId: string }): ReactElement {
@@ -60,38 +56,7 @@ function SampleQuestion({ sample, glyphs }: SampleProps): ReactElement {
         </Text>
         <Badge label={questionTypeLabels[sample.type]} tone="accent" />
       </View>
-      <RichText document={sample.textDocument} glyphs={glyphs} />
-      {sample.optionDocuments.map((option, index) => {
-        const isCorrect = sample.correctOptions.includes(index);
-        return (
-          <OptionRow
-            key={index}
-            index={index}
-            isMultiple={sample.type === 'multiMCQ'}
-            state={isCorrect ? 'correct' : 'idle'}
-            note={isCorrect ? 'Correct answer' : undefined}
-            accessibilityText={getSpokenText(option)}
-          >
-            <RichText document={option} glyphs={glyphs} />
-          </OptionRow>
-        );
-      })}
-      {sample.numericRanges.length > 0 && (
-        <Card tone="success" style={styles.card}>
-          <Text variant="label" tone="success">
-            Correct answer
-          </Text>
-          <Text variant="section">{formatNumericKey(sample.numericRanges)}</Text>
-        </Card>
-      )}
-      {sample.explanationDocument.blocks.length > 0 && (
-        <Card style={styles.card}>
-          <Text variant="label" color="textMuted">
-            Explanation
-          </Text>
-          <RichText document={sample.explanationDocument} glyphs={glyphs} size="body" />
-        </Card>
-      )}
+      <QuestionWithKey question={sample} glyphs={glyphs} isKeyShown />
     </View>
   );
 }
@@ -105,5 +70,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  card: { gap: spacing.xs },
 });

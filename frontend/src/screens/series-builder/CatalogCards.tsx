@@ -9,11 +9,11 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { formatCount, formatDuration, formatPrice } from '@/lib/format';
-import { examLabels, kindLabels, type Subject } from '@/lib/labels';
+import { examLabels, kindLabels, type Kind, type Subject } from '@/lib/labels';
 import { spacing } from '@/theme';
 
 type CardProps = {
-  item: { title: string; published: boolean };
+  item: { title: string; kind: Kind; published: boolean };
   href: Href;
   subject: Subject | null;
   /** One line each; an undefined one is omitted. */
@@ -24,7 +24,7 @@ type CardProps = {
 function CatalogCard({ item, href, subject, facts, badges }: CardProps): ReactElement {
   return (
     <Card onPress={() => router.navigate(href)} style={styles.card}>
-      <SubjectCover subject={subject} size={56} />
+      <SubjectCover subject={subject} kind={item.kind} size={56} />
       <View style={styles.details}>
         <Text variant="header" numberOfLines={3}>
           {item.title}

@@ -92,10 +92,6 @@ function ShortfallBanner({ shortfalls }: { shortfalls: string[] }): ReactElement
   const lines = shortfalls.slice(0, MAX_LISTED_SHORTFALL_COUNT);
   if (shortfalls.length > lines.length) lines.push(`and ${shortfalls.length - lines.length} more`);
   return (
-    <Banner
-      tone="warning"
-      title="Too few questions match. Widen the choice and add the rest."
-      message={lines.join('\n')}
-    />
+    <Banner tone="warning" title="Too few match. Widen your choice." message={lines.join('\n')} />
   );
 }

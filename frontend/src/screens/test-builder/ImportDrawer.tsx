@@ -55,13 +55,9 @@ export function ImportDrawer({ builder, isOpen, onClose }: Props): ReactElement 
     try {
       const result = await splitImport({ ...fields, exam });
       const arranged = arrangeInOrder(sections, listInOrder(result), builder.getDefaultMarks);
-      builder.updateValues({ sections: arranged, kind: 'previousYear' });
+      builder.updateValues({ sections: arranged });
       onClose();
-      const isOrderKept = listQuestionIds(arranged).every(
-        (id, index) => id === result.questions[index]?.id,
-      );
-      const order = isOrderKept ? 'in file order' : 'grouped by subject and type';
-      showToast(`Added ${formatCount(result.questions.length, 'question')}, ${order}`, 'success');
+      showToast(describeOutcome(result, listQuestionIds(arranged)), 'success');
     } catch (error) {
       setServerErrors(form, error, WORDING_BY_FIELD);
     }
@@ -94,6 +90,12 @@ export function ImportDrawer({ builder, isOpen, onClose }: Props): ReactElement 
       />
     </Drawer>
   );
+}
+
+function describeOutcome({ questions }: Schemas['SplitResult'], arrangedIds: string[]): string {
+  const isOrderKept = questions.every(({ id }, index) => id === arrangedIds[index]);
+  const order = isOrderKept ? 'in file order' : 'regrouped to fit the sections';
+  return `Added ${formatCount(questions.length, 'question')}, ${order}`;
 }
 
 /** The server's sections regroup a file whose order would need too many sections. */

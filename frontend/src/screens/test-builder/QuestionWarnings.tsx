@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { useDrawerItem, type DrawerItem } from '@/components/builder/useDrawerItem';
-import { getQuestionTitle } from '@/components/questions/questionWording';
+import { formatMissingFields, getQuestionTitle } from '@/components/questions/questionWording';
 import { Banner } from '@/components/ui/Banner';
 import { Drawer } from '@/components/ui/Drawer';
 import { ListRow } from '@/components/ui/ListRow';
@@ -14,6 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { formatCount } from '@/lib/format';
 import { spacing } from '@/theme';
 
+import { PublishQuestionsButton } from './PublishQuestionsButton';
 import { listQuestionIds } from './testDraft';
 import { warningWording, type WarningCode } from './warningWording';
 
@@ -45,6 +46,7 @@ export function QuestionWarnings(props: Props): ReactElement | null {
     .map((code) => ({ code, count: listFlaggedQuestions(props, code).length }))
     .filter(({ count }) => count > 0);
   if (groups.length === 0) return null;
+  const listedQuestions = openCode ? listFlaggedQuestions(props, openCode) : [];
 
   function editQuestion(id: string): void {
     closeDrawer();
@@ -63,14 +65,31 @@ export function QuestionWarnings(props: Props): ReactElement | null {
         />
       ))}
       {openCode && (
-        <Drawer title={warningWording[openCode].title} isOpen={isOpen} onClose={closeDrawer}>
+        <Drawer
+          title={warningWording[openCode].title}
+          isOpen={isOpen}
+          onClose={closeDrawer}
+          footer={
+            openCode === 'draft' && (
+              <PublishQuestionsButton
+                questionIds={listedQuestions.map(({ question }) => question.id)}
+                onAllPublished={closeDrawer}
+              />
+            )
+          }
+        >
           <Text color="textSecondary">{warningWording[openCode].explanation}</Text>
           <RowGroup>
-            {listFlaggedQuestions(props, openCode).map(({ number, question }) => (
+            {listedQuestions.map(({ number, question }) => (
               <ListRow
                 key={question.id}
                 title={`Question ${number}`}
                 subtitle={getQuestionTitle(question)}
+                value={
+                  question.missingFields.length > 0
+                    ? formatMissingFields(question.missingFields)
+                    : undefined
+                }
                 onPress={() => editQuestion(question.id)}
               />
             ))}

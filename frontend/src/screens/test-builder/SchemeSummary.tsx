@@ -14,8 +14,13 @@ type Props = {
 export function SchemeSummary({ draft, isActual = false }: Props): ReactElement {
   const hasPhases = draft.durationsMin.length > 1;
   const sections = draft.sections.map((section) => ({
-    ...section,
-    name: hasPhases ? `${section.name} · Part ${section.phaseIndex + 1}` : section.name,
+    questionType: section.questionType,
+    marksCorrect: section.marksCorrect,
+    marksWrong: section.marksWrong,
+    hasPartialMarking: section.hasPartialMarking,
+    maxAnsweredCount: section.maxAnsweredCount,
+    phaseIndex: section.phaseIndex,
+    name: hasPhases ? `${section.name} (part ${section.phaseIndex + 1})` : section.name,
     questionCount: isActual ? section.questionIds.length : getTargetCount(section),
   }));
   return <MarkingScheme sections={sections} />;

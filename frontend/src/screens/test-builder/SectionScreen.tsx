@@ -75,12 +75,7 @@ function SectionActions({
   return (
     <>
       <FieldRow>
-        <Button
-          variant="secondary"
-          label="Pick"
-          accessibilityLabel="Pick by hand"
-          onPress={() => router.navigate(pickerUrl)}
-        />
+        <Button variant="secondary" label="Hand-pick" onPress={() => router.navigate(pickerUrl)} />
         {missingCount > 0 ? (
           <Button label={`Fill ${missingCount}`} onPress={() => setIsFillOpen(true)} />
         ) : (

@@ -93,9 +93,11 @@ function SaveActions({ save, isPublished, onSubmit }: SaveActionsProps): ReactEl
   const isCopy = ['versionConflict', 'testAttempted'].some((code) =>
     hasErrorCode(save.error, code),
   );
+  // Draft questions are reported by their own list and warning, which follow later corrections.
+  const isErrorShown = save.isError && !hasErrorCode(save.error, 'testHasDraftQuestions');
   return (
     <>
-      {save.error ? <Banner tone="error" title={getSaveErrorMessage(save.error)} /> : null}
+      {isErrorShown && <Banner tone="error" title={getSaveErrorMessage(save.error)} />}
       {(isCopy || !isPublished) && (
         <Button
           variant="secondary"

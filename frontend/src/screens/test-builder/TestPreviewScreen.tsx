@@ -2,25 +2,25 @@ import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { getSelectionPreviewQueryOptions } from '@/api/testBuilder';
 import { groupSections } from '@/components/attempt/sectionGroups';
+import { QuestionWithKey } from '@/components/questions/QuestionWithKey';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Tabs } from '@/components/ui/Tabs';
 import { navigateBack } from '@/lib/navigateBack';
 import { QuestionHeading } from '@/screens/player/QuestionHeading';
 import { layout, spacing } from '@/theme';
 
-import { PreviewQuestion } from './PreviewQuestion';
 import { listQuestionIds, toTestDraft, type SectionDraft } from './testDraft';
 import { TestDraftLoader, type BuilderProps } from './TestDraftLoader';
 
@@ -82,29 +82,14 @@ function TestPreview({ builder: { values, savedTest } }: BuilderProps): ReactEle
     </>
   );
   const footer = (
-    <View style={styles.pager}>
-      <IconButton
-        icon={ChevronLeft}
-        label="Previous question"
-        size={ARROW_SIZE}
-        isDisabled={index === 0}
-        onPress={() => setIndex(index - 1)}
-      />
+    <Pager index={index} count={entries.length} onChange={setIndex}>
       <Button
         variant="secondary"
         label={isKeyShown ? 'Hide answer' : 'Show answer'}
         onPress={() => setIsKeyShown(!isKeyShown)}
         style={styles.toggle}
       />
-      <IconButton
-        variant="primary"
-        icon={ChevronRight}
-        label="Next question"
-        size={ARROW_SIZE}
-        isDisabled={index === entries.length - 1}
-        onPress={() => setIndex(index + 1)}
-      />
-    </View>
+    </Pager>
   );
 
   return (
@@ -114,25 +99,46 @@ function TestPreview({ builder: { values, savedTest } }: BuilderProps): ReactEle
           question={{ number: index + 1, type: entry.section.questionType, section: entry.section }}
           questionCount={entries.length}
         />
-        <QueryView
-          query={query}
-          skeleton={
-            <>
-              <Skeleton height={96} />
-              <SkeletonList rowCount={4} rowHeight={52} />
-            </>
-          }
-        >
-          {({ questions, glyphs }) => (
-            <PreviewQuestion
-              question={questions.find(({ id }) => id === entry.id)}
-              glyphs={glyphs}
-              isKeyShown={isKeyShown}
-            />
-          )}
+        <QueryView query={query} skeleton={<SkeletonList rowCount={5} rowHeight={56} />}>
+          {({ questions, glyphs }) => {
+            const question = questions.find(({ id }) => id === entry.id);
+            if (!question)
+              return <Banner tone="error" title="This question was deleted from the bank." />;
+            return <QuestionWithKey question={question} glyphs={glyphs} isKeyShown={isKeyShown} />;
+          }}
         </QueryView>
       </ScrollView>
     </Screen>
+  );
+}
+
+type PagerProps = {
+  index: number;
+  count: number;
+  onChange: (index: number) => void;
+  children: ReactNode;
+};
+
+function Pager({ index, count, onChange, children }: PagerProps): ReactElement {
+  return (
+    <View style={styles.pager}>
+      <IconButton
+        icon={ChevronLeft}
+        label="Previous question"
+        size={ARROW_SIZE}
+        isDisabled={index === 0}
+        onPress={() => onChange(index - 1)}
+      />
+      {children}
+      <IconButton
+        variant="primary"
+        icon={ChevronRight}
+        label="Next question"
+        size={ARROW_SIZE}
+        isDisabled={index === count - 1}
+        onPress={() => onChange(index + 1)}
+      />
+    </View>
   );
 }
 

@@ -8,19 +8,33 @@ import { hasErrorCode } from '@/api/errors';
 import type { Schemas } from '@/api/types';
 import { PublicationSwitch } from '@/components/builder/PublicationSwitch';
 import { Banner } from '@/components/ui/Banner';
+import { useDraft } from '@/store/draftStore';
+
+import { testDraftStore, toTestDraft } from './testDraft';
 
 type Props = { test: Schemas['EditorTest']; onDraftQuestions: () => Promise<void> };
 
 export function TestPublication({ test, onDraftQuestions }: Props): ReactElement {
+  const draft = useDraft(testDraftStore, test.id, toTestDraft(test));
   const publication = useMutation({
     mutationFn: (published: boolean) => setTestPublished(test.id, published),
+    onSuccess: ({ version }) => {
+      // The editor's own publication is not a conflict with their unsaved changes.
+      if (draft.isEdited && draft.values.version === version - 1) draft.updateValues({ version });
+    },
     onError: async (error) => {
       if (hasErrorCode(error, 'testHasDraftQuestions')) await onDraftQuestions();
     },
   });
+  // Draft questions are reported by their own list and warning, which follow later corrections.
+  const error = hasErrorCode(publication.error, 'testHasDraftQuestions') ? null : publication.error;
   return (
     <>
-      <PublicationSwitch noun="test" isPublished={test.published} mutation={publication} />
+      <PublicationSwitch
+        noun="test"
+        isPublished={test.published}
+        mutation={{ ...publication, error }}
+      />
       {test.published && !test.isSeriesPublished && (
         <Banner
           tone="warning"

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { getSpokenText } from '@/components/rich-text/richDocument';
 import { RichText } from '@/components/rich-text/RichText';
-import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Text } from '@/components/ui/Text';
@@ -12,26 +11,30 @@ import { formatNumericKey } from '@/screens/solutions/answerReview';
 import { spacing } from '@/theme';
 
 type Props = {
-  /** Undefined when it has been deleted from the bank. */
-  question: Schemas['PreviewQuestion'] | undefined;
+  question: Omit<Schemas['SampleQuestion'], 'rowNumber'>;
   glyphs: Schemas['GlyphTable'];
   isKeyShown: boolean;
 };
 
-export function PreviewQuestion({ question, glyphs, isKeyShown }: Props): ReactElement {
-  if (!question) return <Banner tone="error" title="This question was deleted from the bank." />;
+/** A question as students read it, followed by its key and explanation when `isKeyShown`. */
+export function QuestionWithKey({ question, glyphs, isKeyShown }: Props): ReactElement {
   const { type, numericRanges, correctOptions } = question;
   return (
     <>
       <RichText document={question.textDocument} glyphs={glyphs} />
       {type === 'numeric' ? (
-        <Card tone={isKeyShown ? 'success' : undefined}>
-          <Text variant="row" color={isKeyShown ? 'text' : 'textMuted'}>
-            {isKeyShown
-              ? `Answer: ${formatNumericKey(numericRanges) || 'not set'}`
-              : 'The student types a number with up to 2 decimal places.'}
-          </Text>
-        </Card>
+        isKeyShown ? (
+          <Card tone="success" style={styles.card}>
+            <Text variant="label" tone="success">
+              Correct answer
+            </Text>
+            <Text variant="section">{formatNumericKey(numericRanges) || 'Not set'}</Text>
+          </Card>
+        ) : (
+          <Card>
+            <Text color="textMuted">The student types a number with up to 2 decimal places.</Text>
+          </Card>
+        )
       ) : (
         <View style={styles.options}>
           {question.optionDocuments.map((document, index) => {
@@ -51,9 +54,11 @@ export function PreviewQuestion({ question, glyphs, isKeyShown }: Props): ReactE
           })}
         </View>
       )}
-      {isKeyShown && question.explanation !== '' && (
-        <Card>
-          <Text variant="header">Explanation</Text>
+      {isKeyShown && question.explanationDocument.blocks.length > 0 && (
+        <Card style={styles.card}>
+          <Text variant="label" color="textMuted">
+            Explanation
+          </Text>
           <RichText document={question.explanationDocument} glyphs={glyphs} size="body" />
         </Card>
       )}
@@ -63,4 +68,5 @@ export function PreviewQuestion({ question, glyphs, isKeyShown }: Props): ReactE
 
 const styles = StyleSheet.create({
   options: { gap: spacing.sm },
+  card: { gap: spacing.xs },
 });
