@@ -6,7 +6,7 @@ import { createAccount, getEditorAccount, signIn } from './accounts';
 import { readData } from './api';
 
 /** Publishes a 3-minute JEE Main test of 4 questions at +4/−1. Option A is always the key. */
-async function createShortTest(): Promise<string> {
+export async function createShortTest(): Promise<string> {
   const { api } = await getEditorAccount();
   const name = `Kinematics ${randomUUID()}`;
   const topic = await readData(

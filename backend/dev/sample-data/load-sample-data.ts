@@ -10,6 +10,7 @@ import { loadAttempts, type SampleAttempt } from './load-attempts.js';
 import { loadCatalog, type SampleTest } from './load-catalog.js';
 import { loadCohort } from './load-cohort.js';
 import { loadErrorReports } from './load-error-reports.js';
+import { loadPeople } from './load-people.js';
 import { loadQuestions, type SampleQuestion } from './load-questions.js';
 import { scheduleCohortAttempts, scheduleTestStudentAttempts } from './schedule-attempts.js';
 
@@ -55,5 +56,6 @@ export async function loadSampleData(
     attempts,
   };
   await loadErrorReports(app, clock, sampleData);
+  await loadPeople(app, clock, sampleData);
   return sampleData;
 }

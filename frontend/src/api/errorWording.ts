@@ -13,6 +13,11 @@ export const WORDING_BY_CODE: Record<string, string> = {
   attemptExpired: 'The time is up, so this test has been submitted.',
   testIncomplete: 'A question in this test has no answer yet. Complete it first.',
 
+  ownCode: 'That is your own code. Enter your friend’s.',
+  friendRequestDeclined: 'This student declined your request. They can add you with your code.',
+  tooManyFriends: 'You can have 200 friends and sent requests. Remove one first.',
+  tooManyStudents: 'A mentor can follow 500 students, and this list is full.',
+  unknownCode: 'That code is no longer valid.',
   notLinked: 'You are not linked to this student, so their reports are private.',
 
   imageTooLarge: 'That image is too large. Choose one under 10 MB.',

@@ -4,6 +4,7 @@ import { type ReactElement, useEffect } from 'react';
 
 import { startProfileRefresh } from '@/api/me';
 import { startReconnectionMonitor } from '@/api/reconnection';
+import { startStudentCacheCleanup } from '@/api/studentCache';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { startAttemptRuntime } from '@/store/attempts/attemptRuntime';
 import { restoreSession, useAuthStore } from '@/store/authStore';
@@ -18,6 +19,7 @@ export function RootLayout(): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const isSessionRestored = useAuthStore((state) => state.isRestored);
   const userId = useAuthStore((state) => state.session?.user.id);
+  const isMentor = useAuthStore((state) => state.session?.user.role === 'mentor');
   // A font that fails to load falls back to the system font.
   const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
 
@@ -30,6 +32,7 @@ export function RootLayout(): ReactElement | null {
   useEffect(() => startReconnectionMonitor(), []);
   useEffect(() => startAttemptRuntime(), []);
   useEffect(() => (userId ? startProfileRefresh() : undefined), [userId]);
+  useEffect(() => (isMentor ? startStudentCacheCleanup() : undefined), [isMentor, userId]);
 
   if (!isReady) return null;
   return (

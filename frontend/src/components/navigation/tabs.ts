@@ -4,6 +4,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Library from 'lucide-react-native/icons/library';
 import UserRound from 'lucide-react-native/icons/user-round';
+import UsersRound from 'lucide-react-native/icons/users-round';
 
 import type { IconComponent } from '@/components/ui/Icon';
 import type { User } from '@/store/authStore';
@@ -19,6 +20,7 @@ interface Tab {
 /** Every tab, in display order. Each role starts on its first one. */
 export const TABS: Tab[] = [
   { name: 'index', title: 'Home', icon: House, roles: ['student'] },
+  { name: 'students', title: 'Students', icon: UsersRound, roles: ['mentor'] },
   { name: 'console', title: 'Console', icon: LayoutDashboard, roles: ['editor'] },
   { name: 'questions', title: 'Questions', icon: Library, roles: ['editor'] },
   { name: 'series', title: 'Series', icon: Layers, roles: ['student'] },

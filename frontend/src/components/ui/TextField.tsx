@@ -1,6 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatNumber } from '@/lib/format';
@@ -18,6 +18,8 @@ export type TextFieldProps = BareInputProps &
     isPassword?: boolean;
     /** Shows a counter. Longer text is kept, so that validation can ask to shorten it. */
     maxCharacterCount?: number;
+    /** A control at the end of the box, such as a small submit button. */
+    trailing?: ReactNode;
   };
 
 export function TextField({
@@ -28,6 +30,7 @@ export function TextField({
   icon,
   isPassword = false,
   maxCharacterCount,
+  trailing,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const theme = useTheme();
@@ -42,7 +45,7 @@ export function TextField({
       <View
         style={[
           getFieldBoxStyle(theme, { hasError: error !== undefined, isFocused }),
-          isPassword && styles.boxWithButton,
+          (isPassword || trailing !== undefined) && styles.boxWithButton,
         ]}
       >
         {icon && <Icon icon={icon} size={20} color="textMuted" />}
@@ -70,6 +73,7 @@ export function TextField({
             onPress={() => setIsRevealed(!isRevealed)}
           />
         )}
+        {trailing}
       </View>
     </FieldFrame>
   );

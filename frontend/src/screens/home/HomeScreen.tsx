@@ -72,7 +72,7 @@ export function HomeScreen(): ReactElement {
               </View>
             )}
             {!lastScore && runningAttempts.length === 0 && <FirstTestPrompt />}
-            <QuickLinks />
+            <QuickLinks lastScore={lastScore} />
             {lastScore && <WeakTopics topics={weakTopics} />}
             <ExamCards exams={exams} />
           </>

@@ -1,9 +1,11 @@
 import { router, type Href } from 'expo-router';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Layers from 'lucide-react-native/icons/layers';
+import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Schemas } from '@/api/types';
 import type { IconComponent } from '@/components/ui/Icon';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { PressableScale } from '@/components/ui/PressableScale';
@@ -12,15 +14,24 @@ import { spacing, type Tone } from '@/theme';
 
 type QuickLink = { label: string; href: Href; icon: IconComponent; tone: Tone };
 
-const QUICK_LINKS: QuickLink[] = [
-  { label: 'Series', href: '/series', icon: Layers, tone: 'accent' },
-  { label: 'Reports', href: '/reports', icon: ChartNoAxesColumn, tone: 'physics' },
-];
+type Props = Pick<Schemas['Home'], 'lastScore'>;
 
-export function QuickLinks(): ReactElement {
+function listQuickLinks({ lastScore }: Props): QuickLink[] {
+  const ranksHref: Href = {
+    pathname: '/leaderboard',
+    params: lastScore ? { testId: lastScore.testId, exam: lastScore.exam } : {},
+  };
+  return [
+    { label: 'Series', href: '/series', icon: Layers, tone: 'accent' },
+    { label: 'Reports', href: '/reports', icon: ChartNoAxesColumn, tone: 'physics' },
+    { label: 'Ranks', href: ranksHref, icon: Trophy, tone: 'warning' },
+  ];
+}
+
+export function QuickLinks(props: Props): ReactElement {
   return (
     <View style={styles.row}>
-      {QUICK_LINKS.map(({ label, href, icon, tone }) => (
+      {listQuickLinks(props).map(({ label, href, icon, tone }) => (
         <PressableScale
           key={label}
           role="link"

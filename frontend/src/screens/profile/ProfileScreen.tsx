@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Motif } from '@/components/illustrations/Motif';
 import { HeroSheetScreen } from '@/components/navigation/HeroSheetScreen';
+import { LinkCodeCard } from '@/components/people/LinkCodeCard';
 import { Avatar } from '@/components/ui/Avatar';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
@@ -10,6 +11,7 @@ import { APP_VERSION } from '@/config/env';
 import { useCurrentUser } from '@/store/authStore';
 import { layout, spacing } from '@/theme';
 
+import { PeopleRows } from './PeopleRows';
 import { PreferenceRows } from './PreferenceRows';
 import { ProfileDetailRows } from './ProfileDetailRows';
 import { SignOutRow } from './SignOutRow';
@@ -33,8 +35,11 @@ function ProfileHero(): ReactElement {
 }
 
 export function ProfileScreen(): ReactElement {
+  const { role } = useCurrentUser();
   return (
     <HeroSheetScreen hero={<ProfileHero />} hasTabBar>
+      <LinkCodeCard />
+      {role === 'student' && <PeopleRows />}
       <ProfileDetailRows />
       <PreferenceRows />
       <RowGroup title="Account">

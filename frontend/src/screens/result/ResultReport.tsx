@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import type { Schemas } from '@/api/types';
 import { Banner } from '@/components/ui/Banner';
+import { LeaderboardRow } from '@/screens/leaderboard/LeaderboardRow';
 import { RegradeNotices } from '@/screens/regrade/RegradeNotices';
 
 import { DifficultQuestions } from './DifficultQuestions';
@@ -34,6 +35,7 @@ export function ResultReport({ attempt, result }: Props): ReactElement {
       )}
       {submissionNotice && <Banner tone="neutral" icon={Timer} {...submissionNotice} />}
       <ScoreBreakdown result={result} />
+      {attempt.seriesId && <LeaderboardRow testId={attempt.testId} exam={attempt.exam} />}
       <DifficultQuestions attemptId={attempt.id} questions={result.difficultQuestions} />
     </>
   );

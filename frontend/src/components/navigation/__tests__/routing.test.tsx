@@ -51,7 +51,7 @@ describe('routing', () => {
 
   it.each([
     ['/', buildUser()],
-    ['/profile', buildUser({ role: 'mentor' })],
+    ['/students', buildUser({ role: 'mentor' })],
     ['/onboarding', buildNewUser()],
     ['/sign-in', null],
   ])("leads from an unknown link to the user's start at %s", async (expectedPathname, user) => {

@@ -1,0 +1,1 @@
+export { StudentActivityScreen as default } from '@/screens/mentors/StudentActivityScreen';

@@ -1,0 +1,1 @@
+export { StudentReportsScreen as default } from '@/screens/mentors/StudentReportsScreen';

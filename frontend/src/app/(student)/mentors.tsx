@@ -1,0 +1,1 @@
+export { MentorsScreen as default } from '@/screens/mentors/MentorsScreen';
