@@ -43,7 +43,7 @@ export class GoogleAuthService {
       if (existingUser) {
         await this.revokeUnverifiedAccess(transaction, existingUser.id);
       }
-      const displayName = displayNameSchema.catch(DEFAULT_DISPLAY_NAME).parse(account.name);
+      const displayName = displayNameSchema.catch(DEFAULT_DISPLAY_NAME).parse(account.givenName);
       const user =
         existingUser ??
         (await this.usersService.createUser(transaction, account.email, displayName));

@@ -31,7 +31,8 @@ function signToken(claims: JWTPayload = {}, privateKey = googleKeys.privateKey) 
     sub: randomUUID(),
     email: `${randomUUID()}@gmail.com`,
     email_verified: true,
-    name: 'Google User',
+    name: 'Asha Rao',
+    given_name: 'Asha',
     ...claims,
   })
     .setProtectedHeader({ alg: 'RS256', kid: 'key-1' })
@@ -52,7 +53,7 @@ describe('POST /auth/google', () => {
   it('creates an account that has yet to be onboarded', async () => {
     const { body } = await logIn();
 
-    expect(body.user).toMatchObject({ displayName: 'Google User', role: null });
+    expect(body.user).toMatchObject({ displayName: 'Asha', role: null });
   });
 
   it('finds the account by subject after the email changed', async () => {

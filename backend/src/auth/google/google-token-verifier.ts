@@ -4,7 +4,8 @@ export interface GoogleAccount {
   email: string;
   /** True when Google hosts the mailbox, so that the account's owner certainly owns the email. */
   isEmailTrusted: boolean;
-  name: string | undefined;
+  /** The display name is public and most students are minors, so the family name is not read. */
+  givenName: string | undefined;
 }
 
 export abstract class GoogleTokenVerifier {

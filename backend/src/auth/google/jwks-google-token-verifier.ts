@@ -13,7 +13,7 @@ const claimsSchema = z.object({
   email: emailSchema,
   email_verified: z.literal(true),
   hd: z.string().optional(),
-  name: z.string().optional(),
+  given_name: z.string().optional(),
 });
 
 /** Verifies ID tokens against the key set at `jwksUrl`. With no `clientIds` it answers 503. */
@@ -72,6 +72,6 @@ function toGoogleAccount(claims: z.infer<typeof claimsSchema>): GoogleAccount {
     subject: claims.sub,
     email: claims.email,
     isEmailTrusted: claims.email.endsWith('@gmail.com') || claims.hd !== undefined,
-    name: claims.name,
+    givenName: claims.given_name,
   };
 }
