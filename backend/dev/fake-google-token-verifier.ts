@@ -9,6 +9,8 @@ const FAKE_TOKEN_PATTERN = /^fake-google:([\w.-]+@example\.com)$/;
 export class FakeGoogleTokenVerifier extends GoogleTokenVerifier {
   async verifyIdToken(idToken: string): Promise<GoogleAccount | undefined> {
     const email = FAKE_TOKEN_PATTERN.exec(idToken)?.[1];
-    return email ? { subject: email, email, isEmailTrusted: true, givenName: 'New User' } : undefined;
+    return email
+      ? { subject: email, email, isEmailTrusted: true, givenName: 'New User' }
+      : undefined;
   }
 }

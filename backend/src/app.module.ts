@@ -1,5 +1,6 @@
 import { type DynamicModule, Module } from '@nestjs/common';
 
+import { AccountDeletionModule } from './account-deletion/account-deletion.module.js';
 import { type Adapters, AdaptersModule } from './adapters.js';
 import { AttemptsModule } from './attempts/attempts.module.js';
 import { AuthModule } from './auth/auth.module.js';
@@ -27,6 +28,7 @@ import { UsersModule } from './users/users.module.js';
 
 @Module({
   imports: [
+    AccountDeletionModule,
     AttemptsModule,
     AuthModule,
     CatalogModule,

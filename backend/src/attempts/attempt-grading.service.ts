@@ -13,7 +13,7 @@ export interface RegradedResult {
   newResult: NewResult;
 }
 
-/** Changes the results of several attempts at once. Call at most one method per transaction. */
+/** Changes the results of several attempts at once. A transaction makes at most one change. */
 @Injectable()
 export class AttemptGradingService {
   constructor(
@@ -53,6 +53,11 @@ export class AttemptGradingService {
       const oldResult = oldResults.find(({ attemptId }) => attemptId === newResult.attemptId);
       return oldResult ? [{ oldResult, newResult }] : [];
     });
+  }
+
+  /** Waits for the user's saves and submits in flight, and blocks later ones. Changes nothing. */
+  async lockUserAttempts(transaction: Transaction, userId: string): Promise<void> {
+    await this.repository.lockByUser(transaction, userId);
   }
 
   /** Takes a user out of every statistic. `transaction` must go on to delete the user. */

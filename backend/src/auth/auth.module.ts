@@ -27,5 +27,6 @@ import { SessionsService } from './sessions.service.js';
     SessionsRepository,
     { provide: APP_GUARD, useClass: AuthGuard },
   ],
+  exports: [PasswordResetService],
 })
 export class AuthModule {}

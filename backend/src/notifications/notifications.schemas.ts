@@ -25,6 +25,7 @@ const notificationSchema = z
   .object({
     id: idSchema,
     event: eventSchema,
+    actorId: idSchema.nullable(),
     actorName: z.string().nullable(),
     isRead: z.boolean(),
     createdAt: dateTimeSchema,

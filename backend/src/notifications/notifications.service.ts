@@ -61,9 +61,10 @@ export class NotificationsService {
   async listNotifications(userId: string, query: PageQuery): Promise<Page<Notification>> {
     const after = decodeCursor(query.cursor, sortKeySchema);
     const rows = await this.repository.listNotifications(userId, query.limit + 1, after);
-    const items = rows.map(({ id, event, actorName, isRead, createdAt }) => ({
+    const items = rows.map(({ id, event, actorId, actorName, isRead, createdAt }) => ({
       id,
       event,
+      actorId,
       actorName,
       isRead,
       createdAt: createdAt.toISOString(),

@@ -20,7 +20,7 @@ describe('the inbox', () => {
 
     const { body } = await student.get('/notifications');
 
-    expect(body.items).toMatchObject([{ actorName: 'Renamed', isRead: false }]);
+    expect(body.items).toMatchObject([{ actorId: friend.id, actorName: 'Renamed', isRead: false }]);
   });
 
   it('pages from the newest to the oldest', async () => {

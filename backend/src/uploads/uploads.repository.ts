@@ -56,6 +56,17 @@ export class UploadsRepository {
       .where(and(inArray(uploads.id, ids), eq(uploads.ownerId, ownerId)));
   }
 
+  async deleteAllOwnedImages(executor: Executor, ownerId: string): Promise<void> {
+    await executor.delete(uploads).where(eq(uploads.ownerId, ownerId));
+  }
+
+  async clearOwner(executor: Executor, ownerId: string): Promise<void> {
+    await executor
+      .update(uploads)
+      .set({ ownerId: null, deduplicationKey: null })
+      .where(eq(uploads.ownerId, ownerId));
+  }
+
   private async findImage(condition: SQL | undefined): Promise<ImageRow | undefined> {
     const [row] = await this.database.select(IMAGE_COLUMNS).from(uploads).where(condition);
     return row;

@@ -61,6 +61,15 @@ export class UploadsService {
     return this.repository.deleteOwnedImages(ids, ownerId, executor);
   }
 
+  deleteAllOwnedImages(executor: Executor, ownerId: string): Promise<void> {
+    return this.repository.deleteAllOwnedImages(executor, ownerId);
+  }
+
+  /** Keeps the images, without `ownerId` and the deduplication keys that contain it. */
+  anonymizeOwnedImages(executor: Executor, ownerId: string): Promise<void> {
+    return this.repository.clearOwner(executor, ownerId);
+  }
+
   private async insertImage(
     bytes: Buffer,
     ownerId: string | null,

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq } from 'drizzle-orm';
 
-import { Database, type Executor } from '../common/database/database.js';
+import { Database, type Executor, type Transaction } from '../common/database/database.js';
 import type { Role } from '../common/enums.js';
 import { type NewUserRow, type UserRow, users } from './users.tables.js';
 
@@ -35,6 +35,16 @@ export class UsersRepository {
       .from(users)
       .where(and(eq(users.linkCode, linkCode), eq(users.role, role)));
     return row;
+  }
+
+  /** The lock conflicts with the foreign key check of every new row that refers to the user. */
+  async lockUser(transaction: Transaction, id: string): Promise<UserRow | undefined> {
+    const [row] = await transaction.select().from(users).where(eq(users.id, id)).for('update');
+    return row;
+  }
+
+  async deleteUser(transaction: Transaction, id: string): Promise<void> {
+    await transaction.delete(users).where(eq(users.id, id));
   }
 
   async updateUser(id: string, changes: Partial<NewUserRow>): Promise<UserRow | undefined> {

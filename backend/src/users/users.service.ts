@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 
 import { Clock } from '../common/clock.js';
 import { isConstraintViolation } from '../common/database/constraint-violation.js';
-import type { Executor } from '../common/database/database.js';
+import type { Executor, Transaction } from '../common/database/database.js';
 import { ApiError, NotFoundError } from '../common/errors/api-error.js';
 import type { AuthUser } from '../common/http/access.js';
 import { generateLinkCode } from './link-code.js';
@@ -69,6 +69,17 @@ export class UsersService {
   /** Called by the admin command only; no route reaches it. */
   async grantEditorRole(id: string): Promise<User> {
     return this.updateUser(id, { role: 'editor' });
+  }
+
+  /** Blocks new rows that refer to the user until `transaction` ends. */
+  async lockUser(transaction: Transaction, id: string): Promise<User | undefined> {
+    const row = await this.repository.lockUser(transaction, id);
+    return row && toUser(row);
+  }
+
+  /** Called by account deletion only, which first removes what no foreign key reaches. */
+  deleteUser(transaction: Transaction, id: string): Promise<void> {
+    return this.repository.deleteUser(transaction, id);
   }
 
   private async updateUser(id: string, changes: Partial<NewUserRow>): Promise<User> {

@@ -3,7 +3,7 @@ import { hash } from '@node-rs/argon2';
 import { z } from 'zod';
 
 import { Clock } from '../../common/clock.js';
-import { Database } from '../../common/database/database.js';
+import { Database, type Executor } from '../../common/database/database.js';
 import { addMs, HOUR_MS } from '../../common/durations.js';
 import { ApiError } from '../../common/errors/api-error.js';
 import { JobQueue, type JobType } from '../../common/jobs/job-queue.js';
@@ -11,7 +11,11 @@ import { Mailer } from '../../common/mail/mailer.js';
 import { RateLimiter } from '../../common/rate-limits/rate-limiter.js';
 import { generateToken, hashToken } from '../../common/tokens.js';
 import { UsersService } from '../../users/users.service.js';
-import { RESET_MAILS_PER_ADDRESS, RESET_MAILS_PER_EMAIL } from '../auth.rate-limits.js';
+import {
+  FAILED_LOGINS_PER_EMAIL,
+  RESET_MAILS_PER_ADDRESS,
+  RESET_MAILS_PER_EMAIL,
+} from '../auth.rate-limits.js';
 import { CredentialsRepository } from '../credentials.repository.js';
 import { SessionsService } from '../sessions.service.js';
 import { PasswordResetRepository } from './password-reset.repository.js';
@@ -47,16 +51,21 @@ export class PasswordResetService implements OnModuleInit {
   async requestReset(email: string, ipAddress: string): Promise<void> {
     await this.rateLimiter.consume(RESET_MAILS_PER_ADDRESS, ipAddress);
     await this.rateLimiter.consume(RESET_MAILS_PER_EMAIL, email);
-    await this.jobQueue.enqueue(this.database, SEND_RESET_MAIL_JOB, { email });
+    await this.jobQueue.enqueue(this.database, SEND_RESET_MAIL_JOB, { email }, getJobKey(email));
+  }
+
+  /** Removes the job that holds `email`, whether it is waiting or has failed. */
+  cancelResetMail(executor: Executor, email: string): Promise<void> {
+    return this.jobQueue.remove(executor, getJobKey(email));
   }
 
   isTokenValid(token: string): Promise<boolean> {
     return this.repository.hasValidToken(hashToken(token), this.clock.now());
   }
 
-  /** Sets the password and ends all of the user's login sessions. */
+  /** Sets the password, ends all of the user's login sessions and lifts a sign-in lockout. */
   async resetPassword({ token, password }: PasswordReset): Promise<void> {
-    await this.database.transaction(async (transaction) => {
+    const resetUserId = await this.database.transaction(async (transaction) => {
       const now = this.clock.now();
       const userId = await this.repository.consumeToken(transaction, hashToken(token), now);
       if (!userId) {
@@ -69,7 +78,10 @@ export class PasswordResetService implements OnModuleInit {
         isEmailVerified: true,
       });
       await this.sessionsService.endUserSessions(transaction, userId);
+      return userId;
     });
+    const { email } = await this.usersService.getUser(resetUserId);
+    await this.rateLimiter.reset(FAILED_LOGINS_PER_EMAIL, email);
   }
 
   private async sendResetMail(email: string): Promise<void> {
@@ -86,4 +98,8 @@ export class PasswordResetService implements OnModuleInit {
     const link = `${this.mailer.publicUrl}/reset-password?token=${token}`;
     await this.mailer.sendMail(buildResetMail(email, link));
   }
+}
+
+function getJobKey(email: string): string {
+  return `${SEND_RESET_MAIL_JOB.name}:${email}`;
 }

@@ -4,6 +4,7 @@ import { useSmtpInbox } from '../../../test/smtp-inbox.js';
 import { useTestApp } from '../../../test/test-app.js';
 import { HOUR_MS } from '../../common/durations.js';
 import { SmtpMailer } from '../../common/mail/smtp-mailer.js';
+import { FAILED_LOGINS_PER_EMAIL } from '../auth.rate-limits.js';
 import { passwordResetTokens } from '../auth.tables.js';
 
 const inbox = useSmtpInbox();
@@ -69,6 +70,18 @@ describe('POST /auth/reset', () => {
     await app.anonymous.post('/auth/reset', { token, password }).expect(204);
 
     await app.anonymous.post('/auth/login', { email: user.email, password }).expect(200);
+  });
+
+  it('lifts the lockout that failed sign-ins caused', async () => {
+    const { user, token } = await createUserWithToken();
+    const credentials = { email: user.email, password };
+    for (let index = 0; index < FAILED_LOGINS_PER_EMAIL.maxCount; index++) {
+      await app.anonymous.post('/auth/login', credentials).expect(401);
+    }
+
+    await app.anonymous.post('/auth/reset', { token, password }).expect(204);
+
+    await app.anonymous.post('/auth/login', credentials).expect(200);
   });
 
   it('ends all login sessions', async () => {

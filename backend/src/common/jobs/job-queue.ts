@@ -56,6 +56,11 @@ export class JobQueue implements BeforeApplicationShutdown {
       )`);
   }
 
+  /** Removes the job with `key`. One that is running finishes, and is not retried. */
+  async remove(executor: Executor, key: string): Promise<void> {
+    await executor.execute(sql`select graphile_worker.remove_job(${key})`);
+  }
+
   async start(): Promise<void> {
     this.runner = await run({ ...this.getRunnerOptions(), concurrency: CONCURRENT_JOB_COUNT });
   }

@@ -71,6 +71,11 @@ export class RateLimiter implements OnModuleInit {
       .set({ requestCount: sql`greatest(${counters.requestCount} - 1, 0)` })
       .where(eq(counters.keyHash, getKeyHash(limit, subject)));
   }
+
+  /** Sets the count of `subject` to zero. */
+  async reset(limit: RateLimit, subject: string): Promise<void> {
+    await this.database.delete(counters).where(eq(counters.keyHash, getKeyHash(limit, subject)));
+  }
 }
 
 function getKeyHash(limit: RateLimit, subject: string): string {
