@@ -11,7 +11,8 @@ CREATE TYPE "public"."role" AS ENUM('student', 'mentor', 'editor');--> statement
 CREATE TYPE "public"."subject" AS ENUM('Physics', 'Chemistry', 'Mathematics', 'Biology');--> statement-breakpoint
 CREATE TYPE "public"."friendship_status" AS ENUM('pending', 'accepted', 'declined');--> statement-breakpoint
 CREATE TYPE "public"."outcome" AS ENUM('correct', 'partial', 'wrong', 'skipped', 'bonus', 'overLimit');--> statement-breakpoint
-CREATE TYPE "public"."purchase_status" AS ENUM('pending', 'paid', 'failed');--> statement-breakpoint
+CREATE TYPE "public"."purchase_status" AS ENUM('pending', 'paid', 'failed', 'refunded');--> statement-breakpoint
+CREATE TYPE "public"."store" AS ENUM('googlePlay', 'appStore');--> statement-breakpoint
 CREATE TYPE "public"."import_status" AS ENUM('reading', 'ready', 'running', 'completed', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."question_report_reason" AS ENUM('wrongKey', 'unclearQuestion', 'wrongExplanation', 'displayProblem', 'other');--> statement-breakpoint
 CREATE TYPE "public"."question_report_status" AS ENUM('open', 'fixed', 'dismissed');--> statement-breakpoint
@@ -202,11 +203,25 @@ CREATE TABLE "purchases" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid,
 	"series_id" uuid NOT NULL,
-	"order_id" text NOT NULL,
+	"store" "store" NOT NULL,
+	"store_key" text NOT NULL,
+	"product_id" text NOT NULL,
+	"order_id" text,
 	"amount_inr" integer NOT NULL,
 	"status" "purchase_status" NOT NULL,
+	"is_verified" boolean NOT NULL,
+	"next_check_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "purchases_order_id_unique" UNIQUE("order_id")
+	CONSTRAINT "purchases_store_key_unique" UNIQUE("store","store_key"),
+	CONSTRAINT "purchases_paid_is_verified" CHECK ("purchases"."status" <> 'paid' or "purchases"."is_verified")
+);
+--> statement-breakpoint
+CREATE TABLE "refunds" (
+	"store" "store" NOT NULL,
+	"store_key" text NOT NULL,
+	"is_refunded" boolean NOT NULL,
+	"changed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "refunds_store_store_key_pk" PRIMARY KEY("store","store_key")
 );
 --> statement-breakpoint
 CREATE TABLE "question_import_duplicates" (
@@ -581,6 +596,7 @@ CREATE INDEX "notifications_inbox_index" ON "notifications" USING btree ("user_i
 CREATE INDEX "notifications_actor_id_index" ON "notifications" USING btree ("actor_id");--> statement-breakpoint
 CREATE INDEX "purchases_user_index" ON "purchases" USING btree ("user_id","series_id");--> statement-breakpoint
 CREATE INDEX "purchases_series_index" ON "purchases" USING btree ("series_id");--> statement-breakpoint
+CREATE INDEX "purchases_next_check_index" ON "purchases" USING btree ("next_check_at") WHERE "purchases"."next_check_at" is not null;--> statement-breakpoint
 CREATE INDEX "question_import_duplicates_question_index" ON "question_import_duplicates" USING btree ("question_id");--> statement-breakpoint
 CREATE INDEX "question_imports_created_index" ON "question_imports" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "question_imports_lease_index" ON "question_imports" USING btree ("lease_expires_at") WHERE "question_imports"."status" = 'running';--> statement-breakpoint

@@ -152,7 +152,10 @@ export async function createPaidPurchase(
   await app.database.insert(purchases).values({
     userId,
     seriesId,
-    orderId: randomUUID(),
+    store: 'googlePlay',
+    storeKey: randomUUID(),
+    productId: 'paid_series',
+    isVerified: true,
     amountInr: 199,
     status: 'paid',
     createdAt: app.clock.now(),
