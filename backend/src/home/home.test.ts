@@ -10,7 +10,7 @@ import {
 } from '../../test/attempt-factories.js';
 import { createSeries } from '../../test/content-factories.js';
 import { useTestApp } from '../../test/test-app.js';
-import { HOUR_MS } from '../common/durations.js';
+import { DAY_MS, HOUR_MS } from '../common/durations.js';
 
 const app = useTestApp();
 
@@ -35,6 +35,8 @@ describe('GET /home', () => {
     expect((await student.get('/home')).body).toMatchObject({
       runningAttempts: [],
       lastScore: null,
+      weakTopics: [],
+      streakDayCount: 0,
       exams: [],
     });
   });
@@ -70,6 +72,30 @@ describe('GET /home', () => {
       scoreShareChange: 0.5,
       recentScoreShares: [0.5, 1],
     });
+  });
+
+  it('lists the 3 weak topics with the lowest mastery', async () => {
+    const student = await app.createUser('student');
+    for (const rightCount of [2, 4, 0, 3]) {
+      const values = Array.from({ length: 10 }, (_, index) => (index < rightCount ? RIGHT : WRONG));
+      await sitTest(student, await createSimpleTest(app, 10), values);
+    }
+
+    expect((await student.get('/home')).body.weakTopics).toMatchObject([
+      { mastery: 0 },
+      { mastery: 0.2 },
+      { mastery: 0.3 },
+    ]);
+  });
+
+  it('counts the consecutive days with a submitted attempt', async () => {
+    const student = await app.createUser('student');
+    const test = await createSimpleTest(app, 1);
+    await sitTest(student, test, [RIGHT]);
+    app.clock.advance(DAY_MS);
+    await sitTest(student, test, [WRONG]);
+
+    expect((await student.get('/home')).body.streakDayCount).toBe(2);
   });
 
   it('counts each test once under its exam', async () => {
