@@ -1,8 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { and, arrayOverlaps, count, desc, eq, inArray, or, sql } from 'drizzle-orm';
+import { and, arrayOverlaps, count, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
 import { tests } from '../../catalog/catalog.tables.js';
-import { isAnyOf } from '../../common/database/any-of.js';
 import { Database } from '../../common/database/database.js';
 import { ASSESSED_OUTCOMES, CORRECT_OUTCOMES } from '../../grading/score-summary.js';
 import { topics } from '../../questions/questions.tables.js';
@@ -18,7 +17,7 @@ interface MistakesRow {
 }
 
 const { topicId, difficulty, outcome } = gradedResponses;
-const isResponseOfResult = eq(gradedResponses.attemptId, attemptResults.attemptId);
+const isAnswered = inArray(outcome, ASSESSED_OUTCOMES);
 
 @Injectable()
 export class TopicReportsRepository {
@@ -38,23 +37,30 @@ export class TopicReportsRepository {
         answeredCount: count(),
         correctCount: sql<number>`(count(*) filter (where ${isCorrect}))::int`,
       })
-      .from(attemptResults)
-      .innerJoin(gradedResponses, isResponseOfResult)
-      .where(and(matchesReportScope(scope), inArray(outcome, ASSESSED_OUTCOMES)))
+      .from(gradedResponses)
+      .where(and(this.isResponseInScope(scope), isAnswered))
       .groupBy(topicId, difficulty);
   }
 
-  /** Lists the topics of every exam that the scope has an attempt in, and `answeredTopicIds`. */
-  listSyllabusTopics(scope: ReportScope, answeredTopicIds: string[]): Promise<SyllabusTopic[]> {
+  async listAnsweredTopicIds(scope: ReportScope): Promise<string[]> {
+    const rows = await this.database
+      .selectDistinct({ topicId })
+      .from(gradedResponses)
+      .where(and(this.isResponseInScope(scope), isAnswered));
+    return rows.map((row) => row.topicId);
+  }
+
+  /** Lists every topic. The syllabus is that of the exams in which the scope has an attempt. */
+  listTopics(scope: ReportScope): Promise<(SyllabusTopic & { isInSyllabus: boolean })[]> {
     const { id, subject, chapter, name } = topics;
     const exams = this.database
       .selectDistinct({ exam: attemptResults.exam })
       .from(attemptResults)
       .where(matchesReportScope(scope));
+    const isInSyllabus = arrayOverlaps(topics.exams, sql`array${exams}`).mapWith(Boolean);
     return this.database
-      .select({ id, subject, chapter, name })
+      .select({ id, subject, chapter, name, isInSyllabus })
       .from(topics)
-      .where(or(arrayOverlaps(topics.exams, sql`array${exams}`), isAnyOf(id, answeredTopicIds)))
       .orderBy(subject, chapter, name);
   }
 
@@ -67,12 +73,21 @@ export class TopicReportsRepository {
         submittedAt,
         questionIds: sql<string[]>`array_agg(${gradedResponses.questionId})`,
       })
-      .from(attemptResults)
+      .from(gradedResponses)
+      .innerJoin(attemptResults, eq(attemptId, gradedResponses.attemptId))
       .innerJoin(tests, eq(tests.id, attemptResults.testId))
-      .innerJoin(gradedResponses, isResponseOfResult)
-      .where(and(matchesReportScope({ userId }), eq(topicId, mistakeTopicId), eq(outcome, 'wrong')))
+      .where(and(this.isResponseInScope({ userId }), eq(topicId, mistakeTopicId), eq(outcome, 'wrong')))
       .groupBy(attemptId, tests.id)
       .orderBy(desc(submittedAt), desc(attemptId))
       .limit(limit);
+  }
+
+  /** With a join in place of the array, the planner can choose to scan every user's responses. */
+  private isResponseInScope(scope: ReportScope): SQL {
+    const attemptIds = this.database
+      .select({ id: attemptResults.attemptId })
+      .from(attemptResults)
+      .where(matchesReportScope(scope));
+    return sql`${gradedResponses.attemptId} = any(array${attemptIds})`;
   }
 }

@@ -24,12 +24,13 @@ export class TopicReportsService {
   ) {}
 
   async getTopicReport(scope: ReportScope): Promise<TopicReport> {
-    const [answerCounts, weakTopics] = await Promise.all([
+    const [answerCounts, allTopics, weakTopics] = await Promise.all([
       this.repository.countAnswers(scope),
+      this.repository.listTopics(scope),
       this.masteryRepository.listWeakTopics(scope.userId),
     ]);
     const countsByTopicId = groupBy(answerCounts, ({ topicId }) => topicId);
-    const syllabus = await this.repository.listSyllabusTopics(scope, [...countsByTopicId.keys()]);
+    const syllabus = allTopics.filter(({ id, isInSyllabus }) => isInSyllabus || countsByTopicId.has(id));
     const syllabusIds = new Set(syllabus.map(({ id }) => id));
     const weakIds = new Set(weakTopics.map(({ id }) => id));
     const topics = syllabus.map((topic) => ({
@@ -50,12 +51,12 @@ export class TopicReportsService {
 
   /** The scope selects the topics. Their mastery and time cover every attempt of the user. */
   async getKnowledgeReport(scope: ReportScope): Promise<KnowledgeReport> {
-    const [attemptCount, answerCounts, topics] = await Promise.all([
+    const [attemptCount, answeredTopicIds, topics] = await Promise.all([
       this.repository.countAttempts(scope),
-      this.repository.countAnswers(scope),
+      this.repository.listAnsweredTopicIds(scope),
       this.masteryRepository.listAnsweredTopics(scope.userId),
     ]);
-    const answeredIds = new Set(answerCounts.map(({ topicId }) => topicId));
+    const answeredIds = new Set(answeredTopicIds);
     return { attemptCount, ...buildKnowledgeGraph(topics.filter(({ id }) => answeredIds.has(id))) };
   }
 
