@@ -5,8 +5,8 @@ import { expect, type Page } from '@playwright/test';
 import { createAccount, getEditorAccount, signIn } from './accounts';
 import { readData } from './api';
 
-/** Publishes a 3-minute JEE Main test of 4 questions at +4/−1. Option A is always the key. */
-export async function createShortTest(): Promise<string> {
+/** Publishes a 3-minute JEE Main test in one new topic at +4/−1. Option A is always the key. */
+export async function createShortTest(questionCount: number = 4): Promise<string> {
   const { api } = await getEditorAccount();
   const name = `Kinematics ${randomUUID()}`;
   const topic = await readData(
@@ -15,7 +15,7 @@ export async function createShortTest(): Promise<string> {
     }),
   );
   const questionIds: string[] = [];
-  for (const timeSec of [3, 4, 5, 6]) {
+  for (let timeSec = 3; questionIds.length < questionCount; timeSec += 1) {
     const question = await readData(
       api.POST('/editor/questions', {
         body: {
@@ -52,8 +52,8 @@ export function chooseOption(page: Page, letter: string): Promise<void> {
 }
 
 /** Signs in as a new student and starts a new short test from its instructions. */
-export async function startShortTest(page: Page): Promise<void> {
-  const testId = await createShortTest();
+export async function startShortTest(page: Page, questionCount?: number): Promise<void> {
+  const testId = await createShortTest(questionCount);
   await signIn(page, await createAccount());
   await page.goto(`/tests/${testId}`);
   await page.getByRole('checkbox', { name: 'I have read the instructions' }).click();

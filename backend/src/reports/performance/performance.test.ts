@@ -1,7 +1,18 @@
 import { describe, expect, it } from 'vitest';
 
-import { createSimpleTest, RIGHT, sitTest, startAttempt, WRONG } from '../../../test/attempt-factories.js';
-import { createQuestion, createSeries, createTest, createTopic } from '../../../test/content-factories.js';
+import {
+  createSimpleTest,
+  RIGHT,
+  sitTest,
+  startAttempt,
+  WRONG,
+} from '../../../test/attempt-factories.js';
+import {
+  createQuestion,
+  createSeries,
+  createTest,
+  createTopic,
+} from '../../../test/content-factories.js';
 import { type TestUser, useTestApp } from '../../../test/test-app.js';
 import { DAY_MS, HOUR_MS } from '../../common/durations.js';
 import type { ScoreTrend } from './performance.schemas.js';
@@ -16,7 +27,11 @@ async function getTrends(student: TestUser, query: string = ''): Promise<ScoreTr
 async function createStudentWithThreeScores(): Promise<TestUser> {
   const student = await app.createUser('student');
   const test = await createSimpleTest(app, 2);
-  for (const values of [[WRONG, WRONG], [RIGHT, RIGHT], [RIGHT, WRONG]]) {
+  for (const values of [
+    [WRONG, WRONG],
+    [RIGHT, RIGHT],
+    [RIGHT, WRONG],
+  ]) {
     app.clock.advance(HOUR_MS);
     await sitTest(student, test, values);
   }

@@ -26,9 +26,12 @@ describe('buildKnowledgeGraph', () => {
     { timeMin: 10.1, mastery: 0.5, expected: 'effortPaidOff' },
     { timeMin: 10, mastery: 0.49, expected: 'needsTime' },
     { timeMin: 10.1, mastery: 0.49, expected: 'changeApproach' },
-  ])('puts mastery $mastery after $timeMin minutes in $expected', ({ timeMin, mastery, expected }) => {
-    const { topics } = buildKnowledgeGraph([buildTopic(timeMin, mastery)]);
+  ])(
+    'puts mastery $mastery after $timeMin minutes in $expected',
+    ({ timeMin, mastery, expected }) => {
+      const { topics } = buildKnowledgeGraph([buildTopic(timeMin, mastery)]);
 
-    expect(topics[0]?.quadrant).toBe(expected);
-  });
+      expect(topics[0]?.quadrant).toBe(expected);
+    },
+  );
 });

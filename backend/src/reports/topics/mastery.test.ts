@@ -34,7 +34,11 @@ describe('a weak topic', () => {
     'is listed $expectedCount times after $rightCount right and $wrongCount wrong answers',
     async ({ rightCount, wrongCount, expectedCount }) => {
       const student = await app.createUser('student');
-      await sitTest(student, await createSimpleTest(app, 10), repeatAnswers(rightCount, wrongCount));
+      await sitTest(
+        student,
+        await createSimpleTest(app, 10),
+        repeatAnswers(rightCount, wrongCount),
+      );
 
       expect((await student.get('/reports/topics')).body.weakTopics).toHaveLength(expectedCount);
     },

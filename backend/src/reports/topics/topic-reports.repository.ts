@@ -76,7 +76,9 @@ export class TopicReportsRepository {
       .from(gradedResponses)
       .innerJoin(attemptResults, eq(attemptId, gradedResponses.attemptId))
       .innerJoin(tests, eq(tests.id, attemptResults.testId))
-      .where(and(this.isResponseInScope({ userId }), eq(topicId, mistakeTopicId), eq(outcome, 'wrong')))
+      .where(
+        and(this.isResponseInScope({ userId }), eq(topicId, mistakeTopicId), eq(outcome, 'wrong')),
+      )
       .groupBy(attemptId, tests.id)
       .orderBy(desc(submittedAt), desc(attemptId))
       .limit(limit);

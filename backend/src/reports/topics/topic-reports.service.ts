@@ -30,7 +30,9 @@ export class TopicReportsService {
       this.masteryRepository.listWeakTopics(scope.userId),
     ]);
     const countsByTopicId = groupBy(answerCounts, ({ topicId }) => topicId);
-    const syllabus = allTopics.filter(({ id, isInSyllabus }) => isInSyllabus || countsByTopicId.has(id));
+    const syllabus = allTopics.filter(
+      ({ id, isInSyllabus }) => isInSyllabus || countsByTopicId.has(id),
+    );
     const syllabusIds = new Set(syllabus.map(({ id }) => id));
     const weakIds = new Set(weakTopics.map(({ id }) => id));
     const topics = syllabus.map((topic) => ({

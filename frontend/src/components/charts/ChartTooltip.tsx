@@ -23,7 +23,7 @@ export function ChartTooltip({ title, value, xRatio }: Props): ReactElement {
         <Text {...textProps} numberOfLines={1} style={styles.title}>
           {title}
         </Text>
-        <Text {...textProps} isTabular>
+        <Text {...textProps} isTabular style={styles.value}>
           · {value}
         </Text>
       </View>
@@ -43,4 +43,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
   },
   title: { flexShrink: 1 },
+  value: { flexShrink: 0 },
 });

@@ -7,7 +7,7 @@ export const QUADRANT_CHART_HEIGHT = 312;
 const MARGINS = { left: 40, bottom: 44 };
 /** Keeps the markers inside the plot, and clear of the labels in its corners. */
 const INSETS = { x: 12, y: 38 };
-const MARKER_AREAS = { min: 40, max: 240 };
+const MARKER_AREAS = { min: 30, max: 150 };
 /** Markers shrink beyond this count, so that they cover the same total area. */
 const FULL_SIZE_POINT_COUNT = 40;
 
@@ -38,8 +38,7 @@ export function layOutQuadrants(
   const bottom = QUADRANT_CHART_HEIGHT - MARGINS.bottom;
   const plot = { left: MARGINS.left, right: width, top: 0, bottom };
   const center = { x: (plot.left + plot.right) / 2, y: bottom / 2 };
-  const maxValue = Math.ceil(Math.max(2 * thresholds.value, ...points.map(({ value }) => value)));
-  const values = [0, thresholds.value, maxValue];
+  const values = getValueDomain(points, thresholds.value);
   const shares = [0, thresholds.share, 1];
   const toX = scaleLinear(values, [plot.left + INSETS.x, center.x, plot.right - INSETS.x]);
   const toY = scaleLinear(shares, [bottom - INSETS.y, center.y, INSETS.y]);
@@ -59,4 +58,10 @@ export function layOutQuadrants(
     valueTicks: values.map((value) => ({ value, x: toX(value) })),
     shareTicks: shares.map((share) => ({ share, y: toY(share) })),
   };
+}
+
+/** Fits the points, and reaches at least half of `threshold` to each side of it. */
+function getValueDomain(points: QuadrantValue[], threshold: number): number[] {
+  const values = [0.5 * threshold, 1.5 * threshold, ...points.map(({ value }) => value)];
+  return [Math.floor(Math.min(...values)), threshold, Math.ceil(Math.max(...values))];
 }

@@ -33,5 +33,5 @@ export function WeakTopics({ topics }: { topics: Schemas['TopicMastery'][] }): R
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.sm },
+  section: { gap: spacing.md },
 });

@@ -15,6 +15,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { showToast } from '@/lib/toast';
+import { useCurrentUser } from '@/store/authStore';
 import { radii, spacing } from '@/theme';
 
 import { ResultReport } from './ResultReport';
@@ -42,7 +43,14 @@ export function ResultScreen(): ReactElement {
       <QueryView query={query} skeleton={<ResultSkeleton />}>
         {(attempt) =>
           attempt.result ? (
-            <ResultReport attempt={attempt} result={attempt.result} />
+            <>
+              <ResultReport attempt={attempt} result={attempt.result} />
+              <Button
+                variant="outline"
+                label="Retake"
+                onPress={() => router.navigate(`/tests/${attempt.testId}`)}
+              />
+            </>
           ) : (
             <MissingResult attempt={attempt} />
           )
@@ -62,14 +70,17 @@ function ShareButton({ attempt: { testTitle, result } }: AttemptProps): ReactEle
 }
 
 function ResultActions({ attempt }: AttemptProps): ReactElement {
+  const { role } = useCurrentUser();
   return (
     <View style={styles.actions}>
-      <Button
-        variant="secondary"
-        label="Retake"
-        onPress={() => router.navigate(`/tests/${attempt.testId}`)}
-        style={styles.action}
-      />
+      {role === 'student' && (
+        <Button
+          variant="secondary"
+          label="Reports"
+          onPress={() => router.dismissTo({ pathname: '/reports', params: { exam: attempt.exam } })}
+          style={styles.action}
+        />
+      )}
       <Button
         label="Solutions"
         onPress={() => router.navigate(`/attempts/${attempt.id}/solutions`)}

@@ -30,7 +30,7 @@ export function SubjectCard({ subject, isReadOnly }: Props): ReactElement {
         figures={subject}
         tone={tone}
         weakLabel={getWeakLabel(subject.weakTopicCount)}
-        leading={<SubjectCover subject={subject.subject} size={44} />}
+        leading={<SubjectCover subject={subject.subject} size={40} />}
         isExpanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       />

@@ -31,6 +31,12 @@ describe('Result', () => {
     expect(screen.getByLabelText('Accuracy: 66.7%')).toBeOnTheScreen();
   });
 
+  it("opens Reports for the test's exam", async () => {
+    await openResult();
+    fireEvent.press(screen.getByRole('button', { name: 'Reports' }));
+    expect(await screen.findByRole('button', { name: 'Exam: JEE Main' })).toBeOnTheScreen();
+  });
+
   it('shows a negative score with its sign', async () => {
     await openResult({ score: -3 });
     expect(screen.getByLabelText('Score: −3 of 16')).toBeOnTheScreen();
