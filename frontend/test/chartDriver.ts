@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import type { Position } from '@/components/charts/position';
@@ -16,5 +17,10 @@ export async function tapChart(position: Position): Promise<void> {
   await findChart();
   // Gesture Handler installs the callbacks of the latest render asynchronously.
   await act(() => jest.advanceTimersByTimeAsync(0));
-  act(() => fireGestureHandler(getByGestureTestId('chartTap'), [position]));
+  act(() =>
+    fireGestureHandler(getByGestureTestId('chartTap'), [
+      { state: State.BEGAN, ...position },
+      { state: State.ACTIVE, ...position },
+    ]),
+  );
 }

@@ -32,7 +32,7 @@ export function isSameValue(left: AnswerValue, right: AnswerValue): boolean {
   if (typeof left === 'string' && typeof right === 'string') {
     return toHundredths(left) === toHundredths(right);
   }
-  return JSON.stringify(left) === JSON.stringify(right);
+  return left === right || JSON.stringify(left) === JSON.stringify(right);
 }
 
 /** Completes what a keypad can leave behind: "-" and "." are no answer, "5." is 5, ".5" is 0.5. */

@@ -1,7 +1,12 @@
 import { toSeconds } from '../common/durations.js';
 import { sumMarks } from '../grading/decimal.js';
 import { ASSESSED_OUTCOMES } from '../grading/score-summary.js';
-import { type AttemptTrace, TRACE_STATES, type TracedQuestion } from '../results/attempt-trace.js';
+import {
+  type AttemptTrace,
+  toQuestionColumns,
+  TRACE_STATES,
+  type TracedQuestion,
+} from '../results/attempt-trace.js';
 import type { GradedResponse } from '../results/results.repository.js';
 import { findHabits } from './answer-habits.js';
 import type { AnswerSheet } from './answer-sheet.js';
@@ -21,8 +26,8 @@ export function traceAttempt(
   return {
     answerableCount: sections.reduce((sum, section) => sum + getAnswerLimit(section), -bonusCount),
     penaltyMarks: sumMarks(penalties),
-    questions: sections.flatMap((section) =>
-      traceQuestions(section, getPaperTimeSec(definition, section)),
+    columns: toQuestionColumns(
+      sections.flatMap((section) => traceQuestions(section, getPaperTimeSec(definition, section))),
     ),
     habits: sections.flatMap((section) => traceHabits(section, sheet)),
   };
@@ -53,16 +58,16 @@ function traceQuestions(section: GradedSection, paperTimeSec: number): TracedQue
     const missedMarks = excessResponses.includes(response)
       ? 0
       : sumMarks([section.marksCorrect, -response.marks]);
-    return [
-      getState(response),
-      toSeconds(response.timeMs),
+    return {
+      state: getState(response),
+      timeSec: toSeconds(response.timeMs),
       paperTimeSec,
-      response.outcome === 'bonus' ? null : missedMarks,
-    ];
+      missedMarks: response.outcome === 'bonus' ? null : missedMarks,
+    };
   });
 }
 
-function getState({ outcome, value, visited }: GradedResponse): TracedQuestion[0] {
+function getState({ outcome, value, visited }: GradedResponse): TracedQuestion['state'] {
   if (value === null || outcome === 'overLimit') {
     return visited ? TRACE_STATES.skipped : TRACE_STATES.unseen;
   }

@@ -1,17 +1,19 @@
 /** `right` includes a partly correct answer and an answer that a regrade gave full marks. */
 export const TRACE_STATES = { right: 0, wrong: 1, skipped: 2, unseen: 3 } as const;
 
+export interface TracedQuestion {
+  state: (typeof TRACE_STATES)[keyof typeof TRACE_STATES];
+  timeSec: number;
+  paperTimeSec: number;
+  /** What a correct answer would have added. Null when a regrade gave the question full marks. */
+  missedMarks: number | null;
+}
+
 /**
- * A tuple of numbers, because one report parses tens of thousands of them. `missedMarks` is what a
- * correct answer would have added to the score; it is null for a question that a regrade gave full
- * marks, which no habit is to blame for.
+ * One list per field, in the order of the paper. A report parses tens of thousands of questions,
+ * and flat lists of numbers parse several times faster than an object or a tuple for each.
  */
-export type TracedQuestion = [
-  state: (typeof TRACE_STATES)[keyof typeof TRACE_STATES],
-  timeSec: number,
-  paperTimeSec: number,
-  missedMarks: number | null,
-];
+type QuestionColumns = { [Field in keyof TracedQuestion]: TracedQuestion[Field][] };
 
 export type Habit = 'rightToWrong' | 'wrongToRight' | 'unsaved';
 
@@ -27,7 +29,24 @@ export interface AttemptTrace {
   answerableCount: number;
   /** The negative marks, as a positive number. */
   penaltyMarks: number;
-  /** In the order of the paper. */
-  questions: TracedQuestion[];
+  columns: QuestionColumns;
   habits: (TracedHabit & { questionIndex: number })[];
+}
+
+export function toQuestionColumns(questions: TracedQuestion[]): QuestionColumns {
+  return {
+    state: questions.map(({ state }) => state),
+    timeSec: questions.map(({ timeSec }) => timeSec),
+    paperTimeSec: questions.map(({ paperTimeSec }) => paperTimeSec),
+    missedMarks: questions.map(({ missedMarks }) => missedMarks),
+  };
+}
+
+export function listTracedQuestions({ columns }: AttemptTrace): TracedQuestion[] {
+  return columns.state.map((state, index) => ({
+    state,
+    timeSec: columns.timeSec[index] ?? 0,
+    paperTimeSec: columns.paperTimeSec[index] ?? 0,
+    missedMarks: columns.missedMarks[index] ?? null,
+  }));
 }

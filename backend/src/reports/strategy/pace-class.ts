@@ -8,13 +8,13 @@ const STUCK_FACTOR = 1;
 
 /** `solverTimeSec` is absent while too few students have solved the question. */
 export function getReferenceTimeSec(
-  [, , paperTimeSec]: TracedQuestion,
+  { paperTimeSec }: TracedQuestion,
   solverTimeSec: number | null | undefined,
 ): number {
   return solverTimeSec ?? paperTimeSec;
 }
 
-export function classifyPace([state, timeSec]: TracedQuestion, referenceSec: number): PaceClass {
+export function classifyPace({ state, timeSec }: TracedQuestion, referenceSec: number): PaceClass {
   switch (state) {
     case TRACE_STATES.right:
       return timeSec > referenceSec * SLOW_FACTOR ? 'slowButRight' : 'onPace';

@@ -1,7 +1,11 @@
 import { groupBy } from '../../common/collections.js';
 import { getFirstRow } from '../../common/database/first-row.js';
 import { sumMarks } from '../../grading/decimal.js';
-import type { TracedHabit, TracedQuestion } from '../../results/attempt-trace.js';
+import {
+  listTracedQuestions,
+  type TracedHabit,
+  type TracedQuestion,
+} from '../../results/attempt-trace.js';
 import { classifyPace, getReferenceTimeSec } from './pace-class.js';
 import type { DetailedAttempt } from './strategy.repository.js';
 import type { ActionKind, ResultInsights, StrategyAction } from './strategy.schemas.js';
@@ -45,7 +49,7 @@ function listStakes(attempts: DetailedAttempt[]): QuestionStake[] {
   return attempts.flatMap((attempt) => {
     const { trace, questionIds, solverTimesSec } = attempt;
     const habitsByIndex = groupBy(trace.habits, ({ questionIndex }) => questionIndex);
-    return trace.questions.flatMap((question, index) => {
+    return listTracedQuestions(trace).flatMap((question, index) => {
       const questionId = questionIds[index];
       if (questionId === undefined || countedIds.has(questionId)) {
         return [];
@@ -69,7 +73,7 @@ function findHabitStake(habits: TracedHabit[]): Stake | undefined {
 }
 
 function findPaceStake(question: TracedQuestion, referenceSec: number): Stake | undefined {
-  const [, timeSec, , missedMarks] = question;
+  const { timeSec, missedMarks } = question;
   if (missedMarks === null) {
     return undefined;
   }

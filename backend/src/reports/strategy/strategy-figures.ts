@@ -1,5 +1,5 @@
 import { sumMarks } from '../../grading/decimal.js';
-import type { Habit } from '../../results/attempt-trace.js';
+import { type Habit, listTracedQuestions } from '../../results/attempt-trace.js';
 import { classifyPace, getReferenceTimeSec } from './pace-class.js';
 import type { TracedAttempt } from './strategy.repository.js';
 import { paceClassSchema, type StrategyFigures } from './strategy.schemas.js';
@@ -33,13 +33,12 @@ function countClasses(attempts: TracedAttempt[]): StrategyFigures['classes'] {
     ]),
   );
   for (const { trace, solverTimesSec } of attempts) {
-    trace.questions.forEach((question, index) => {
+    listTracedQuestions(trace).forEach((question, index) => {
       const referenceSec = getReferenceTimeSec(question, solverTimesSec?.[index]);
       const total = totals.get(classifyPace(question, referenceSec));
-      const [, timeSec] = question;
       if (total) {
         total.questionCount += 1;
-        total.timeSec += timeSec;
+        total.timeSec += question.timeSec;
       }
     });
   }

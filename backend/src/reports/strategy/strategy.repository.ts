@@ -1,10 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, sql } from 'drizzle-orm';
 
-import { type AttemptRow, attempts, attemptVisits } from '../../attempts/attempts.tables.js';
+import { type AttemptRow, attempts } from '../../attempts/attempts.tables.js';
 import { tests } from '../../catalog/catalog.tables.js';
 import { isAnyOf } from '../../common/database/any-of.js';
 import { Database } from '../../common/database/database.js';
+import { getFirstRow } from '../../common/database/first-row.js';
+import { PreparedStatement } from '../../common/database/prepared-statement.js';
 import type { AttemptTrace } from '../../results/attempt-trace.js';
 import { type TestCohort, testCohorts } from '../../results/cohorts.tables.js';
 import type { SectionResult } from '../../results/results.schemas.js';
@@ -14,6 +16,7 @@ import {
   attemptTraces,
 } from '../../results/results.tables.js';
 import { matchesReportScope, type ReportScope } from '../report-scope.js';
+import type { AttemptTimeline } from './strategy.schemas.js';
 
 export interface TracedAttempt extends Pick<
   AttemptResultRow,
@@ -34,7 +37,7 @@ export interface DetailedAttempt
   questionIds: string[];
 }
 
-export type VisitSpan = Pick<typeof attemptVisits.$inferSelect, 'questionId' | 'startMs' | 'endMs'>;
+type Visits = AttemptTimeline['visits'];
 
 const tracedColumns = {
   attemptId: attemptResults.attemptId,
@@ -61,6 +64,21 @@ const detailedColumns = {
     select json_agg(question_id order by test_questions.position)
     from test_questions where test_questions.test_id = tests.id)`,
 };
+
+/** One JSON value, which parses far faster than up to 5,000 rows. */
+const selectVisits = new PreparedStatement<
+  { attemptId: string; testId: string },
+  { visits: Visits }
+>(
+  'select_timeline_visits',
+  sql`
+    select coalesce(json_agg(visit order by "startMs", "questionIndex"), '[]') as visits
+    from (
+      select position as "questionIndex", start_ms as "startMs", end_ms as "endMs"
+      from attempt_visits join test_questions using (question_id)
+      where attempt_id = ${sql.placeholder('attemptId')} and test_id = ${sql.placeholder('testId')}
+    ) as visit`,
+);
 
 const hasTrace = eq(attemptTraces.attemptId, attemptResults.attemptId);
 const hasCohort = eq(testCohorts.testId, attemptResults.testId);
@@ -94,21 +112,17 @@ export class StrategyRepository {
       .orderBy(...LATEST_FIRST);
   }
 
-  listVisits(attemptId: string): Promise<VisitSpan[]> {
-    const { questionId, startMs, endMs } = attemptVisits;
-    return this.database
-      .select({ questionId, startMs, endMs })
-      .from(attemptVisits)
-      .where(eq(attemptVisits.attemptId, attemptId))
-      .orderBy(startMs, questionId);
+  async listVisits({ attemptId, testId }: DetailedAttempt): Promise<Visits> {
+    return getFirstRow(await selectVisits.execute(this.database, { attemptId, testId })).visits;
   }
 
+  /** The topper is the first row of the test's leaderboard. */
   async findTopperSections(testId: string): Promise<SectionResult[] | undefined> {
     const [topper] = await this.database
       .select({ sections: attemptResults.sections })
       .from(attemptResults)
       .where(and(eq(attemptResults.testId, testId), sql`${attemptResults.isRanked}`))
-      .orderBy(desc(attemptResults.score), attemptResults.submittedAt)
+      .orderBy(sql`-${attemptResults.score}`, attemptResults.ordinal)
       .limit(1);
     return topper?.sections;
   }

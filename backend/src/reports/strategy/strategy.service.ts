@@ -64,7 +64,7 @@ export class StrategyService {
       return { ...summary, actions: [], timeline: null };
     }
     const actions = chooseActions([attempt]);
-    const timeline = buildTimeline(attempt, await this.repository.listVisits(id));
+    const timeline = buildTimeline(attempt, await this.repository.listVisits(attempt));
     return userId === user.id
       ? { ...summary, actions, timeline }
       : { ...summary, actions: actions.map(redactAction), timeline: redactTimeline(timeline) };

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +6,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
+import { openSolutions } from '@/lib/attemptNavigation';
 import { outcomeLabels, outcomeTones } from '@/lib/labels';
 import { spacing } from '@/theme';
 
@@ -17,17 +17,10 @@ const MAX_LISTED_COUNT = 5;
 export function DifficultQuestions({ attemptId, questions }: Props): ReactElement | null {
   if (questions.length === 0) return null;
 
-  function openSolutions(params: { questionId: string } | { questionIds: string }): void {
-    router.navigate({
-      pathname: '/attempts/[attemptId]/solutions',
-      params: { attemptId, ...params },
-    });
-  }
-
   const seeAllAction = {
     label: `See all ${questions.length}`,
     onPress: () =>
-      openSolutions({ questionIds: questions.map((item) => item.questionId).join(',') }),
+      openSolutions(attemptId, { questionIds: questions.map((item) => item.questionId) }),
   };
   return (
     <View style={styles.list}>
@@ -38,7 +31,7 @@ export function DifficultQuestions({ attemptId, questions }: Props): ReactElemen
       {questions.slice(0, MAX_LISTED_COUNT).map((question) => (
         <Card
           key={question.questionId}
-          onPress={() => openSolutions({ questionId: question.questionId })}
+          onPress={() => openSolutions(attemptId, { questionId: question.questionId })}
           style={styles.card}
         >
           <View style={styles.heading}>

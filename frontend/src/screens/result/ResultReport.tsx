@@ -1,13 +1,19 @@
+import Gauge from 'lucide-react-native/icons/gauge';
 import Timer from 'lucide-react-native/icons/timer';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { Banner } from '@/components/ui/Banner';
 import { LeaderboardRow } from '@/screens/leaderboard/LeaderboardRow';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { openAttemptReport } from '@/lib/attemptNavigation';
 import { RegradeNotices } from '@/screens/regrade/RegradeNotices';
 
 import { DifficultQuestions } from './DifficultQuestions';
+import { ResultInsights } from './ResultInsights';
 import { submissionNotices, unrankedExplanations } from './resultWording';
 import { ScoreBreakdown } from './ScoreBreakdown';
 import { ScoreHero } from './ScoreHero';
@@ -35,7 +41,16 @@ export function ResultReport({ attempt, result }: Props): ReactElement {
       )}
       {submissionNotice && <Banner tone="neutral" icon={Timer} {...submissionNotice} />}
       <ScoreBreakdown result={result} />
-      {attempt.seriesId && <LeaderboardRow testId={attempt.testId} exam={attempt.exam} />}
+      <ResultInsights attemptId={attempt.id} sections={result.sections}>
+        <View>
+          {attempt.seriesId && <LeaderboardRow testId={attempt.testId} exam={attempt.exam} />}
+          <ListRow
+            leading={<Icon icon={Gauge} color="accentText" />}
+            title="Efficiency and strategy"
+            onPress={() => openAttemptReport(attempt.id)}
+          />
+        </View>
+      </ResultInsights>
       <DifficultQuestions attemptId={attempt.id} questions={result.difficultQuestions} />
     </>
   );

@@ -6,10 +6,7 @@ import type { Schemas } from '@/api/types';
 import { RichText } from '@/components/rich-text/RichText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { StatGrid } from '@/components/ui/StatGrid';
-import { StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
-import { formatClock, formatNumber, formatSignedNumber } from '@/lib/format';
 import {
   difficultyLabels,
   difficultyTones,
@@ -22,6 +19,7 @@ import { spacing } from '@/theme';
 
 import { ReviewedAnswer } from './ReviewedAnswer';
 import type { SolutionEntry } from './solutionEntries';
+import { SolutionStats } from './SolutionStats';
 
 type Props = { entry: SolutionEntry; glyphs: Schemas['GlyphTable'] };
 
@@ -40,18 +38,7 @@ export function SolutionView({ entry, glyphs }: Props): ReactElement {
       <RichText document={question.text} glyphs={glyphs} />
       <ReviewedAnswer entry={entry} glyphs={glyphs} />
       <Card>
-        <StatGrid columnCount={2}>
-          <StatTile
-            label="Marks"
-            value={formatSignedNumber(response.marks)}
-            unit={`/ ${formatNumber(question.marksCorrect)}`}
-            tone={outcomeTones[response.outcome]}
-          />
-          <StatTile
-            label="Your time"
-            value={response.visited ? formatClock(response.timeSec) : 'Not opened'}
-          />
-        </StatGrid>
+        <SolutionStats entry={entry} />
         {outcomeExplanation && (
           <Text variant="meta" color="textSecondary">
             {outcomeExplanation}

@@ -6,6 +6,8 @@ import { toSelectOptions } from '@/lib/labels';
 export type SolutionEntry = {
   question: Schemas['Solutions']['questions'][number];
   response: Schemas['Solutions']['responses'][number];
+  /** Absent until enough students have submitted the test. */
+  cohort?: { correctShare: number | null; medianTimeSec: number | null };
 };
 
 const filterLabels = { all: 'All', wrong: 'Wrong', skipped: 'Skipped', marked: 'Marked' };
@@ -18,13 +20,21 @@ const filterPredicates: Record<SolutionFilter, (entry: SolutionEntry) => boolean
   marked: ({ response }) => response.marked,
 };
 
-export function listEntries({ questions, responses }: Schemas['Solutions']): SolutionEntry[] {
+export function listEntries({
+  questions,
+  responses,
+  cohort,
+}: Schemas['Solutions']): SolutionEntry[] {
   const responseByQuestionId = new Map(
     responses.map((response) => [response.questionId, response]),
   );
-  return questions.flatMap((question) => {
+  return questions.flatMap((question, index) => {
     const response = responseByQuestionId.get(question.id);
-    return response ? [{ question, response }] : [];
+    const figures = cohort && {
+      correctShare: cohort.correctShares[index] ?? null,
+      medianTimeSec: cohort.medianTimesSec[index] ?? null,
+    };
+    return response ? [{ question, response, cohort: figures ?? undefined }] : [];
   });
 }
 

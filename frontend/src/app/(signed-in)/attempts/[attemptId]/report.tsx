@@ -1,0 +1,1 @@
+export { AttemptReportScreen as default } from '@/screens/reports/strategy/AttemptReportScreen';

@@ -1,0 +1,107 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Schemas } from '@/api/types';
+import { Drawer } from '@/components/ui/Drawer';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Text } from '@/components/ui/Text';
+import { openSolutions } from '@/lib/attemptNavigation';
+import { formatCount, formatDate } from '@/lib/format';
+
+import { actionWording, describeAction, formatStake } from './actionWording';
+
+type Action = Schemas['StrategyAction'];
+type Props = { actions: Action[]; subtitle?: string };
+
+/** A mentor's actions name no attempt, so their rows open nothing. */
+export function NextActions({ actions, subtitle }: Props): ReactElement {
+  const [drawerAction, setDrawerAction] = useState<Action>();
+  const [isDrawerOpen, setIsDrawerOpen] = useState(false);
+
+  function openAction(action: Action): void {
+    const [firstAttempt, secondAttempt] = action.attempts;
+    if (secondAttempt) {
+      setDrawerAction(action);
+      setIsDrawerOpen(true);
+    } else if (firstAttempt) {
+      openSolutions(firstAttempt.attemptId, firstAttempt);
+    }
+  }
+
+  return (
+    <View>
+      <SectionHeader title="Do this next" />
+      {subtitle ? (
+        <Text variant="meta" color="textMuted">
+          {subtitle}
+        </Text>
+      ) : null}
+      {actions.map((action) => (
+        <ActionRow
+          key={action.kind}
+          action={action}
+          onPress={action.attempts.length > 0 ? () => openAction(action) : undefined}
+        />
+      ))}
+      {actions.length === 0 && (
+        <ListRow
+          icon={CircleCheck}
+          tone="success"
+          title="Nothing to fix"
+          subtitle="No marks or minutes went to a habit. A harder test is the next step."
+        />
+      )}
+      {drawerAction && (
+        <TestPicker
+          action={drawerAction}
+          isOpen={isDrawerOpen}
+          onClose={() => setIsDrawerOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+function ActionRow({ action, onPress }: { action: Action; onPress?: () => void }): ReactElement {
+  const { title, icon, tone, describe } = actionWording[action.kind];
+  return (
+    <ListRow
+      icon={icon}
+      tone={tone}
+      title={title}
+      subtitle={describe(action.questionCount)}
+      accessibilityLabel={describeAction(action)}
+      trailing={
+        <Text variant="row" isTabular>
+          {formatStake(action)}
+        </Text>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+type TestPickerProps = { action: Action; isOpen: boolean; onClose: () => void };
+
+function TestPicker({ action, isOpen, onClose }: TestPickerProps): ReactElement {
+  return (
+    <Drawer isOpen={isOpen} onClose={onClose} title={actionWording[action.kind].title}>
+      <View>
+        <Text color="textSecondary">Choose a test to see these questions.</Text>
+        {action.attempts.map(({ attemptId, testTitle, submittedAt, questionIds }) => (
+          <ListRow
+            key={attemptId}
+            title={testTitle}
+            subtitle={`${formatDate(submittedAt)} · ${formatCount(questionIds.length, 'question')}`}
+            onPress={() => {
+              onClose();
+              openSolutions(attemptId, { questionIds });
+            }}
+          />
+        ))}
+      </View>
+    </Drawer>
+  );
+}
