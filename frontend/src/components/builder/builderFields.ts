@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const MAX_TITLE_LENGTH = 200;
+const MAX_TITLE_LENGTH = 200;
 
 /** Counts code points after trimming, as the server does. */
 export function createNameSchema(maxLength: number, emptyMessage: string): z.ZodString {

@@ -7,10 +7,13 @@ import type { Schemas } from '@/api/types';
 import { SubjectCover } from '@/components/illustrations/SubjectCover';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { formatCount, formatDuration, formatPrice } from '@/lib/format';
 import { examLabels, kindLabels, type Kind, type Subject } from '@/lib/labels';
-import { spacing } from '@/theme';
+import { radii, spacing } from '@/theme';
+
+const COVER_SIZE = 56;
 
 type CardProps = {
   item: { title: string; kind: Kind; published: boolean };
@@ -24,7 +27,7 @@ type CardProps = {
 function CatalogCard({ item, href, subject, facts, badges }: CardProps): ReactElement {
   return (
     <Card onPress={() => router.navigate(href)} style={styles.card}>
-      <SubjectCover subject={subject} kind={item.kind} size={56} />
+      <SubjectCover subject={subject} kind={item.kind} size={COVER_SIZE} />
       <View style={styles.details}>
         <Text variant="header" numberOfLines={3}>
           {item.title}
@@ -86,8 +89,22 @@ export function EditorTestCard({ test }: TestProps): ReactElement {
   );
 }
 
+export function CatalogCardSkeleton(): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <Skeleton width={COVER_SIZE} height={COVER_SIZE} radius={radii.tile} />
+      <View style={styles.skeletonLines}>
+        <Skeleton width="80%" height={16} />
+        <Skeleton width="55%" height={12} />
+        <Skeleton width="40%" height={24} />
+      </View>
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { flexDirection: 'row' },
+  skeletonLines: { flex: 1, gap: spacing.sm },
   details: { flex: 1, gap: 2 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs },
 });

@@ -1,6 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import {
   getEditorSeriesListQueryOptions,
@@ -10,39 +10,58 @@ import {
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
-import { SkeletonList } from '@/components/ui/SkeletonList';
 import { EMPTY_TEST_DRAFT, testDraftStore } from '@/screens/test-builder/testDraft';
-import { NEW_DRAFT_ID, useDraft } from '@/store/draftStore';
+import { NEW_DRAFT_ID, useDraft, type Draft } from '@/store/draftStore';
 
-import { EditorSeriesCard, EditorTestCard } from './CatalogCards';
+import { CatalogCardSkeleton, EditorSeriesCard, EditorTestCard } from './CatalogCards';
 import { seriesDraftStore, toSeriesDraft } from './seriesDraft';
 
 type Props = { filter: CatalogFilter };
 
-const emptyLists = {
+const listWording = {
   series: {
+    resumeTitle: 'Finish your new series',
     title: 'No series yet',
     message: 'A series groups tests for students, free or for a price.',
     action: { label: 'Create a series', onPress: () => router.navigate('/editor/series/new') },
   },
   tests: {
+    resumeTitle: 'Finish your new test',
     title: 'No tests yet',
     message: 'Start from an official pattern, or from scratch.',
     action: { label: 'Build a test', onPress: () => router.navigate('/editor/tests/new') },
   },
 };
 
-function EmptyList({ filter, list }: Props & { list: keyof typeof emptyLists }): ReactElement {
-  if (!Object.values(filter).some(Boolean)) {
-    return <EmptyState illustration="tests" {...emptyLists[list]} />;
-  }
-  return (
-    <EmptyState
-      illustration="search"
-      title={`No ${list} match`}
-      message="Try another search or filter."
-    />
-  );
+type ListProps = Props & { list: keyof typeof listWording; draft: Draft<{ title: string }> };
+
+/** The props that both lists share: the link to an unfinished draft, and the states without items. */
+function getListStates({
+  filter,
+  list,
+  draft,
+}: ListProps): Record<'header' | 'skeleton' | 'empty', ReactNode> {
+  const { resumeTitle, ...emptyProps } = listWording[list];
+  const isFiltered = Object.values(filter).some(Boolean);
+  return {
+    header: draft.isEdited && (
+      <Banner
+        title={resumeTitle}
+        message={draft.values.title}
+        onPress={emptyProps.action.onPress}
+      />
+    ),
+    skeleton: [0, 1, 2, 3].map((index) => <CatalogCardSkeleton key={index} />),
+    empty: isFiltered ? (
+      <EmptyState
+        illustration="search"
+        title={`No ${list} match`}
+        message="Try another search or filter."
+      />
+    ) : (
+      <EmptyState illustration="tests" {...emptyProps} />
+    ),
+  };
 }
 
 export function SeriesList({ filter }: Props): ReactElement {
@@ -51,19 +70,9 @@ export function SeriesList({ filter }: Props): ReactElement {
   return (
     <PagedList
       query={query}
-      header={
-        draft.isEdited && (
-          <Banner
-            title="Finish your new series"
-            message={draft.values.title}
-            onPress={emptyLists.series.action.onPress}
-          />
-        )
-      }
       getKey={(series) => series.id}
       renderItem={(series) => <EditorSeriesCard series={series} />}
-      skeleton={<SkeletonList rowCount={5} rowHeight={104} />}
-      empty={<EmptyList filter={filter} list="series" />}
+      {...getListStates({ filter, list: 'series', draft })}
     />
   );
 }
@@ -74,19 +83,9 @@ export function TestList({ filter }: Props): ReactElement {
   return (
     <PagedList
       query={query}
-      header={
-        draft.isEdited && (
-          <Banner
-            title="Finish your new test"
-            message={draft.values.title}
-            onPress={emptyLists.tests.action.onPress}
-          />
-        )
-      }
       getKey={(test) => test.id}
       renderItem={(test) => <EditorTestCard test={test} />}
-      skeleton={<SkeletonList rowCount={5} rowHeight={120} />}
-      empty={<EmptyList filter={filter} list="tests" />}
+      {...getListStates({ filter, list: 'tests', draft })}
     />
   );
 }

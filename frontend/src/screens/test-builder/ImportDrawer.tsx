@@ -16,6 +16,7 @@ import { Button } from '@/components/ui/Button';
 import { Drawer } from '@/components/ui/Drawer';
 import { FormTextField } from '@/components/ui/FormTextField';
 import type { SelectOption } from '@/components/ui/selectOption';
+import { Text } from '@/components/ui/Text';
 import { formatCount, formatDate } from '@/lib/format';
 import { showToast } from '@/lib/toast';
 
@@ -70,6 +71,9 @@ export function ImportDrawer({ builder, isOpen, onClose }: Props): ReactElement 
         <FormTextField {...rowProps} name="firstRowNumber" label="From row" placeholder="First" />
         <FormTextField {...rowProps} name="lastRowNumber" label="To row" placeholder="Last" />
       </FieldRow>
+      <Text variant="meta" color="textMuted">
+        Row numbers as in the spreadsheet. Leave them empty for the whole file.
+      </Text>
       {errorMessage && <Banner tone="error" title={errorMessage} />}
       <Button
         label={

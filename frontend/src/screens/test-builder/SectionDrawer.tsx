@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
+import type { DrawerItem } from '@/components/builder/useDrawerItem';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDrawer } from '@/components/ui/ConfirmDrawer';
 import { Drawer } from '@/components/ui/Drawer';
@@ -15,8 +16,25 @@ import type { BuilderProps } from './TestDraftLoader';
 
 type Props = BuilderProps & { section: SectionDraft; isOpen: boolean; onClose: () => void };
 
-/** Edits `section`, or adds it when the draft does not have it. */
-export function SectionDrawer({ builder, section, isOpen, onClose }: Props): ReactElement {
+/** Edits the drawer's section, or adds it when the draft does not have it. */
+export function SectionDrawer({
+  builder,
+  drawer,
+}: BuilderProps & { drawer: DrawerItem<SectionDraft> }): ReactElement | null {
+  const { item, isOpen, openCount, closeDrawer } = drawer;
+  if (!item) return null;
+  return (
+    <SectionForm
+      key={openCount}
+      builder={builder}
+      section={item}
+      isOpen={isOpen}
+      onClose={closeDrawer}
+    />
+  );
+}
+
+function SectionForm({ builder, section, isOpen, onClose }: Props): ReactElement {
   const { sections } = builder.values;
   const [isNew] = useState(sections.every(({ key }) => key !== section.key));
   const [isRemovalOpen, setIsRemovalOpen] = useState(false);

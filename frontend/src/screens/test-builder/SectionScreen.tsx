@@ -52,15 +52,7 @@ function SectionEditor({ builder }: BuilderProps): ReactElement {
           action={{ label: 'Back to the test', onPress: navigateBack }}
         />
       )}
-      {drawer.item && (
-        <SectionDrawer
-          key={drawer.openCount}
-          builder={builder}
-          section={drawer.item}
-          isOpen={drawer.isOpen}
-          onClose={drawer.closeDrawer}
-        />
-      )}
+      <SectionDrawer builder={builder} drawer={drawer} />
     </Screen>
   );
 }

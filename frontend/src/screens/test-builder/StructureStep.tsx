@@ -66,15 +66,7 @@ function SectionList({ builder }: BuilderProps): ReactElement {
       {sections.length < MAX_SECTION_COUNT && (
         <Button variant="secondary" icon={Plus} label="Add a section" onPress={openNewSection} />
       )}
-      {drawer.item && (
-        <SectionDrawer
-          key={drawer.openCount}
-          builder={builder}
-          section={drawer.item}
-          isOpen={drawer.isOpen}
-          onClose={drawer.closeDrawer}
-        />
-      )}
+      <SectionDrawer builder={builder} drawer={drawer} />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import Eye from 'lucide-react-native/icons/eye';
+import Layers from 'lucide-react-native/icons/layers';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -71,6 +72,11 @@ export function TestActions({ test }: { test: Schemas['EditorTest'] }): ReactEle
           icon={Eye}
           title="Preview as a student"
           onPress={() => router.navigate(`/editor/tests/${test.id}/preview?source=saved`)}
+        />
+        <ListRow
+          icon={Layers}
+          title="Open its series"
+          onPress={() => router.navigate(`/editor/series/${test.seriesId}`)}
         />
         <ListRow
           icon={Copy}

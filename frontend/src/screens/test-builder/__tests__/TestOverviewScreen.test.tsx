@@ -121,6 +121,25 @@ describe('A saved test', () => {
     });
   });
 
+  it('moves a question to a typed position', async () => {
+    await openTest();
+    await pressControls('button', 'Questions', /Physics · Single correct: 2 of 2/, /unit of power/);
+    await typeText('Move to position', '1');
+    await pressControls('button', 'Move');
+    expect(screen.getByRole('button', { name: /unit of power/ })).toHaveTextContent(/^1 · /);
+  });
+
+  it('refills a section without repeating the questions that the test has', async () => {
+    fakeApi.stall('post', '/editor/test-builder/fill');
+    await openTest();
+    await pressControls('button', 'Questions', /Physics · Single correct: 2 of 2/, /unit of power/);
+    await pressControls('button', 'Remove from this test', 'Fill 1', 'Add 1 question');
+    expect(await waitForBody('post', '/editor/test-builder/fill')).toMatchObject({
+      sections: [{ questionCount: 1 }],
+      excludedQuestionIds: ['single-1'],
+    });
+  });
+
   it('saves the changes as a new test after a conflict', async () => {
     fakeApi.fail('put', '/editor/tests/{id}', { status: 409, code: 'versionConflict' });
     await openTest();

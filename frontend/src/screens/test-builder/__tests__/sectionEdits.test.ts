@@ -130,6 +130,15 @@ describe('phases', () => {
   });
 });
 
+describe('listStructureProblems', () => {
+  it('reports sections that plan more questions than a test may have', () => {
+    const sections = buildSections({ plannedCount: 150 }, { plannedCount: 151 });
+    expect(listStructureProblems({ ...EMPTY_TEST_DRAFT, sections })).toEqual([
+      'The sections add up to more than 300 questions.',
+    ]);
+  });
+});
+
 describe('listQuestionProblems', () => {
   it('reports a section that asks for more answers than it has questions', () => {
     const sections = buildSections({ maxAnsweredCount: 2, questionIds: ['a'] });
