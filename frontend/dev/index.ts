@@ -13,16 +13,20 @@ import { browserDocumentTransfer } from './browserDocumentTransfer';
 import { browserFileStorage } from './browserFileStorage';
 import { browserTokenStorage } from './browserTokenStorage';
 import { getDevApiUrl } from './devApiUrl';
+import { fakeBilling } from './fakeBilling';
+import { FakePaymentSheet } from './FakePaymentSheet';
 import { TestLoginButtons } from './TestLoginButtons';
 
 registerApp({
   apiUrl: getDevApiUrl(),
   fetch: (request) => fetch(request),
+  billing: fakeBilling,
   documentTransfer: Platform.OS === 'web' ? browserDocumentTransfer : deviceDocumentTransfer,
   fileStorage: Platform.OS === 'web' ? browserFileStorage : documentFileStorage,
   photoLibrary: createDevicePhotoLibrary(async (uri) =>
     Platform.OS === 'web' ? (await fetch(uri)).blob() : new File(uri),
   ),
   tokenStorage: Platform.OS === 'web' ? browserTokenStorage : secureTokenStorage,
+  Overlay: FakePaymentSheet,
   ExtraSignInOptions: TestLoginButtons,
 });

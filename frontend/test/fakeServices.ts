@@ -2,6 +2,7 @@ import type { Services } from '@/services';
 import type { TokenStorage } from '@/services/tokenStorage';
 
 import { FAKE_API_URL, fakeApi } from './fakeApi';
+import { resetFakeBilling } from './fakeBilling';
 import { createFakeDocumentTransfer } from './fakeDocumentTransfer';
 import { createMemoryFileStorage } from './fakeFileStorage';
 import { resetFakePhotoLibrary } from './fakePhotoLibrary';
@@ -23,6 +24,7 @@ export function createFakeServices(): Services {
   return {
     apiUrl: FAKE_API_URL,
     fetch: fakeApi.fetch,
+    billing: resetFakeBilling(),
     documentTransfer: createFakeDocumentTransfer(),
     fileStorage: createMemoryFileStorage(),
     photoLibrary: resetFakePhotoLibrary(),

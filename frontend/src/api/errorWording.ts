@@ -20,6 +20,9 @@ export const WORDING_BY_CODE: Record<string, string> = {
   unknownCode: 'That code is no longer valid.',
   notLinked: 'You are not linked to this student, so their reports are private.',
 
+  storeNotConfigured: 'Payments are not available on this phone yet. Please try again later.',
+  seriesUnlocked: 'This series is already unlocked for you.',
+
   imageTooLarge: 'That image is too large. Choose one under 10 MB.',
   unsupportedImage: 'That file is not an image we can read. Choose a photo or a screenshot.',
   topicExists: 'This chapter already has a topic with that name. Merge the two instead.',

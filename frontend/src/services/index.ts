@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { Billing } from './billing';
 import type { DocumentTransfer } from './documentTransfer';
 import type { FileStorage } from './fileStorage';
 import type { PhotoLibrary } from './photoLibrary';
@@ -10,10 +11,13 @@ export interface Services {
   /** Base URL of the API server, without a trailing slash. */
   apiUrl: string;
   fetch: (request: Request) => Promise<Response>;
+  billing: Billing;
   documentTransfer: DocumentTransfer;
   fileStorage: FileStorage;
   photoLibrary: PhotoLibrary;
   tokenStorage: TokenStorage;
+  /** Rendered above every screen, for a service that draws its own interface. */
+  Overlay?: ComponentType;
   /** Further sign-in methods, rendered below the email form. */
   ExtraSignInOptions?: ComponentType;
 }

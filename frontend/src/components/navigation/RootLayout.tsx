@@ -6,8 +6,10 @@ import { startProfileRefresh } from '@/api/me';
 import { startReconnectionMonitor } from '@/api/reconnection';
 import { startStudentCacheCleanup } from '@/api/studentCache';
 import { ToastHost } from '@/components/ui/ToastHost';
+import { getServices } from '@/services';
 import { startAttemptRuntime } from '@/store/attempts/attemptRuntime';
 import { restoreSession, useAuthStore } from '@/store/authStore';
+import { startPurchaseRecovery } from '@/store/purchases/purchaseRecovery';
 import { fontAssets } from '@/theme';
 
 import { AppProviders } from './AppProviders';
@@ -20,6 +22,7 @@ export function RootLayout(): ReactElement | null {
   const isSessionRestored = useAuthStore((state) => state.isRestored);
   const userId = useAuthStore((state) => state.session?.user.id);
   const isMentor = useAuthStore((state) => state.session?.user.role === 'mentor');
+  const isStudent = useAuthStore((state) => state.session?.user.role === 'student');
   // A font that fails to load falls back to the system font.
   const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
 
@@ -33,12 +36,15 @@ export function RootLayout(): ReactElement | null {
   useEffect(() => startAttemptRuntime(), []);
   useEffect(() => (userId ? startProfileRefresh() : undefined), [userId]);
   useEffect(() => (isMentor ? startStudentCacheCleanup() : undefined), [isMentor, userId]);
+  useEffect(() => (isStudent ? startPurchaseRecovery() : undefined), [isStudent, userId]);
 
   if (!isReady) return null;
+  const { Overlay } = getServices();
   return (
     <AppProviders>
       <SystemTheme>
         <RootStack />
+        {Overlay && <Overlay />}
         <ToastHost />
       </SystemTheme>
     </AppProviders>

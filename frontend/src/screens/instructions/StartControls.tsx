@@ -37,7 +37,14 @@ export function StartControls({ testId, test }: Props): ReactElement | null {
     return (
       <>
         <Banner tone="warning" title="This test is part of a paid series" />
-        <Button label="View series" onPress={() => router.dismissTo(`/series/${test.seriesId}`)} />
+        <Button
+          label="Unlock the series"
+          onPress={() => {
+            // The refusal must not keep the test locked after the purchase.
+            start.reset();
+            router.push(`/checkout/${test.seriesId}`);
+          }}
+        />
       </>
     );
   }

@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,6 +7,7 @@ import { Motif } from '@/components/illustrations/Motif';
 import { HeroSheetScreen } from '@/components/navigation/HeroSheetScreen';
 import { LinkCodeCard } from '@/components/people/LinkCodeCard';
 import { Avatar } from '@/components/ui/Avatar';
+import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
 import { APP_VERSION } from '@/config/env';
@@ -43,6 +46,14 @@ export function ProfileScreen(): ReactElement {
       <ProfileDetailRows />
       <PreferenceRows />
       <RowGroup title="Account">
+        {role === 'student' && (
+          <ListRow
+            icon={ReceiptIndianRupee}
+            tone="success"
+            title="Purchases"
+            onPress={() => router.push('/purchases')}
+          />
+        )}
         <SignOutRow />
       </RowGroup>
       <Text variant="caption" color="textMuted" align="center">

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { getSeriesQueryOptions } from '@/api/series';
 import type { Schemas } from '@/api/types';
@@ -16,7 +16,6 @@ import { SkeletonList } from '@/components/ui/SkeletonList';
 import { formatPrice } from '@/lib/format';
 import { radii } from '@/theme';
 
-import { PaidSeriesDrawer } from './PaidSeriesDrawer';
 import { SeriesOverview } from './SeriesOverview';
 import { findNextTest } from './seriesStatus';
 import { SeriesTestList } from './SeriesTestList';
@@ -24,12 +23,16 @@ import { SeriesTestList } from './SeriesTestList';
 export function SeriesDetailScreen(): ReactElement {
   const { seriesId } = useLocalSearchParams<{ seriesId: string }>();
   const query = useQuery(getSeriesQueryOptions(seriesId));
-  const [isPaidDrawerOpen, setIsPaidDrawerOpen] = useState(false);
-  const nextTest = findNextTest(getVisibleData(query)?.tests ?? []);
+  const visibleSeries = getVisibleData(query);
+  const nextTest = findNextTest(visibleSeries?.tests ?? []);
+
+  function openCheckout(): void {
+    router.navigate(`/checkout/${seriesId}`);
+  }
 
   function openTest(test: Schemas['SeriesTest']): void {
     // A running attempt can be finished even after a refund has locked the series.
-    if (test.isLocked && test.status !== 'inProgress') setIsPaidDrawerOpen(true);
+    if (test.isLocked && test.status !== 'inProgress') openCheckout();
     else router.navigate(`/tests/${test.id}`);
   }
 
@@ -37,11 +40,18 @@ export function SeriesDetailScreen(): ReactElement {
     <Screen
       header={<ScreenHeader title="Series" />}
       footer={
-        nextTest && (
+        nextTest ? (
           <Button
             label={nextTest.status === 'inProgress' ? 'Resume test' : 'Take the next test'}
             onPress={() => openTest(nextTest)}
           />
+        ) : (
+          visibleSeries?.isLocked && (
+            <Button
+              label={`Buy for ${formatPrice(visibleSeries.priceInr)}`}
+              onPress={openCheckout}
+            />
+          )
         )
       }
       onRefresh={query.refetch}
@@ -59,11 +69,6 @@ export function SeriesDetailScreen(): ReactElement {
               />
             )}
             <SeriesTestList tests={series.tests} onOpenTest={openTest} />
-            <PaidSeriesDrawer
-              series={series}
-              isOpen={isPaidDrawerOpen}
-              onClose={() => setIsPaidDrawerOpen(false)}
-            />
           </>
         )}
       </QueryView>

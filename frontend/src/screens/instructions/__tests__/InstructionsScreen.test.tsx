@@ -110,9 +110,10 @@ it('continues a running attempt without starting another', async () => {
   expect(fakeApi.getRequests('post', '/attempts')).toEqual([]);
 });
 
-it('offers the series in place of Start for a locked test', async () => {
+it('offers Checkout in place of Start for a locked test', async () => {
   await openInstructions({ status: 'locked', isLocked: true });
 
-  expect(screen.getByRole('button', { name: 'View series' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Start test' })).toBeNull();
+  fireEvent.press(screen.getByRole('button', { name: 'Unlock the series' }));
+  expect(await screen.findByText('Checkout')).toBeOnTheScreen();
 });

@@ -59,13 +59,15 @@ describe('Series detail', () => {
     expect(app.getPathname()).toBe('/tests/test-2');
   });
 
-  it('explains the price in place of opening a locked test', async () => {
-    const tests = [buildSeriesTest({ status: 'locked', isLocked: true })];
-    const app = await openSeries({ priceInr: 149, isLocked: true, tests });
-    fireEvent.press(screen.getByText('Laws of Motion'));
-    expect(screen.getByText(/is a paid series\. One payment of ₹149/)).toBeOnTheScreen();
-    expect(app.getPathname()).toBe('/series/series-1');
-  });
+  it.each(['Laws of Motion', 'Buy for ₹149'])(
+    'opens Checkout from %s in a locked series',
+    async (label) => {
+      const tests = [buildSeriesTest({ status: 'locked', isLocked: true })];
+      const app = await openSeries({ priceInr: 149, isLocked: true, tests });
+      fireEvent.press(screen.getByText(label));
+      expect(app.getPathname()).toBe('/checkout/series-1');
+    },
+  );
 
   it('filters the tests by difficulty', async () => {
     const difficultTest = buildSeriesTest({
