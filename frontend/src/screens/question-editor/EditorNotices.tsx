@@ -33,7 +33,7 @@ export function EditorNotices({ form, question }: Props): ReactElement {
           tone="warning"
           icon={Lock}
           title="Students have attempted this"
-          message="You can correct the wording and the explanation. The type and the order of the options are fixed, and the answer changes only by a regrade. See its reports, figures and regrades."
+          message="Correct its wording here, with the options in the same order. Tap for reports and to regrade."
           onPress={() => router.navigate(`/editor/questions/${question.id}/quality`)}
         />
       )}

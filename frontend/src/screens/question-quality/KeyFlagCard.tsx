@@ -50,7 +50,7 @@ export function KeyFlagCard({ questionId, flag }: Props): ReactElement {
         isOpen={isConfirming}
         onClose={closeDrawer}
         title="Keep the current answer?"
-        message="No score changes. This question is not flagged again unless its answer changes, but students can still report it."
+        message="Scores stay as they are. This question is not flagged again unless its answer changes, but students can still report it."
         confirmLabel="Yes, it is right"
         isLoading={confirmation.isPending}
         onConfirm={() => confirmation.mutate()}

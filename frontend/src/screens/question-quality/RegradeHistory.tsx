@@ -6,33 +6,30 @@ import type { ReactElement } from 'react';
 
 import { getRegradeListQueryOptions } from '@/api/regrades';
 import type { Schemas } from '@/api/types';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
-import { QueryView } from '@/components/ui/QueryView';
+import { PagedList } from '@/components/ui/PagedList';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SectionHeader } from '@/components/ui/SectionHeader';
+import { SkeletonList } from '@/components/ui/SkeletonList';
 import { formatCount, formatDate } from '@/lib/format';
 import { describeKeyChange } from '@/screens/regrade/regradeWording';
-
-import { ShowMoreButton } from './ShowMoreButton';
 
 export function RegradeHistory({ questionId }: { questionId: string }): ReactElement {
   const query = useInfiniteQuery(getRegradeListQueryOptions(questionId));
   return (
-    <QueryView query={query} skeleton={null} isEmpty={({ pages }) => pages[0]?.items.length === 0}>
-      {({ pages }) => (
-        <>
-          <SectionHeader title="Regrades" />
-          <RowGroup>
-            {pages
-              .flatMap((page) => page.items)
-              .map((regrade) => (
-                <RegradeRow key={regrade.id} regrade={regrade} />
-              ))}
-          </RowGroup>
-          <ShowMoreButton query={query} />
-        </>
-      )}
-    </QueryView>
+    <PagedList
+      query={query}
+      getKey={(regrade) => regrade.id}
+      renderItem={(regrade) => <RegradeRow regrade={regrade} />}
+      skeleton={<SkeletonList rowCount={2} rowHeight={64} />}
+      empty={
+        <EmptyState
+          illustration="tests"
+          title="Never regraded"
+          message="If the answer is wrong, a regrade corrects it and every score that depends on it."
+        />
+      }
+    />
   );
 }
 
@@ -40,12 +37,14 @@ function RegradeRow({ regrade }: { regrade: Schemas['Regrade'] }): ReactElement 
   const isCompleted = regrade.status === 'completed';
   const outcome = isCompleted ? `${formatCount(regrade.changedCount, 'score')} changed` : 'Running';
   return (
-    <ListRow
-      icon={isCompleted ? CircleCheck : RefreshCw}
-      tone={isCompleted ? 'success' : 'info'}
-      title={describeKeyChange(regrade.change)}
-      subtitle={`${formatDate(regrade.createdAt)} · ${outcome}`}
-      onPress={() => router.push(`/editor/regrades/${regrade.id}`)}
-    />
+    <RowGroup>
+      <ListRow
+        icon={isCompleted ? CircleCheck : RefreshCw}
+        tone={isCompleted ? 'success' : 'info'}
+        title={describeKeyChange(regrade.change)}
+        subtitle={`${formatDate(regrade.createdAt)} · ${outcome}`}
+        onPress={() => router.push(`/editor/regrades/${regrade.id}`)}
+      />
+    </RowGroup>
   );
 }

@@ -2,58 +2,56 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
 import { getReportListQueryOptions, type ReportState } from '@/api/questionQuality';
-import { QueryView } from '@/components/ui/QueryView';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PagedList } from '@/components/ui/PagedList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SkeletonList } from '@/components/ui/SkeletonList';
-import { Text } from '@/components/ui/Text';
-import { formatNumber } from '@/lib/format';
+import { formatCount } from '@/lib/format';
+import { toSelectOptions } from '@/lib/labels';
 
 import { ReportCard } from './ReportCard';
 import { ResolveAllDrawer } from './ResolveAllDrawer';
-import { ShowMoreButton } from './ShowMoreButton';
 
 type Props = { questionId: string; openCount: number };
 
-const emptyMessages: Record<ReportState, string> = {
-  open: 'No open reports. Students report errors from Solutions.',
-  resolved: 'No report of this question has been resolved.',
-};
+const stateLabels: Record<ReportState, string> = { open: 'Open', resolved: 'Resolved' };
 
 export function ReportList({ questionId, openCount }: Props): ReactElement {
   const [state, setState] = useState<ReportState>('open');
   const [isResolvingAll, setIsResolvingAll] = useState(false);
   const query = useInfiniteQuery(getReportListQueryOptions(questionId, state));
-  const resolveAll = { label: 'Resolve all', onPress: () => setIsResolvingAll(true) };
 
+  const header = (
+    <>
+      <SegmentedControl options={toSelectOptions(stateLabels)} value={state} onChange={setState} />
+      {state === 'open' && openCount > 1 && (
+        <SectionHeader
+          title={formatCount(openCount, 'report')}
+          action={{ label: 'Resolve all', onPress: () => setIsResolvingAll(true) }}
+        />
+      )}
+    </>
+  );
   return (
     <>
-      <SectionHeader title="Reports" action={openCount > 1 ? resolveAll : undefined} />
-      <SegmentedControl
-        options={[
-          { value: 'open', label: `Open ${formatNumber(openCount)}` },
-          { value: 'resolved', label: 'Resolved' },
-        ]}
-        value={state}
-        onChange={setState}
-      />
-      <QueryView
+      <PagedList
         query={query}
-        skeleton={<SkeletonList rowCount={1} rowHeight={120} />}
-        isEmpty={({ pages }) => pages[0]?.items.length === 0}
+        header={header}
+        getKey={(report) => report.id}
+        // The key resets a recycled row's pending request.
+        renderItem={(report) => (
+          <ReportCard key={report.id} questionId={questionId} report={report} />
+        )}
+        skeleton={<SkeletonList rowCount={3} rowHeight={140} />}
         empty={
-          <Text variant="meta" color="textMuted" align="center">
-            {emptyMessages[state]}
-          </Text>
+          <EmptyState
+            illustration={state === 'open' ? 'done' : 'chat'}
+            title={`No ${state} reports`}
+            message="Students report an error from the solution of a question."
+          />
         }
-      >
-        {({ pages }) =>
-          pages
-            .flatMap((page) => page.items)
-            .map((report) => <ReportCard key={report.id} questionId={questionId} report={report} />)
-        }
-      </QueryView>
-      <ShowMoreButton query={query} />
+      />
       <ResolveAllDrawer
         questionId={questionId}
         isOpen={isResolvingAll}

@@ -31,7 +31,7 @@ export function ResolveAllDrawer({ questionId, isOpen, onClose }: Props): ReactE
       isOpen={isOpen}
       onClose={closeDrawer}
       title="Resolve all reports?"
-      message="This closes every open report of this question. No score changes."
+      message="This closes every open report of this question. Scores stay as they are."
       confirmLabel="Resolve reports"
       isLoading={resolution.isPending}
       onConfirm={() => resolution.mutate(undefined, { onSuccess: closeDrawer })}

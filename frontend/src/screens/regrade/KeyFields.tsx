@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { NumericRangeInputs } from '@/components/questions/NumericRangeInputs';
+import { ImageZoomContext } from '@/components/rich-text/ImageZoomContext';
 import { getSpokenText } from '@/components/rich-text/richDocument';
 import { RichText } from '@/components/rich-text/RichText';
 import { Banner } from '@/components/ui/Banner';
@@ -50,7 +51,9 @@ export function KeyFields({ question, draft, errors, onChange }: Props): ReactEl
               accessibilityText={getSpokenText(option)}
               onPress={() => toggleOption(index)}
             >
-              <RichText document={option} glyphs={glyphs} />
+              <ImageZoomContext value={false}>
+                <RichText document={option} glyphs={glyphs} />
+              </ImageZoomContext>
             </OptionRow>
           ))}
         </View>

@@ -59,9 +59,10 @@ export function describeCurrentKey(question: Schemas['Question']): string {
   return describeKeyChange(gradingOverride ?? { kind: 'newKey', correctOptions, numericRanges });
 }
 
+/** Continues a sentence that starts with "Your score". */
 export function describeScoreChange({ oldScore, newScore }: Schemas['ScoreChange']): string {
-  if (oldScore === newScore) return `Your score stays ${formatNumber(newScore)}`;
-  return `Your score changed from ${formatNumber(oldScore)} to ${formatNumber(newScore)}`;
+  if (oldScore === newScore) return `stayed at ${formatNumber(newScore)}`;
+  return `changed from ${formatNumber(oldScore)} to ${formatNumber(newScore)}`;
 }
 
 /** `question 4`, `questions 4 and 9`. */
