@@ -8,8 +8,11 @@ import { type MentorLinkRow, mentorLinks } from './mentors.tables.js';
 
 export type LinkPair = Pick<MentorLinkRow, 'mentorId' | 'studentId'>;
 
-function matchesPair({ mentorId, studentId }: LinkPair): SQL | undefined {
-  return and(eq(mentorLinks.mentorId, mentorId), eq(mentorLinks.studentId, studentId));
+/** Omits a student who has become an editor, and so has no screen on which to unlink. */
+export function isLinkOfMentor(mentorId: string): SQL {
+  return sql`${mentorLinks.mentorId} = ${mentorId} and exists (
+    select from ${users} as student
+    where student.id = ${mentorLinks.studentId} and student.role = 'student')`;
 }
 
 /** The keyset condition of a list of `users` that is ordered by display name and id. */
@@ -22,7 +25,8 @@ export class MentorLinksRepository {
   constructor(private readonly database: Database) {}
 
   async hasLink(mentorId: string, studentId: string): Promise<boolean> {
-    return (await this.database.$count(mentorLinks, matchesPair({ mentorId, studentId }))) > 0;
+    const isLink = and(isLinkOfMentor(mentorId), eq(mentorLinks.studentId, studentId));
+    return (await this.database.$count(mentorLinks, isLink)) > 0;
   }
 
   listMentors(
@@ -40,7 +44,7 @@ export class MentorLinksRepository {
   }
 
   countStudents(executor: Executor, mentorId: string): Promise<number> {
-    return executor.$count(mentorLinks, eq(mentorLinks.mentorId, mentorId));
+    return executor.$count(mentorLinks, isLinkOfMentor(mentorId));
   }
 
   /** Returns false when the pair is linked already. */
@@ -53,7 +57,7 @@ export class MentorLinksRepository {
     return rows.length > 0;
   }
 
-  async deleteLink(executor: Executor, pair: LinkPair): Promise<void> {
-    await executor.delete(mentorLinks).where(matchesPair(pair));
+  async deleteLink(executor: Executor, { mentorId, studentId }: LinkPair): Promise<void> {
+    await executor.delete(mentorLinks).where(and(eq(mentorLinks.mentorId, mentorId), eq(mentorLinks.studentId, studentId)));
   }
 }

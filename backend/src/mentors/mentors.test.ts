@@ -4,6 +4,7 @@ import { insertStudents } from '../../test/generated-students.js';
 import { linkMentor } from '../../test/mentor-factories.js';
 import { type TestUser, useTestApp } from '../../test/test-app.js';
 import { DAY_MS } from '../common/durations.js';
+import { UsersService } from '../users/users.service.js';
 import { mentorLinks } from './mentors.tables.js';
 
 const app = useTestApp();
@@ -155,6 +156,16 @@ describe('unlinking', () => {
     const activity = await mentor.get(`/students/${student.id}/activity?month=2027-01`);
     expect(activity.body).toMatchObject({ status: 403, code: 'notLinked' });
     expect(await getAccessStatus(mentor, student)).toBe(403);
+  });
+
+  it('takes effect when the student becomes an editor', async () => {
+    const { student, mentor } = await createPair();
+    await linkMentor(app, mentor, student);
+
+    await app.nest.get(UsersService).grantEditorRole(student.id);
+
+    expect((await mentor.get('/students')).body).toMatchObject({ items: [], linkedIds: [] });
+    expect((await mentor.get(`/students/${student.id}/activity?month=2027-01`)).status).toBe(403);
   });
 
   it('by the student cancels an unused invite', async () => {

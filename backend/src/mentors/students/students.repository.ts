@@ -6,7 +6,7 @@ import { Database } from '../../common/database/database.js';
 import { fromIndiaTime, toIndiaTime } from '../../common/database/india-time-sql.js';
 import { attemptResults } from '../../results/results.tables.js';
 import { users } from '../../users/users.tables.js';
-import { isAfterUser } from '../mentor-links.repository.js';
+import { isAfterUser, isLinkOfMentor } from '../mentor-links.repository.js';
 import type { LinkedUserSortKey } from '../mentors.schemas.js';
 import { mentorLinks } from '../mentors.tables.js';
 import type { DailyActivity, StudentSummary } from './students.schemas.js';
@@ -52,7 +52,7 @@ export class StudentsRepository {
     const rows = await this.database
       .select({ studentId: mentorLinks.studentId })
       .from(mentorLinks)
-      .where(eq(mentorLinks.mentorId, mentorId));
+      .where(isLinkOfMentor(mentorId));
     return rows.map(({ studentId }) => studentId);
   }
 
@@ -84,7 +84,7 @@ export class StudentsRepository {
       .select(studentColumns)
       .from(mentorLinks)
       .innerJoin(users, eq(users.id, mentorLinks.studentId))
-      .where(and(eq(mentorLinks.mentorId, mentorId), condition))
+      .where(and(isLinkOfMentor(mentorId), condition))
       .orderBy(users.displayName, users.id)
       .limit(limit);
   }
