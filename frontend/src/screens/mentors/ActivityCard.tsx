@@ -13,7 +13,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { StatGrid } from '@/components/ui/StatGrid';
 import { StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
-import { formatDuration, formatNumber } from '@/lib/format';
+import { formatCount, formatDuration, formatNumber } from '@/lib/format';
 import { radii, spacing, useTheme } from '@/theme';
 
 import { addMonths, formatMonth, getMonth } from './activityCalendar';
@@ -52,7 +52,7 @@ export function ActivityCard({ studentId, today }: Props): ReactElement {
             <View style={[styles.calendar, { backgroundColor: colors.surface }]}>
               <MonthGrid month={month} today={today} days={days} />
             </View>
-            <MonthTotals days={days} />
+            {days.length > 0 && <MonthTotals days={days} />}
           </>
         )}
       </QueryView>
@@ -64,10 +64,9 @@ function MonthTotals({ days }: Schemas['Activity']): ReactElement {
   const attemptCount = days.reduce((sum, day) => sum + day.attemptCount, 0);
   const timeUsedSec = days.reduce((sum, day) => sum + day.timeUsedSec, 0);
   return (
-    <StatGrid>
-      <StatTile label="Active days" value={formatNumber(days.length)} />
-      <StatTile label="Tests" value={formatNumber(attemptCount)} />
-      <StatTile label="Time" value={formatDuration(days.length > 0 ? timeUsedSec : null)} />
+    <StatGrid columnCount={2}>
+      <StatTile label="Tests" value={formatNumber(attemptCount)} unit={`on ${formatCount(days.length, 'day')}`} />
+      <StatTile label="Time" value={formatDuration(timeUsedSec)} />
     </StatGrid>
   );
 }

@@ -12,6 +12,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { formatDate } from '@/lib/format';
 
@@ -27,6 +28,7 @@ export function MentorsScreen(): ReactElement {
   const [isInviting, setIsInviting] = useState(false);
   const [isEnteringCode, setIsEnteringCode] = useState(false);
   const unlinking = useDrawerSubject<Mentor>();
+  const hasMentors = Boolean(query.data?.pages[0]?.items.length);
 
   function closeInvite(): void {
     setIsInviting(false);
@@ -52,7 +54,7 @@ export function MentorsScreen(): ReactElement {
     >
       <PagedList
         query={query}
-        header={<MentorAccessList />}
+        header={<><MentorAccessList />{hasMentors && <SectionHeader title="Your mentors" />}</>}
         gap={0}
         getKey={({ id }) => id}
         renderItem={(mentor) => (

@@ -11,7 +11,6 @@ import { StatGrid } from '@/components/ui/StatGrid';
 import { StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
 import { formatNumber, formatPercent } from '@/lib/format';
-import { subjectTones } from '@/lib/labels';
 import { spacing } from '@/theme';
 
 import { StudentIdentity } from './StudentIdentity';
@@ -38,7 +37,7 @@ export function StudentCard({ student, now }: Props): ReactElement {
               {weakTopics.length > 0 ? 'Weak topics' : 'No weak topics so far'}
             </Text>
             {weakTopics.map((topic) => (
-              <Badge key={topic.id} label={topic.name} tone={subjectTones[topic.subject]} />
+              <Badge key={topic.id} label={topic.name} tone="error" />
             ))}
           </View>
         </>

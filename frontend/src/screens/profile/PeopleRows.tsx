@@ -28,7 +28,7 @@ export function PeopleRows(): ReactElement {
       <ListRow
         icon={HeartHandshake}
         title="Mentors"
-        subtitle="Invite a mentor or unlink one"
+        subtitle="Invite or unlink"
         onPress={() => router.push('/mentors')}
       />
     </RowGroup>

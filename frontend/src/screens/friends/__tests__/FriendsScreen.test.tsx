@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fakeApi } from '@test/fakeApi';
 import { buildFriendship, buildFriendshipPage } from '@test/fixtures/people';
+import { pressButton } from '@test/playerDriver';
 import { renderApp } from '@test/renderApp';
 import * as Clipboard from 'expo-clipboard';
 import { Share } from 'react-native';
@@ -11,10 +12,6 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }
 
 function serveFriendships(...friendships: Schemas['Friendship'][]): void {
   fakeApi.on('get', '/friends', () => buildFriendshipPage(friendships));
-}
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function sendCode(code: string): Promise<void> {

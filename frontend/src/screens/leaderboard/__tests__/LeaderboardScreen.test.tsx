@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fakeApi } from '@test/fakeApi';
+import { buildHome } from '@test/fixtures/home';
 import {
   buildEntry,
   buildFriendship,
@@ -123,6 +124,17 @@ describe('Leaderboard', () => {
 
     expect(screen.queryByText('Friends')).toBeNull();
     expect(screen.queryByRole('button', { name: 'Add a friend' })).toBeNull();
+  });
+});
+
+describe("Home's Ranks link", () => {
+  it("opens the weekly leaderboard of the student's target exam before any test", async () => {
+    fakeApi.on('get', '/home', () => buildHome({ lastScore: null }));
+    await renderApp({ user: buildUser({ targetExam: 'mhtCet' }) });
+
+    fireEvent.press(await screen.findByRole('link', { name: 'Ranks' }));
+
+    expect(await screen.findByRole('button', { name: 'Exam: MHT CET' })).toBeOnTheScreen();
   });
 });
 

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fakeApi } from '@test/fakeApi';
+import { pressButton } from '@test/playerDriver';
 import { renderApp } from '@test/renderApp';
 
 import type { Schemas } from '@/api/types';
@@ -8,10 +9,6 @@ const mentor = { id: 'mentor-1', displayName: 'Mrs Rao', linkedAt: '2027-01-09T0
 
 function serveMentors(...items: Schemas['LinkedUser'][]): void {
   fakeApi.on('get', '/mentors', () => ({ items, nextCursor: null }));
-}
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe("entering a mentor's code", () => {

@@ -4,6 +4,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fakeApi } from '@test/fakeApi';
 import { buildStudent, buildStudentPage } from '@test/fixtures/people';
 import { buildUser } from '@test/fixtures/users';
+import { pressButton } from '@test/playerDriver';
 import { renderApp } from '@test/renderApp';
 import { router } from 'expo-router';
 
@@ -16,10 +17,6 @@ const PERSISTENCE_WAIT = { timeout: 5000 };
 
 function serveStudents(...students: Schemas['StudentSummary'][]): void {
   fakeApi.on('get', '/students', () => buildStudentPage(students));
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 function readStoredCache(): Promise<string | null> {
@@ -89,7 +86,7 @@ describe('the activity calendar', () => {
 
   it("adds up the month's days", async () => {
     expect(await screen.findByLabelText('Time: 1 h 30 min')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Tests: 3')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Tests: 3 on 2 days')).toBeOnTheScreen();
   });
 
   it('shows the figures of a pressed day', async () => {
@@ -99,7 +96,7 @@ describe('the activity calendar', () => {
   });
 
   it('goes back a month', async () => {
-    await screen.findByLabelText('Tests: 3');
+    await screen.findByLabelText('Tests: 3 on 2 days');
     fakeApi.on('get', '/students/{studentId}/activity', () => ({ days: [] }));
 
     await pressButton('Previous month');
