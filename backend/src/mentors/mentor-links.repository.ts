@@ -58,6 +58,8 @@ export class MentorLinksRepository {
   }
 
   async deleteLink(executor: Executor, { mentorId, studentId }: LinkPair): Promise<void> {
-    await executor.delete(mentorLinks).where(and(eq(mentorLinks.mentorId, mentorId), eq(mentorLinks.studentId, studentId)));
+    await executor
+      .delete(mentorLinks)
+      .where(and(eq(mentorLinks.mentorId, mentorId), eq(mentorLinks.studentId, studentId)));
   }
 }

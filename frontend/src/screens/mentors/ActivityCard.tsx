@@ -65,7 +65,11 @@ function MonthTotals({ days }: Schemas['Activity']): ReactElement {
   const timeUsedSec = days.reduce((sum, day) => sum + day.timeUsedSec, 0);
   return (
     <StatGrid columnCount={2}>
-      <StatTile label="Tests" value={formatNumber(attemptCount)} unit={`on ${formatCount(days.length, 'day')}`} />
+      <StatTile
+        label="Tests"
+        value={formatNumber(attemptCount)}
+        unit={`on ${formatCount(days.length, 'day')}`}
+      />
       <StatTile label="Time" value={formatDuration(timeUsedSec)} />
     </StatGrid>
   );

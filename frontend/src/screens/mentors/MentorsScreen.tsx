@@ -54,7 +54,12 @@ export function MentorsScreen(): ReactElement {
     >
       <PagedList
         query={query}
-        header={<><MentorAccessList />{hasMentors && <SectionHeader title="Your mentors" />}</>}
+        header={
+          <>
+            <MentorAccessList />
+            {hasMentors && <SectionHeader title="Your mentors" />}
+          </>
+        }
         gap={0}
         getKey={({ id }) => id}
         renderItem={(mentor) => (
