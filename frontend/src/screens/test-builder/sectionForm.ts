@@ -31,7 +31,7 @@ export const sectionFormSchema = z
     maxAnsweredCount: allowEmpty(countSchema),
     marksCorrect: createDecimalSchema(0.01, MAX_MARKS, `Enter 0.01 to ${MAX_MARKS} marks.`),
     // Positive, because the decimal keypad of iOS has no minus sign.
-    penalty: createDecimalSchema(0, MAX_MARKS, `Enter 0 to ${MAX_MARKS} marks.`),
+    penalty: createDecimalSchema(0, MAX_MARKS, `Enter 0 to ${MAX_MARKS}, without a minus sign.`),
     hasPartialMarking: z.boolean(),
     phaseIndex: z.string(),
   })
