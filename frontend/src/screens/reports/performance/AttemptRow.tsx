@@ -5,11 +5,16 @@ import type { Schemas } from '@/api/types';
 import { SubjectCover } from '@/components/illustrations/SubjectCover';
 import { ScoreText } from '@/components/reports/ScoreText';
 import { ListRow } from '@/components/ui/ListRow';
+import { openAttemptReport } from '@/lib/attemptNavigation';
 import { formatDate, formatNumber } from '@/lib/format';
 
-type Props = { attempt: Schemas['ReportAttempt']; isReadOnly: boolean };
+type Props = {
+  attempt: Schemas['ReportAttempt'];
+  /** Set for a mentor, whose row opens the attempt's figures and not its result. */
+  studentId?: string;
+};
 
-export function AttemptRow({ attempt, isReadOnly }: Props): ReactElement {
+export function AttemptRow({ attempt, studentId }: Props): ReactElement {
   const { attemptId, testTitle, submittedAt, rank, score, maxScore } = attempt;
   const rankText = rank === null ? 'Not ranked' : `Rank ${formatNumber(rank)}`;
   return (
@@ -18,7 +23,11 @@ export function AttemptRow({ attempt, isReadOnly }: Props): ReactElement {
       subtitle={`${formatDate(submittedAt)} · ${rankText}`}
       leading={<SubjectCover subject={attempt.mainSubject} kind={attempt.kind} size={44} />}
       trailing={<ScoreText score={score} maxScore={maxScore} variant="header" />}
-      onPress={isReadOnly ? undefined : () => router.push(`/attempts/${attemptId}/result`)}
+      onPress={() =>
+        studentId
+          ? openAttemptReport(attemptId, studentId)
+          : router.push(`/attempts/${attemptId}/result`)
+      }
     />
   );
 }

@@ -55,7 +55,7 @@ export function PerformanceTab(props: ReportTabProps): ReactElement {
         </>
       }
       getKey={({ attemptId }) => attemptId}
-      renderItem={(attempt) => <AttemptRow attempt={attempt} isReadOnly={props.isReadOnly} />}
+      renderItem={(attempt) => <AttemptRow attempt={attempt} studentId={props.filter.studentId} />}
       gap={0}
       skeleton={<SkeletonList rowCount={3} />}
       empty={null}
