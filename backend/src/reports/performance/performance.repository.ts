@@ -22,13 +22,14 @@ export class PerformanceRepository {
   constructor(private readonly database: Database) {}
 
   /** Lists every attempt of the scope, oldest first. */
-  listScores(scope: ReportScope): Promise<ScoredAttempt[]> {
-    return this.database
+  async listScores(scope: ReportScope): Promise<ScoredAttempt[]> {
+    const rows = await this.database
       .select({ ...scoreColumns, timeSec, subjects })
       .from(attemptResults)
       .innerJoin(tests, eq(tests.id, attemptResults.testId))
       .where(matchesReportScope(scope))
       .orderBy(submittedAt, attemptId);
+    return rows.map((row) => ({ ...row, submittedAt: row.submittedAt.toISOString() }));
   }
 
   /** Lists the attempts that follow `after`, newest first. */

@@ -8,7 +8,7 @@ interface Score {
 }
 
 type TimedScore = Score & { timeSec: number };
-type TestScore = TimedScore & { testTitle: string; submittedAt: Date };
+type TestScore = TimedScore & { testTitle: string; submittedAt: string };
 export type ScoredAttempt = TestScore & { subjects: (TimedScore & { subject: Subject })[] };
 
 /** Tests differ in their maximum, so scores are compared as shares of it. */
@@ -51,7 +51,7 @@ function buildTrend(subject: Subject | null, scores: TestScore[]): ScoreTrend | 
     subject,
     points: scores.map(({ testTitle, submittedAt, score, maxScore }) => ({
       testTitle,
-      submittedAt: submittedAt.toISOString(),
+      submittedAt,
       score,
       maxScore,
       scoreShare: getScoreShare({ score, maxScore }),

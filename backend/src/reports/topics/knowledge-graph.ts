@@ -12,7 +12,7 @@ export function buildKnowledgeGraph(topics: TopicMastery[]): Omit<KnowledgeRepor
   return {
     masteryThreshold: MASTERY_THRESHOLD,
     timeThresholdSec,
-    topics: topics.map((topic) => ({ ...topic, quadrant: getQuadrant(topic, timeThresholdSec) })),
+    topics: topics.map((topic) => ({ quadrant: getQuadrant(topic, timeThresholdSec), ...topic })),
   };
 }
 

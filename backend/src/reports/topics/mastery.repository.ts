@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { and, desc, eq, gt, type SQL, sql } from 'drizzle-orm';
 
 import { Database } from '../../common/database/database.js';
-import { toSeconds } from '../../common/durations.js';
+import { SECOND_MS } from '../../common/durations.js';
 import { topics } from '../../questions/questions.tables.js';
 import { topicStats } from '../../results/results.tables.js';
 import { MASTERY_THRESHOLD, WEAK_MIN_ANSWERED_COUNT } from './mastery-thresholds.js';
@@ -10,6 +10,7 @@ import type { TopicMastery } from './topic-reports.schemas.js';
 
 const { weightedCorrect, weightedAttempted, attempted } = topicStats;
 const mastery = sql<number>`(${weightedCorrect} / ${weightedAttempted})::float8`;
+const timeSec = sql<number>`round(${topicStats.timeMs}::numeric / ${SECOND_MS})::int`;
 const isWeak = sql<boolean>`(${attempted} >= ${WEAK_MIN_ANSWERED_COUNT}
   and ${weightedCorrect} < ${MASTERY_THRESHOLD} * ${weightedAttempted})`;
 
@@ -26,15 +27,13 @@ export class MasteryRepository {
     return this.listTopics(userId, isWeak);
   }
 
-  private async listTopics(userId: string, condition?: SQL): Promise<TopicMastery[]> {
+  private listTopics(userId: string, condition?: SQL): Promise<TopicMastery[]> {
     const { id, name, chapter, subject } = topics;
-    const { timeMs } = topicStats;
-    const rows = await this.database
-      .select({ id, name, chapter, subject, mastery, isWeak, answeredCount: attempted, timeMs })
+    return this.database
+      .select({ id, name, chapter, subject, mastery, isWeak, answeredCount: attempted, timeSec })
       .from(topicStats)
       .innerJoin(topics, eq(id, topicStats.topicId))
       .where(and(eq(topicStats.userId, userId), gt(attempted, 0), condition))
       .orderBy(mastery, desc(attempted), name);
-    return rows.map(({ timeMs, ...topic }) => ({ ...topic, timeSec: toSeconds(timeMs) }));
   }
 }

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, arrayOverlaps, count, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, arrayOverlaps, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
 import { tests } from '../../catalog/catalog.tables.js';
 import { Database } from '../../common/database/database.js';
@@ -16,7 +16,7 @@ interface MistakesRow {
   questionIds: string[];
 }
 
-const { topicId, difficulty, outcome } = gradedResponses;
+const { topicId, outcome } = gradedResponses;
 const isAnswered = inArray(outcome, ASSESSED_OUTCOMES);
 
 @Injectable()
@@ -27,19 +27,18 @@ export class TopicReportsRepository {
     return this.database.$count(attemptResults, matchesReportScope(scope));
   }
 
-  /** Counts the answers of the scope for each topic and difficulty that has any. */
-  countAnswers(scope: ReportScope): Promise<AnswerCount[]> {
-    const isCorrect = inArray(outcome, CORRECT_OUTCOMES);
-    return this.database
-      .select({
-        topicId,
-        difficulty,
-        answeredCount: count(),
-        correctCount: sql<number>`(count(*) filter (where ${isCorrect}))::int`,
-      })
-      .from(gradedResponses)
-      .where(and(this.isResponseInScope(scope), isAnswered))
-      .groupBy(topicId, difficulty);
+  /**
+   * Counts the answers of the scope for each topic and difficulty that has any. It is raw SQL
+   * because the query builder's mapping of over 1,000 rows costs several milliseconds.
+   */
+  async countAnswers(scope: ReportScope): Promise<AnswerCount[]> {
+    const { rows } = await this.database.execute<AnswerCount>(sql`
+      select topic_id as "topicId", difficulty, count(*)::int as "answeredCount",
+        count(*) filter (where ${inArray(outcome, CORRECT_OUTCOMES)})::int as "correctCount"
+      from graded_responses
+      where ${this.isResponseInScope(scope)} and ${isAnswered}
+      group by topic_id, difficulty`);
+    return rows;
   }
 
   async listAnsweredTopicIds(scope: ReportScope): Promise<string[]> {

@@ -35,10 +35,10 @@ export class TopicReportsService {
     );
     const syllabusIds = new Set(syllabus.map(({ id }) => id));
     const weakIds = new Set(weakTopics.map(({ id }) => id));
-    const topics = syllabus.map((topic) => ({
-      ...topic,
-      ...sumAccuracy(countsByTopicId.get(topic.id) ?? []),
-      isWeak: weakIds.has(topic.id),
+    const topics = syllabus.map(({ id, subject, chapter, name }) => ({
+      id, subject, chapter, name,
+      isWeak: weakIds.has(id),
+      ...sumAccuracy(countsByTopicId.get(id) ?? []),
     }));
     return {
       subjects: buildAccuracyTree(topics),
