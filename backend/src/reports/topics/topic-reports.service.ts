@@ -36,7 +36,10 @@ export class TopicReportsService {
     const syllabusIds = new Set(syllabus.map(({ id }) => id));
     const weakIds = new Set(weakTopics.map(({ id }) => id));
     const topics = syllabus.map(({ id, subject, chapter, name }) => ({
-      id, subject, chapter, name,
+      id,
+      subject,
+      chapter,
+      name,
       isWeak: weakIds.has(id),
       ...sumAccuracy(countsByTopicId.get(id) ?? []),
     }));

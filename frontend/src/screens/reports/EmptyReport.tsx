@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -14,18 +15,26 @@ export function EmptyReport({ filter, isReadOnly, onClearFilters }: ReportTabPro
     onPress: () => router.navigate({ pathname: '/series', params: { exam: filter.exam } }),
   };
   return (
-    <>
-      <EmptyState
-        illustration="chart"
-        title={filter.period === 'all' ? `No ${testName} yet` : `No ${testName} in this period`}
-        message={
-          isReadOnly
-            ? 'Reports appear here once the student submits a test.'
-            : 'Submit a test to see where your marks go.'
-        }
-        action={isReadOnly ? undefined : findTest}
-      />
-      {onClearFilters && <Button variant="ghost" label="Show all tests" onPress={onClearFilters} />}
-    </>
+    <View style={styles.container}>
+      <View>
+        <EmptyState
+          illustration="chart"
+          title={filter.period === 'all' ? `No ${testName} yet` : `No ${testName} in this period`}
+          message={
+            isReadOnly
+              ? 'Reports appear here once the student submits a test.'
+              : 'Submit a test to see where your marks go.'
+          }
+          action={isReadOnly ? undefined : findTest}
+        />
+        {onClearFilters && (
+          <Button variant="ghost" label="Show all tests" onPress={onClearFilters} />
+        )}
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: 'center' },
+});

@@ -54,6 +54,12 @@ describe('the score trend', () => {
     expect(await findChart()).toHaveAccessibleName(expectedSummary);
   });
 
+  it('rounds a long practice time to hours', async () => {
+    await renderTrends([buildScoreTrend([90], { timeSec: 20.7 * 3600 })]);
+
+    expect(await screen.findByLabelText('Practised: 21 h')).toBeOnTheScreen();
+  });
+
   it('switches to one subject', async () => {
     await renderTrends([
       buildScoreTrend([90, 187]),

@@ -10,7 +10,7 @@ export const QUADRANTS: Record<KnowledgeTopic['quadrant'], { label: string; advi
     advice: 'Good results for little time. Light revision will do.',
   },
   effortPaidOff: { label: 'Effort paid off', advice: 'The time spent here is earning marks.' },
-  needsTime: { label: 'Needs time', advice: 'Little practice so far. More should lift it.' },
+  needsTime: { label: 'Needs time', advice: 'Comparatively little practice. More should lift it.' },
   changeApproach: {
     label: 'Change approach',
     advice: 'Practice alone isn’t helping. Go back to the theory and the solutions.',

@@ -14,6 +14,14 @@ import { spacing } from '@/theme';
 
 type ScoreTrend = Schemas['ScoreTrend'];
 
+const SECONDS_PER_HOUR = 3600;
+
+/** From 10 hours it drops the minutes, which would not fit in the tile. */
+function formatPractisedTime(timeSec: number): string {
+  const hours = timeSec / SECONDS_PER_HOUR;
+  return formatDuration(hours < 10 ? timeSec : Math.round(hours) * SECONDS_PER_HOUR);
+}
+
 function describeTrend({ subject, points, bestShare }: ScoreTrend): string {
   const firstShare = formatPercent(points[0]?.scoreShare ?? null);
   const lastShare = formatPercent(points.at(-1)?.scoreShare ?? null);
@@ -35,21 +43,21 @@ export function ScoreTrendCard({ trend }: { trend: ScoreTrend }): ReactElement {
 
   return (
     <Card>
-      <View style={styles.header}>
-        <View>
-          <Text variant="meta" color="textMuted">
-            Score trend · {selected?.dateText}
-          </Text>
+      <View>
+        <Text variant="meta" color="textMuted" numberOfLines={1}>
+          Score trend · {selected?.dateText}
+        </Text>
+        <View style={styles.figures}>
           <Text variant="stat" isTabular>
             {formatPercent(selected?.share ?? null)}
           </Text>
+          {shareChange !== null && (
+            <ShareChangeBadge
+              shareChange={shareChange}
+              context={`in ${formatCount(points.length, 'test')}`}
+            />
+          )}
         </View>
-        {shareChange !== null && (
-          <ShareChangeBadge
-            shareChange={shareChange}
-            context={`in ${formatCount(points.length, 'test')}`}
-          />
-        )}
       </View>
       <TrendChart
         points={chartPoints}
@@ -61,14 +69,14 @@ export function ScoreTrendCard({ trend }: { trend: ScoreTrend }): ReactElement {
       <StatGrid>
         <StatTile label="Average" value={formatPercent(trend.averageShare)} />
         <StatTile label="Best" value={formatPercent(trend.bestShare)} />
-        <StatTile label="Practised" value={formatDuration(trend.timeSec)} />
+        <StatTile label="Practised" value={formatPractisedTime(trend.timeSec)} />
       </StatGrid>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
+  figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
