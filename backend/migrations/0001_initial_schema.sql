@@ -17,6 +17,7 @@ CREATE TYPE "public"."import_status" AS ENUM('reading', 'ready', 'running', 'com
 CREATE TYPE "public"."question_report_reason" AS ENUM('wrongKey', 'unclearQuestion', 'wrongExplanation', 'displayProblem', 'other');--> statement-breakpoint
 CREATE TYPE "public"."question_report_status" AS ENUM('open', 'fixed', 'dismissed');--> statement-breakpoint
 CREATE TYPE "public"."question_status" AS ENUM('draft', 'published');--> statement-breakpoint
+CREATE TYPE "public"."mistake_cause" AS ENUM('concept', 'calculation', 'misread', 'guess');--> statement-breakpoint
 CREATE TABLE "attempt_answers" (
 	"attempt_id" uuid NOT NULL,
 	"question_id" uuid NOT NULL,
@@ -504,6 +505,22 @@ CREATE TABLE "weekly_scores" (
 	CONSTRAINT "weekly_scores_user_id_exam_week_start_pk" PRIMARY KEY("user_id","exam","week_start")
 );
 --> statement-breakpoint
+CREATE TABLE "revision_cards" (
+	"user_id" uuid NOT NULL,
+	"question_id" uuid NOT NULL,
+	"added_at" timestamp (3) with time zone NOT NULL,
+	"mistake_count" integer DEFAULT 0 NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"correct_streak" smallint DEFAULT 0 NOT NULL,
+	"memory" jsonb,
+	"review_count" integer DEFAULT 0 NOT NULL,
+	"last_review_value" jsonb,
+	"cause" "mistake_cause",
+	"note" text DEFAULT '' NOT NULL,
+	"is_bookmarked" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "revision_cards_user_id_question_id_pk" PRIMARY KEY("user_id","question_id")
+);
+--> statement-breakpoint
 CREATE TABLE "glyphs" (
 	"id" text PRIMARY KEY NOT NULL,
 	"outline" text NOT NULL
@@ -576,6 +593,7 @@ ALTER TABLE "attempt_results" ADD CONSTRAINT "attempt_results_attempt_id_attempt
 ALTER TABLE "attempt_traces" ADD CONSTRAINT "attempt_traces_attempt_id_attempt_results_attempt_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."attempt_results"("attempt_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "topic_stats" ADD CONSTRAINT "topic_stats_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "weekly_scores" ADD CONSTRAINT "weekly_scores_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "revision_cards" ADD CONSTRAINT "revision_cards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "attempts_number_unique" ON "attempts" USING btree ("user_id","test_id","attempt_number");--> statement-breakpoint
 CREATE UNIQUE INDEX "attempts_in_progress_unique" ON "attempts" USING btree ("user_id","test_id") WHERE "attempts"."status" = 'inProgress';--> statement-breakpoint
@@ -619,4 +637,5 @@ CREATE INDEX "attempt_results_user_index" ON "attempt_results" USING btree ("use
 CREATE INDEX "attempt_results_leaderboard_index" ON "attempt_results" USING btree ("test_id",(-"score"),"ordinal") WHERE "attempt_results"."is_ranked";--> statement-breakpoint
 CREATE INDEX "graded_responses_question_index" ON "graded_responses" USING btree ("question_id");--> statement-breakpoint
 CREATE INDEX "weekly_scores_leaderboard_index" ON "weekly_scores" USING btree ("exam","week_start",(-"score"),"ordinal") WHERE "weekly_scores"."test_count" > 0;--> statement-breakpoint
+CREATE INDEX "revision_cards_notebook_index" ON "revision_cards" USING btree ("user_id","added_at","question_id");--> statement-breakpoint
 CREATE INDEX "uploads_owner_id_index" ON "uploads" USING btree ("owner_id");

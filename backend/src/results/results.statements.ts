@@ -2,6 +2,7 @@ import { inArray, sql } from 'drizzle-orm';
 
 import { PreparedStatement } from '../common/database/prepared-statement.js';
 import { ASSESSED_OUTCOMES, CORRECT_OUTCOMES } from '../grading/score-summary.js';
+import { upsertRevisionCards } from '../revision/revision.statements.js';
 import { insertCohortDeltas } from './cohorts.statements.js';
 import { weeklyScoreUpserts } from './weekly-scores.statements.js';
 
@@ -47,7 +48,8 @@ export const applyResultDeltas = new PreparedStatement<{ deltas: string }>(
     ), response_deltas as (
       select sign, "attemptId" as attempt_id, "userId" as user_id, "isCounted" as is_counted,
         "masteryWeight" as weight, "questionId" as question_id, "topicId" as topic_id,
-        "timeMs" as time_ms, difficulty, outcome, marked, visited, marks, value
+        "timeMs" as time_ms, difficulty, outcome, marked, visited, marks, value,
+        "submittedAt" as submitted_at
       from result_deltas, jsonb_to_recordset(responses) as response(
         "questionId" uuid, "topicId" uuid, outcome outcome, "timeMs" int, marked boolean,
         visited boolean, marks numeric, value jsonb, difficulty difficulty)
@@ -63,6 +65,7 @@ export const applyResultDeltas = new PreparedStatement<{ deltas: string }>(
         attempt_count = stored.attempt_count + excluded.attempt_count
     ), topic_stats_upsert as (${upsertTopicStats}
     ), cohort_delta_insert as (${insertCohortDeltas}
+    ), revision_card_upsert as (${upsertRevisionCards}
     ), trace_insert as (
       insert into attempt_traces (attempt_id, trace)
       select "attemptId", trace from result_deltas where sign = 1
