@@ -1,3 +1,4 @@
+import { sumBy } from '../../common/collections.js';
 import { sumMarks } from '../../grading/decimal.js';
 import { type Habit, listTracedQuestions } from '../../results/attempt-trace.js';
 import { classifyPace, getReferenceTimeSec } from './pace-class.js';
@@ -50,8 +51,4 @@ function sumHabit(attempts: TracedAttempt[], habit: Habit): StrategyFigures[Habi
     trace.habits.filter((item) => item.habit === habit),
   );
   return { questionCount: items.length, marks: sumMarks(items.map(({ marks }) => marks)) };
-}
-
-function sumBy<Item>(items: Item[], getValue: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
 }
