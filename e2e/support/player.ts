@@ -55,6 +55,11 @@ export function chooseOption(page: Page, letter: string): Promise<void> {
 export async function startShortTest(page: Page, questionCount?: number): Promise<void> {
   const testId = await createShortTest(questionCount);
   await signIn(page, await createAccount());
+  await startTest(page, testId);
+}
+
+/** Starts a test from its instructions as the signed-in user. */
+export async function startTest(page: Page, testId: string): Promise<void> {
   await page.goto(`/tests/${testId}`);
   await page.getByRole('checkbox', { name: 'I have read the instructions' }).click();
   await pressButton(page, 'Start test');

@@ -6,16 +6,19 @@ import { Platform } from 'react-native';
 import { registerApp } from '@/registerApp';
 import { createDevicePhotoLibrary } from '@/services/devicePhotoLibrary';
 import { deviceDocumentTransfer } from '@/services/deviceDocumentTransfer';
+import { deviceReminderScheduler } from '@/services/deviceReminderScheduler';
 import { documentFileStorage } from '@/services/documentFileStorage';
 import { secureTokenStorage } from '@/services/secureTokenStorage';
 
 import { browserDocumentTransfer } from './browserDocumentTransfer';
 import { browserFileStorage } from './browserFileStorage';
+import { browserReminderScheduler } from './browserReminderScheduler';
 import { browserTokenStorage } from './browserTokenStorage';
 import { getDevApiUrl } from './devApiUrl';
+import { DevSignInOptions } from './DevSignInOptions';
 import { fakeBilling } from './fakeBilling';
 import { FakePaymentSheet } from './FakePaymentSheet';
-import { TestLoginButtons } from './TestLoginButtons';
+import { fakeGoogleSignIn } from './fakeGoogleSignIn';
 
 registerApp({
   apiUrl: getDevApiUrl(),
@@ -23,10 +26,16 @@ registerApp({
   billing: fakeBilling,
   documentTransfer: Platform.OS === 'web' ? browserDocumentTransfer : deviceDocumentTransfer,
   fileStorage: Platform.OS === 'web' ? browserFileStorage : documentFileStorage,
+  googleSignIn: fakeGoogleSignIn,
   photoLibrary: createDevicePhotoLibrary(async (uri) =>
     Platform.OS === 'web' ? (await fetch(uri)).blob() : new File(uri),
   ),
+  reminderScheduler: Platform.OS === 'web' ? browserReminderScheduler : deviceReminderScheduler,
+  supportLinks: {
+    privacyUrl: 'https://example.com/privacy',
+    contactUrl: 'mailto:help@example.com',
+  },
   tokenStorage: Platform.OS === 'web' ? browserTokenStorage : secureTokenStorage,
   Overlay: FakePaymentSheet,
-  ExtraSignInOptions: TestLoginButtons,
+  ExtraSignInOptions: DevSignInOptions,
 });

@@ -6,6 +6,7 @@ import { resetFakeBilling } from './fakeBilling';
 import { createFakeDocumentTransfer } from './fakeDocumentTransfer';
 import { createMemoryFileStorage } from './fakeFileStorage';
 import { resetFakePhotoLibrary } from './fakePhotoLibrary';
+import { createFakeReminderScheduler } from './fakeReminderScheduler';
 
 function createMemoryTokenStorage(): TokenStorage {
   let storedToken: string | null = null;
@@ -27,7 +28,10 @@ export function createFakeServices(): Services {
     billing: resetFakeBilling(),
     documentTransfer: createFakeDocumentTransfer(),
     fileStorage: createMemoryFileStorage(),
+    googleSignIn: null,
     photoLibrary: resetFakePhotoLibrary(),
+    reminderScheduler: createFakeReminderScheduler(),
+    supportLinks: {},
     tokenStorage: createMemoryTokenStorage(),
   };
 }

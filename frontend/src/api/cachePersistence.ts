@@ -10,19 +10,24 @@ import { queryClient } from './queryClient';
 
 const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 
-function createPersister(): ReturnType<typeof createAsyncStoragePersister> {
+let closeOpenCache: (() => Promise<void>) | undefined;
+
+function createPersister(isOpen: () => boolean): ReturnType<typeof createAsyncStoragePersister> {
   return createAsyncStoragePersister({
-    storage: AsyncStorage,
+    storage: {
+      getItem: (key) => AsyncStorage.getItem(key),
+      // The persister throttles its writes, so one can still be due after the cache is erased.
+      setItem: async (key, value) => (isOpen() ? AsyncStorage.setItem(key, value) : undefined),
+      removeItem: (key) => AsyncStorage.removeItem(key),
+    },
     key: 'kasoti.queryCache',
     serialize: serializeCache,
   });
 }
 
-let closeOpenCache: (() => Promise<void>) | undefined;
-
 /** Restores the account's cached responses, and writes later ones to the device. */
 export async function openQueryCache(userId: string): Promise<void> {
-  const persister = createPersister();
+  const persister = createPersister(() => closeOpenCache === closeCache);
   const [stopPersisting, restoration] = persistQueryClient({
     queryClient,
     persister,
@@ -35,10 +40,11 @@ export async function openQueryCache(userId: string): Promise<void> {
         query.state.data !== undefined && query.meta?.isPersisted !== false,
     },
   });
-  closeOpenCache = async () => {
+  async function closeCache(): Promise<void> {
     stopPersisting();
     await persister.removeClient();
-  };
+  }
+  closeOpenCache = closeCache;
   await restoration.catch((error: unknown) => logger.warn('Query cache restore failed', { error }));
 }
 

@@ -1,9 +1,13 @@
 import type { ComponentType } from 'react';
 
+import type { SupportLinks } from '@/config/env';
+
 import type { Billing } from './billing';
 import type { DocumentTransfer } from './documentTransfer';
 import type { FileStorage } from './fileStorage';
+import type { GoogleSignIn } from './googleSignIn';
 import type { PhotoLibrary } from './photoLibrary';
+import type { ReminderScheduler } from './reminderScheduler';
 import type { TokenStorage } from './tokenStorage';
 
 /** The dependencies that differ between the production entry, the dev entry and the tests. */
@@ -14,7 +18,11 @@ export interface Services {
   billing: Billing;
   documentTransfer: DocumentTransfer;
   fileStorage: FileStorage;
+  /** Null when the build has no Google client id for this platform. */
+  googleSignIn: GoogleSignIn | null;
   photoLibrary: PhotoLibrary;
+  reminderScheduler: ReminderScheduler;
+  supportLinks: SupportLinks;
   tokenStorage: TokenStorage;
   /** Rendered above every screen, for a service that draws its own interface. */
   Overlay?: ComponentType;

@@ -76,3 +76,11 @@ export function useDraft<Values>(
     discardDraft: () => updateEntry(() => undefined),
   };
 }
+
+export function deleteUserDrafts<Values>(store: DraftStore<Values>, userId: string): void {
+  store.setState(({ entries }) => ({
+    entries: Object.fromEntries(
+      Object.entries(entries).filter(([key]) => !key.startsWith(`${userId}/`)),
+    ),
+  }));
+}

@@ -9,7 +9,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 type Props<Values extends FieldValues> = Omit<
   ComponentProps<typeof FormTextField<Values>>,
   'label'
->;
+> & { label?: string };
 
 export function DisplayNameField<Values extends FieldValues>(props: Props<Values>): ReactElement {
   return (

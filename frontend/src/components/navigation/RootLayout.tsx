@@ -10,6 +10,7 @@ import { getServices } from '@/services';
 import { startAttemptRuntime } from '@/store/attempts/attemptRuntime';
 import { restoreSession, useAuthStore } from '@/store/authStore';
 import { startPurchaseRecovery } from '@/store/purchases/purchaseRecovery';
+import { startReminderRuntime } from '@/store/reminders/reminderRuntime';
 import { fontAssets } from '@/theme';
 
 import { AppProviders } from './AppProviders';
@@ -34,6 +35,7 @@ export function RootLayout(): ReactElement | null {
   }, [isReady]);
   useEffect(() => startReconnectionMonitor(), []);
   useEffect(() => startAttemptRuntime(), []);
+  useEffect(() => (isReady ? startReminderRuntime() : undefined), [isReady]);
   useEffect(() => (userId ? startProfileRefresh() : undefined), [userId]);
   useEffect(() => (isMentor ? startStudentCacheCleanup() : undefined), [isMentor, userId]);
   useEffect(() => (isStudent ? startPurchaseRecovery() : undefined), [isStudent, userId]);

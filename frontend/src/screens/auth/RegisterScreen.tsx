@@ -20,6 +20,7 @@ import {
 } from '@/lib/accountFields';
 
 import { clearCredentialsDraft, useCredentialsDraftStore } from './credentialsDraftStore';
+import { PrivacyPolicyLink } from './PrivacyPolicyLink';
 
 const registrationSchema = z.object({
   displayName: displayNameSchema,
@@ -71,6 +72,7 @@ export function RegisterScreen(): ReactElement {
         autoComplete="new-password"
         onSubmitEditing={() => !isSubmitting && submit()}
       />
+      <PrivacyPolicyLink />
     </Screen>
   );
 }

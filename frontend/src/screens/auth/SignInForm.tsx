@@ -19,6 +19,8 @@ import { getServices } from '@/services';
 import { spacing } from '@/theme';
 
 import { useCredentialsDraftStore } from './credentialsDraftStore';
+import { GoogleSignInButton } from './GoogleSignInButton';
+import { PrivacyPolicyLink } from './PrivacyPolicyLink';
 
 const signInSchema = z.object({
   email: emailSchema,
@@ -26,7 +28,7 @@ const signInSchema = z.object({
 });
 
 export function SignInForm(): ReactElement {
-  const { ExtraSignInOptions } = getServices();
+  const { googleSignIn, ExtraSignInOptions } = getServices();
   const form = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: '', password: '' },
@@ -41,6 +43,11 @@ export function SignInForm(): ReactElement {
     router.push('/register');
   }
 
+  function openPasswordReset(): void {
+    useCredentialsDraftStore.setState({ email: form.getValues('email') });
+    router.push('/forgot-password');
+  }
+
   return (
     <>
       <EmailField
@@ -51,6 +58,7 @@ export function SignInForm(): ReactElement {
       <PasswordField
         control={form.control}
         name="password"
+        labelAction={{ label: 'Forgot password?', onPress: openPasswordReset }}
         placeholder="Your password"
         autoComplete="current-password"
         onSubmitEditing={() => submit()}
@@ -59,6 +67,7 @@ export function SignInForm(): ReactElement {
         <Banner tone="error" title={getErrorMessage(signInMutation.error)} />
       )}
       <Button label="Sign in" isLoading={signInMutation.isPending} onPress={() => submit()} />
+      {googleSignIn && <GoogleSignInButton googleSignIn={googleSignIn} />}
       {hasErrorCode(signInMutation.error, 'invalidCredentials') ? (
         <Button
           label="Create an account with this email"
@@ -73,6 +82,7 @@ export function SignInForm(): ReactElement {
           <TextLink label="Create an account" onPress={openRegistration} />
         </View>
       )}
+      <PrivacyPolicyLink />
       {ExtraSignInOptions && <ExtraSignInOptions />}
     </>
   );

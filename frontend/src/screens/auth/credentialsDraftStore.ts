@@ -5,7 +5,7 @@ interface CredentialsDraft {
   password: string;
 }
 
-/** Carries what was typed from Sign-in to registration. A route parameter would expose it. */
+/** Carries what was typed from Sign-in to the next screen. A route parameter would expose it. */
 export const useCredentialsDraftStore = create<CredentialsDraft>(() => ({
   email: '',
   password: '',

@@ -4,6 +4,7 @@ import { type ReactElement, useCallback } from 'react';
 
 import { editorOverviewQueryOptions } from '@/api/editorOverview';
 import { invalidatePaths } from '@/api/queryClient';
+import { NotificationBell } from '@/components/navigation/NotificationBell';
 import { PageTitle } from '@/components/ui/PageTitle';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -34,7 +35,7 @@ export function ConsoleScreen(): ReactElement {
   );
   return (
     <Screen
-      header={<PageTitle title="Console" />}
+      header={<PageTitle title="Console" trailing={<NotificationBell />} />}
       hasTabBar
       isWide={isWide}
       onRefresh={refreshConsole}

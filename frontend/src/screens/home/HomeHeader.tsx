@@ -2,6 +2,7 @@ import Flame from 'lucide-react-native/icons/flame';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { NotificationBell } from '@/components/navigation/NotificationBell';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
@@ -30,6 +31,7 @@ export function HomeHeader({ streakDayCount }: { streakDayCount: number }): Reac
       {streakDayCount > 0 && (
         <Badge label={`${streakDayCount}-day streak`} tone="warning" icon={Flame} />
       )}
+      <NotificationBell />
     </View>
   );
 }

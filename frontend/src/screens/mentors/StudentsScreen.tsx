@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { linkStudent, studentsQueryOptions } from '@/api/students';
 import { CodeForm } from '@/components/people/CodeForm';
 import { LinkCodeCard } from '@/components/people/LinkCodeCard';
+import { NotificationBell } from '@/components/navigation/NotificationBell';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { PageTitle } from '@/components/ui/PageTitle';
@@ -29,7 +30,7 @@ export function StudentsScreen(): ReactElement {
 
   const header = (
     <>
-      <PageTitle title="Students" />
+      <PageTitle title="Students" trailing={<NotificationBell />} />
       <View style={styles.form}>
         <CodeForm
           label="Student’s invite code"

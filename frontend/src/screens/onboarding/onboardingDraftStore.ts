@@ -45,3 +45,8 @@ export function useOnboardingDraft(
   }
   return [draft, updateDraft];
 }
+
+export function deleteOnboardingDraft(userId: string): void {
+  if (useOnboardingDraftStore.getState().userId !== userId) return;
+  useOnboardingDraftStore.setState({ userId: null, draft: EMPTY_DRAFT });
+}

@@ -1,5 +1,3 @@
-import { router } from 'expo-router';
-import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,17 +5,16 @@ import { Motif } from '@/components/illustrations/Motif';
 import { HeroSheetScreen } from '@/components/navigation/HeroSheetScreen';
 import { LinkCodeCard } from '@/components/people/LinkCodeCard';
 import { Avatar } from '@/components/ui/Avatar';
-import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
 import { APP_VERSION } from '@/config/env';
 import { useCurrentUser } from '@/store/authStore';
 import { layout, spacing } from '@/theme';
 
+import { AccountRows } from './AccountRows';
 import { PeopleRows } from './PeopleRows';
 import { PreferenceRows } from './PreferenceRows';
 import { ProfileDetailRows } from './ProfileDetailRows';
-import { SignOutRow } from './SignOutRow';
+import { SupportRows } from './SupportRows';
 
 function ProfileHero(): ReactElement {
   const { displayName, email } = useCurrentUser();
@@ -45,17 +42,8 @@ export function ProfileScreen(): ReactElement {
       {role === 'student' && <PeopleRows />}
       <ProfileDetailRows />
       <PreferenceRows />
-      <RowGroup title="Account">
-        {role === 'student' && (
-          <ListRow
-            icon={ReceiptIndianRupee}
-            tone="success"
-            title="Purchases"
-            onPress={() => router.push('/purchases')}
-          />
-        )}
-        <SignOutRow />
-      </RowGroup>
+      <SupportRows />
+      <AccountRows />
       <Text variant="caption" color="textMuted" align="center">
         Kasoti {APP_VERSION}
       </Text>

@@ -48,3 +48,9 @@ export function storeQuestionDraft(userId: string, key: string, draft: QuestionD
     return { draftsByUserId: { ...draftsByUserId, [userId]: drafts } };
   });
 }
+
+export function deleteQuestionDrafts(userId: string): void {
+  useQuestionDraftStore.setState(({ draftsByUserId: { [userId]: _deleted, ...others } }) => ({
+    draftsByUserId: others,
+  }));
+}

@@ -25,8 +25,8 @@ function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Res
   return result;
 }
 
-async function listKeys(): Promise<string[]> {
-  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+async function listKeys(prefix: string = KEY_PREFIX): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
 
 async function readEntriesByAttempt(): Promise<Entry[][]> {
@@ -84,6 +84,14 @@ export function deleteAttempt(attemptId: string): Promise<void> {
   return enqueueOperation(async () => {
     storedAttempts.delete(attemptId);
     const keys = (await listKeys()).filter((key) => getAttemptId(key) === attemptId);
+    if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+  });
+}
+
+/** Deletes the backups of all users, because a damaged entry does not reliably name its user. */
+export function deleteBackups(): Promise<void> {
+  return enqueueOperation(async () => {
+    const keys = await listKeys(BACKUP_KEY_PREFIX);
     if (keys.length > 0) await AsyncStorage.multiRemove(keys);
   });
 }
