@@ -7,6 +7,7 @@ import { AuthModule } from './auth/auth.module.js';
 import { CatalogModule } from './catalog/catalog.module.js';
 import { CommonModule } from './common/common.module.js';
 import type { Config } from './common/config/config.js';
+import { DoubtsModule } from './doubts/doubts.module.js';
 import { FriendsModule } from './friends/friends.module.js';
 import { HealthController } from './health/health.controller.js';
 import { HomeModule } from './home/home.module.js';
@@ -32,6 +33,7 @@ import { UsersModule } from './users/users.module.js';
     AttemptsModule,
     AuthModule,
     CatalogModule,
+    DoubtsModule,
     FriendsModule,
     HomeModule,
     LeaderboardsModule,

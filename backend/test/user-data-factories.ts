@@ -6,6 +6,7 @@ import { CredentialsRepository } from '../src/auth/credentials.repository.js';
 import { tests } from '../src/catalog/catalog.tables.js';
 import { createSimpleTest, RIGHT, sitTest, startAttempt, WRONG } from './attempt-factories.js';
 import { createPaidPurchase, createSeries } from './content-factories.js';
+import { createReply, createThread, reportPost } from './doubt-factories.js';
 import { createFriendship, sendFriendRequest } from './friend-factories.js';
 import { createImage, uploadImage } from './image-factories.js';
 import { KEY_B, runRegrade } from './regrade-factories.js';
@@ -22,6 +23,7 @@ const USER_DATA_FACTORIES: UserDataFactory[] = [
   addMentor,
   addPurchase,
   addImage,
+  addDoubts,
   addNotificationPreferences,
   // Last, because `runBackgroundWork` in another factory would run its queued job.
   addCredentials,
@@ -79,6 +81,15 @@ async function addPurchase(app: TestApp, student: TestUser): Promise<void> {
 
 async function addImage(_app: TestApp, student: TestUser): Promise<void> {
   await uploadImage(student, await createImage(8, 8).png().toBuffer()).expect(201);
+}
+
+/** A thread, a reply, a report and a block. */
+async function addDoubts(app: TestApp, student: TestUser): Promise<void> {
+  await createThread(student);
+  const threadId = await createThread(await app.createUser('student'));
+  await createReply(student, threadId);
+  await reportPost(student, threadId).expect(204);
+  await student.post(`/doubts/posts/${threadId}/block-author`).expect(204);
 }
 
 async function addNotificationPreferences(_app: TestApp, student: TestUser): Promise<void> {

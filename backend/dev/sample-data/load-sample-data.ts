@@ -9,6 +9,7 @@ import { generateContent } from './generate-content.js';
 import { loadAttempts, type SampleAttempt } from './load-attempts.js';
 import { loadCatalog, type SampleTest } from './load-catalog.js';
 import { loadCohort } from './load-cohort.js';
+import { loadDoubts } from './load-doubts.js';
 import { loadErrorReports } from './load-error-reports.js';
 import { loadPeople } from './load-people.js';
 import { loadQuestions, type SampleQuestion } from './load-questions.js';
@@ -57,5 +58,6 @@ export async function loadSampleData(
   };
   await loadErrorReports(app, clock, sampleData);
   await loadPeople(app, clock, sampleData);
+  await loadDoubts(app, clock, sampleData);
   return sampleData;
 }

@@ -4,7 +4,6 @@ import { AttemptGradingService } from '../attempts/attempt-grading.service.js';
 import { PasswordResetService } from '../auth/password-reset/password-reset.service.js';
 import { Database, type Transaction } from '../common/database/database.js';
 import { UploadsService } from '../uploads/uploads.service.js';
-import type { User } from '../users/users.schemas.js';
 import { UsersService } from '../users/users.service.js';
 
 @Injectable()
@@ -28,16 +27,15 @@ export class AccountDeletionService {
         return;
       }
       await this.gradingService.removeUserResults(transaction, userId);
-      await this.removeImages(transaction, user);
+      await this.removeImages(transaction, userId);
       await this.passwordResetService.cancelResetMail(transaction, user.email);
       await this.usersService.deleteUser(transaction, userId);
     });
   }
 
-  /** An editor's images are the figures of questions, which outlive the account. */
-  private removeImages(transaction: Transaction, user: User): Promise<void> {
-    return user.role === 'editor'
-      ? this.uploadsService.anonymizeOwnedImages(transaction, user.id)
-      : this.uploadsService.deleteAllOwnedImages(transaction, user.id);
+  /** An editor's figures stay, because questions show them. */
+  private async removeImages(transaction: Transaction, userId: string): Promise<void> {
+    await this.uploadsService.deletePostImages(transaction, userId);
+    await this.uploadsService.anonymizeOwnedImages(transaction, userId);
   }
 }

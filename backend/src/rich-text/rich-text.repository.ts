@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { inArray } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 
 import { Database } from '../common/database/database.js';
 import { uploads } from '../uploads/uploads.tables.js';
@@ -22,10 +22,11 @@ export class RichTextRepository {
     return this.database.select().from(glyphs).where(inArray(glyphs.id, ids));
   }
 
+  /** Finds figures only: a post's image can be swept, hidden or deleted. */
   findImageSizes(ids: string[]): Promise<(ImageSize & { id: string })[]> {
     return this.database
       .select({ id: uploads.id, width: uploads.width, height: uploads.height })
       .from(uploads)
-      .where(inArray(uploads.id, ids));
+      .where(and(inArray(uploads.id, ids), eq(uploads.kind, 'figure')));
   }
 }

@@ -1,4 +1,4 @@
-import { Controller, Get, HttpStatus, Post, Req, Res } from '@nestjs/common';
+import { Controller, Get, HttpStatus, Post, Query, Req, Res } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
@@ -7,10 +7,13 @@ import { type AuthUser, CurrentUser, Public, SignedIn } from '../common/http/acc
 import { AcceptsFile } from '../common/http/file-routes.js';
 import { IdParam, Returns } from '../common/http/route-decorators.js';
 import { createByteLimitError, MAX_IMAGE_BYTES } from './encode-image.js';
-import { type UploadedImage, uploadedImageSchema } from './uploads.schemas.js';
+import { type UploadedImage, uploadedImageSchema, type UploadQuery, uploadQuerySchema } from './uploads.schemas.js';
 import { UploadsService } from './uploads.service.js';
 
 const BINARY_SCHEMA = { type: 'string', format: 'binary' } as const;
+const FIGURE_CACHE_CONTROL = 'private, max-age=31536000, immutable';
+/** A cached copy would outlast the hiding or removal of the post. */
+const POST_IMAGE_CACHE_CONTROL = 'no-store';
 
 @Controller('uploads')
 export class UploadsController {
@@ -22,9 +25,10 @@ export class UploadsController {
   @Returns(uploadedImageSchema, HttpStatus.CREATED)
   async uploadImage(
     @CurrentUser() user: AuthUser,
+    @Query({ schema: uploadQuerySchema }) query: UploadQuery,
     @Req() request: FastifyRequest,
   ): Promise<UploadedImage> {
-    return this.uploadsService.uploadImage(await readImageFile(request), user);
+    return this.uploadsService.uploadImage(await readImageFile(request), user, query.purpose);
   }
 
   /** Public, because image views send no token. The random id is the credential. */
@@ -32,13 +36,12 @@ export class UploadsController {
   @Public()
   @ApiOkResponse({ content: { 'image/webp': { schema: BINARY_SCHEMA } } })
   async getImage(@IdParam() id: string, @Res() reply: FastifyReply): Promise<void> {
-    const bytes = await this.uploadsService.getImageBytes(id);
+    const { kind, webpBytes } = await this.uploadsService.getImageFile(id);
     await reply
       .type('image/webp')
-      // `private` keeps a shared cache from serving an image after its deletion.
-      .header('cache-control', 'private, max-age=31536000, immutable')
+      .header('cache-control', kind === 'figure' ? FIGURE_CACHE_CONTROL : POST_IMAGE_CACHE_CONTROL)
       .header('cross-origin-resource-policy', 'cross-origin')
-      .send(bytes);
+      .send(webpBytes);
   }
 }
 

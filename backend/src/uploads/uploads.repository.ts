@@ -1,9 +1,9 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, eq, lte, ne, sql } from 'drizzle-orm';
 
 import { Database, type Executor } from '../common/database/database.js';
 import { getFirstRow } from '../common/database/first-row.js';
-import { type NewUploadRow, uploads } from './uploads.tables.js';
+import { type NewUploadRow, type UploadRow, uploads } from './uploads.tables.js';
 
 export interface ImageRow {
   id: string;
@@ -11,7 +11,10 @@ export interface ImageRow {
   height: number;
 }
 
+export type ImageFile = Pick<UploadRow, 'kind' | 'webpBytes'>;
+
 const IMAGE_COLUMNS = { id: uploads.id, width: uploads.width, height: uploads.height };
+const isAttached = eq(uploads.kind, 'attached');
 
 @Injectable()
 export class UploadsRepository {
@@ -30,34 +33,39 @@ export class UploadsRepository {
     return getFirstRow(rows);
   }
 
-  findByDeduplicationKey(key: string): Promise<ImageRow | undefined> {
-    return this.findImage(eq(uploads.deduplicationKey, key));
+  async findByDeduplicationKey(key: string): Promise<ImageRow | undefined> {
+    const [row] = await this.database.select(IMAGE_COLUMNS).from(uploads).where(eq(uploads.deduplicationKey, key));
+    return row;
   }
 
-  findOwnedImage(id: string, ownerId: string): Promise<ImageRow | undefined> {
-    return this.findImage(and(eq(uploads.id, id), eq(uploads.ownerId, ownerId)));
-  }
-
-  async findBytes(id: string): Promise<Buffer | undefined> {
+  async findFile(id: string): Promise<ImageFile | undefined> {
     const [row] = await this.database
-      .select({ webpBytes: uploads.webpBytes })
+      .select({ kind: uploads.kind, webpBytes: uploads.webpBytes })
       .from(uploads)
       .where(eq(uploads.id, id));
-    return row?.webpBytes;
+    return row;
   }
 
-  async deleteOwnedImages(
-    ids: string[],
-    ownerId: string,
-    executor: Executor = this.database,
-  ): Promise<void> {
-    await executor
-      .delete(uploads)
-      .where(and(inArray(uploads.id, ids), eq(uploads.ownerId, ownerId)));
+  /** Returns false unless `id` is a pending upload of `ownerId`. */
+  async markAttached(executor: Executor, id: string, ownerId: string): Promise<boolean> {
+    const rows = await executor
+      .update(uploads)
+      .set({ kind: 'attached' })
+      .where(and(eq(uploads.id, id), eq(uploads.ownerId, ownerId), eq(uploads.kind, 'pending')))
+      .returning({ id: uploads.id });
+    return rows.length > 0;
   }
 
-  async deleteAllOwnedImages(executor: Executor, ownerId: string): Promise<void> {
-    await executor.delete(uploads).where(eq(uploads.ownerId, ownerId));
+  async replaceAttachedId(executor: Executor, id: string): Promise<void> {
+    await executor.update(uploads).set({ id: sql`gen_random_uuid()` }).where(and(eq(uploads.id, id), isAttached));
+  }
+
+  async deleteAttached(executor: Executor, id: string): Promise<void> {
+    await executor.delete(uploads).where(and(eq(uploads.id, id), isAttached));
+  }
+
+  async deletePostImages(executor: Executor, ownerId: string): Promise<void> {
+    await executor.delete(uploads).where(and(eq(uploads.ownerId, ownerId), ne(uploads.kind, 'figure')));
   }
 
   async clearOwner(executor: Executor, ownerId: string): Promise<void> {
@@ -67,8 +75,7 @@ export class UploadsRepository {
       .where(eq(uploads.ownerId, ownerId));
   }
 
-  private async findImage(condition: SQL | undefined): Promise<ImageRow | undefined> {
-    const [row] = await this.database.select(IMAGE_COLUMNS).from(uploads).where(condition);
-    return row;
+  async deletePending(createdUntil: Date): Promise<void> {
+    await this.database.delete(uploads).where(and(eq(uploads.kind, 'pending'), lte(uploads.createdAt, createdUntil)));
   }
 }

@@ -11,3 +11,11 @@ export const uploadedImageSchema = z
   })
   .meta({ id: 'UploadedImage' });
 export type UploadedImage = z.infer<typeof uploadedImageSchema>;
+
+export const uploadQuerySchema = z.object({
+  purpose: z
+    .enum(['figure', 'post'], 'must be figure or post')
+    .default('figure')
+    .describe('Always post for a user who is not an editor.'),
+});
+export type UploadQuery = z.infer<typeof uploadQuerySchema>;
