@@ -9,6 +9,7 @@ CREATE TYPE "public"."exam" AS ENUM('jeeMain', 'jeeAdvanced', 'neet', 'mhtCet', 
 CREATE TYPE "public"."question_type" AS ENUM('singleMCQ', 'multiMCQ', 'numeric');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('student', 'mentor', 'editor');--> statement-breakpoint
 CREATE TYPE "public"."subject" AS ENUM('Physics', 'Chemistry', 'Mathematics', 'Biology');--> statement-breakpoint
+CREATE TYPE "public"."doubt_report_reason" AS ENUM('abuse', 'personalDetails', 'spam', 'other');--> statement-breakpoint
 CREATE TYPE "public"."friendship_status" AS ENUM('pending', 'accepted', 'declined');--> statement-breakpoint
 CREATE TYPE "public"."outcome" AS ENUM('correct', 'partial', 'wrong', 'skipped', 'bonus', 'overLimit');--> statement-breakpoint
 CREATE TYPE "public"."purchase_status" AS ENUM('pending', 'paid', 'failed', 'refunded');--> statement-breakpoint
@@ -18,6 +19,7 @@ CREATE TYPE "public"."question_report_reason" AS ENUM('wrongKey', 'unclearQuesti
 CREATE TYPE "public"."question_report_status" AS ENUM('open', 'fixed', 'dismissed');--> statement-breakpoint
 CREATE TYPE "public"."question_status" AS ENUM('draft', 'published');--> statement-breakpoint
 CREATE TYPE "public"."mistake_cause" AS ENUM('concept', 'calculation', 'misread', 'guess');--> statement-breakpoint
+CREATE TYPE "public"."upload_kind" AS ENUM('figure', 'pending', 'attached');--> statement-breakpoint
 CREATE TABLE "attempt_answers" (
 	"attempt_id" uuid NOT NULL,
 	"question_id" uuid NOT NULL,
@@ -157,6 +159,48 @@ CREATE TABLE "rate_limit_counters" (
 	"key_hash" text PRIMARY KEY NOT NULL,
 	"request_count" integer NOT NULL,
 	"window_ends_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "doubt_blocks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"ordinal" bigint GENERATED ALWAYS AS IDENTITY (sequence name "doubt_blocks_ordinal_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "doubt_posts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"ordinal" bigint GENERATED ALWAYS AS IDENTITY (sequence name "doubt_posts_ordinal_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"thread_id" uuid NOT NULL,
+	"author_id" uuid,
+	"is_hidden" boolean DEFAULT false NOT NULL,
+	"is_awaiting_review" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"request_hash" text NOT NULL,
+	"excerpt" text NOT NULL,
+	"body" text NOT NULL,
+	"body_document" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "doubt_reports" (
+	"post_id" uuid NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"reason" "doubt_report_reason" NOT NULL,
+	"is_reviewed" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "doubt_reports_post_id_reporter_id_pk" PRIMARY KEY("post_id","reporter_id")
+);
+--> statement-breakpoint
+CREATE TABLE "doubt_threads" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"ordinal" bigint GENERATED ALWAYS AS IDENTITY (sequence name "doubt_threads_ordinal_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"subject" "subject" NOT NULL,
+	"title" text NOT NULL,
+	"search_text" text NOT NULL,
+	"image_id" uuid,
+	"question_id" uuid,
+	"accepted_reply_id" uuid,
+	"reply_count" integer DEFAULT 0 NOT NULL,
+	"is_answered" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "friendships" (
@@ -529,6 +573,7 @@ CREATE TABLE "glyphs" (
 CREATE TABLE "uploads" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid,
+	"kind" "upload_kind" NOT NULL,
 	"deduplication_key" text,
 	"width" integer NOT NULL,
 	"height" integer NOT NULL,
@@ -565,6 +610,15 @@ ALTER TABLE "test_questions" ADD CONSTRAINT "test_questions_question_id_question
 ALTER TABLE "test_sections" ADD CONSTRAINT "test_sections_test_id_tests_id_fk" FOREIGN KEY ("test_id") REFERENCES "public"."tests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tests" ADD CONSTRAINT "tests_series_id_series_id_fk" FOREIGN KEY ("series_id") REFERENCES "public"."series"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tests" ADD CONSTRAINT "tests_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "doubt_blocks" ADD CONSTRAINT "doubt_blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "doubt_blocks" ADD CONSTRAINT "doubt_blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "doubt_posts" ADD CONSTRAINT "doubt_posts_thread_id_doubt_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."doubt_threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "doubt_posts" ADD CONSTRAINT "doubt_posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "doubt_reports" ADD CONSTRAINT "doubt_reports_post_id_doubt_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."doubt_posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "doubt_reports" ADD CONSTRAINT "doubt_reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "doubt_threads" ADD CONSTRAINT "doubt_threads_image_id_uploads_id_fk" FOREIGN KEY ("image_id") REFERENCES "public"."uploads"("id") ON DELETE set null ON UPDATE cascade;--> statement-breakpoint
+ALTER TABLE "doubt_threads" ADD CONSTRAINT "doubt_threads_question_id_questions_id_fk" FOREIGN KEY ("question_id") REFERENCES "public"."questions"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "doubt_threads" ADD CONSTRAINT "doubt_threads_accepted_reply_id_doubt_posts_id_fk" FOREIGN KEY ("accepted_reply_id") REFERENCES "public"."doubt_posts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friendships" ADD CONSTRAINT "friendships_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friendships" ADD CONSTRAINT "friendships_recipient_id_users_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mentor_invites" ADD CONSTRAINT "mentor_invites_student_id_users_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -606,6 +660,19 @@ CREATE INDEX "test_questions_question_index" ON "test_questions" USING btree ("q
 CREATE INDEX "tests_series_index" ON "tests" USING btree ("series_id","position");--> statement-breakpoint
 CREATE INDEX "tests_owner_index" ON "tests" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "tests_ordinal_index" ON "tests" USING btree ("ordinal") WHERE "tests"."series_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "doubt_blocks_pair_unique" ON "doubt_blocks" USING btree ("blocker_id","blocked_id");--> statement-breakpoint
+CREATE INDEX "doubt_blocks_blocked_index" ON "doubt_blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "doubt_posts_thread_index" ON "doubt_posts" USING btree ("thread_id","ordinal");--> statement-breakpoint
+CREATE INDEX "doubt_posts_author_index" ON "doubt_posts" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "doubt_posts_review_index" ON "doubt_posts" USING btree ("ordinal") WHERE "doubt_posts"."is_awaiting_review";--> statement-breakpoint
+CREATE INDEX "doubt_reports_reporter_index" ON "doubt_reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "doubt_threads_ordinal_index" ON "doubt_threads" USING btree ("ordinal");--> statement-breakpoint
+CREATE INDEX "doubt_threads_subject_index" ON "doubt_threads" USING btree ("subject","ordinal");--> statement-breakpoint
+CREATE INDEX "doubt_threads_unanswered_index" ON "doubt_threads" USING btree ("ordinal") WHERE not "doubt_threads"."is_answered";--> statement-breakpoint
+CREATE INDEX "doubt_threads_question_index" ON "doubt_threads" USING btree ("question_id","ordinal");--> statement-breakpoint
+CREATE INDEX "doubt_threads_image_index" ON "doubt_threads" USING btree ("image_id");--> statement-breakpoint
+CREATE INDEX "doubt_threads_accepted_reply_index" ON "doubt_threads" USING btree ("accepted_reply_id");--> statement-breakpoint
+CREATE INDEX "doubt_threads_search_index" ON "doubt_threads" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "friendships_pair_unique" ON "friendships" USING btree (least("sender_id", "recipient_id"),greatest("sender_id", "recipient_id"));--> statement-breakpoint
 CREATE INDEX "friendships_sender_index" ON "friendships" USING btree ("sender_id");--> statement-breakpoint
 CREATE INDEX "friendships_recipient_index" ON "friendships" USING btree ("recipient_id");--> statement-breakpoint
@@ -638,4 +705,5 @@ CREATE INDEX "attempt_results_leaderboard_index" ON "attempt_results" USING btre
 CREATE INDEX "graded_responses_question_index" ON "graded_responses" USING btree ("question_id");--> statement-breakpoint
 CREATE INDEX "weekly_scores_leaderboard_index" ON "weekly_scores" USING btree ("exam","week_start",(-"score"),"ordinal") WHERE "weekly_scores"."test_count" > 0;--> statement-breakpoint
 CREATE INDEX "revision_cards_notebook_index" ON "revision_cards" USING btree ("user_id","added_at","question_id");--> statement-breakpoint
-CREATE INDEX "uploads_owner_id_index" ON "uploads" USING btree ("owner_id");
+CREATE INDEX "uploads_owner_id_index" ON "uploads" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "uploads_pending_index" ON "uploads" USING btree ("created_at") WHERE "uploads"."kind" = 'pending';

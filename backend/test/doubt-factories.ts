@@ -7,11 +7,20 @@ import type { ApiClient } from './api-client.js';
 import type { TestApp } from './test-app.js';
 
 export function buildThreadInput(overrides: Partial<ThreadInput> = {}): ThreadInput {
-  return { id: randomUUID(), subject: 'Physics', title: 'Friction on a slope', body: 'Why does it point up the slope?', ...overrides };
+  return {
+    id: randomUUID(),
+    subject: 'Physics',
+    title: 'Friction on a slope',
+    body: 'Why does it point up the slope?',
+    ...overrides,
+  };
 }
 
 /** Returns the id of the new thread. */
-export async function createThread(author: ApiClient, overrides: Partial<ThreadInput> = {}): Promise<string> {
+export async function createThread(
+  author: ApiClient,
+  overrides: Partial<ThreadInput> = {},
+): Promise<string> {
   const input = buildThreadInput(overrides);
   await author.post('/doubts', input).expect(204);
   return input.id;
@@ -36,7 +45,10 @@ export async function listReplies(viewer: ApiClient, threadId: string): Promise<
   return (await viewer.get(`/doubts/${threadId}/replies`).expect(200)).body.items;
 }
 
-export async function listThreadIds(viewer: ApiClient, query: Record<string, string> = {}): Promise<string[]> {
+export async function listThreadIds(
+  viewer: ApiClient,
+  query: Record<string, string> = {},
+): Promise<string[]> {
   const { body } = await viewer.get('/doubts').query(query).expect(200);
   return body.items.map(({ id }: { id: string }) => id);
 }
@@ -46,7 +58,11 @@ export function reportPost(reporter: ApiClient, postId: string): Test {
 }
 
 /** Reports the post concurrently as `userCount` new students, and returns them. */
-export function reportAsNewUsers(app: TestApp, postId: string, userCount: number): Promise<ApiClient[]> {
+export function reportAsNewUsers(
+  app: TestApp,
+  postId: string,
+  userCount: number,
+): Promise<ApiClient[]> {
   const reports = Array.from({ length: userCount }, async () => {
     const reporter = await app.createUser('student');
     await reportPost(reporter, postId).expect(204);

@@ -14,7 +14,11 @@ import type { SampleData } from './load-sample-data.js';
 const THREAD_INTERVAL_MS = 7 * HOUR_MS;
 const REPLY_INTERVAL_MS = 25 * MINUTE_MS;
 
-export async function loadDoubts(app: INestApplicationContext, clock: FakeClock, sampleData: SampleData): Promise<void> {
+export async function loadDoubts(
+  app: INestApplicationContext,
+  clock: FakeClock,
+  sampleData: SampleData,
+): Promise<void> {
   const now = clock.now();
   for (const [index, thread] of SAMPLE_THREADS.entries()) {
     clock.setTime(addMs(now, (index - SAMPLE_THREADS.length) * THREAD_INTERVAL_MS));
@@ -23,13 +27,20 @@ export async function loadDoubts(app: INestApplicationContext, clock: FakeClock,
   clock.setTime(now);
 }
 
-async function loadThread(app: INestApplicationContext, clock: FakeClock, sampleData: SampleData, thread: SampleThread): Promise<void> {
+async function loadThread(
+  app: INestApplicationContext,
+  clock: FakeClock,
+  sampleData: SampleData,
+  thread: SampleThread,
+): Promise<void> {
   const postingService = app.get(PostingService);
   const moderationService = app.get(ModerationService);
   const { subject, title, body, replies = [], reportCount = 0 } = thread;
   const id = randomUUID();
   const author = getAuthor(sampleData, thread.author);
-  const questionId = thread.hasLinkedQuestion ? findSubmittedQuestionId(sampleData, author, subject) : undefined;
+  const questionId = thread.hasLinkedQuestion
+    ? findSubmittedQuestionId(sampleData, author, subject)
+    : undefined;
   await postingService.createThread(author, { id, subject, title, body, questionId });
 
   for (const reply of replies) {
@@ -44,12 +55,20 @@ async function loadThread(app: INestApplicationContext, clock: FakeClock, sample
 }
 
 function getAuthor({ testLogins, cohort }: SampleData, author: SampleAuthor): User {
-  return typeof author === 'number' ? getRequired(new Map(cohort.entries()), author) : testLogins[author];
+  return typeof author === 'number'
+    ? getRequired(new Map(cohort.entries()), author)
+    : testLogins[author];
 }
 
-function findSubmittedQuestionId({ attempts, tests }: SampleData, user: User, subject: SampleThread['subject']): string | undefined {
+function findSubmittedQuestionId(
+  { attempts, tests }: SampleData,
+  user: User,
+  subject: SampleThread['subject'],
+): string | undefined {
   return tests
-    .filter((test) => attempts.some(({ userId, testId }) => userId === user.id && testId === test.id))
+    .filter((test) =>
+      attempts.some(({ userId, testId }) => userId === user.id && testId === test.id),
+    )
     .flatMap((test) => test.sections.flatMap((section) => section.questions))
     .find((question) => question.topic.subject === subject)?.id;
 }

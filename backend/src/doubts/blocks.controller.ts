@@ -19,7 +19,10 @@ export class BlocksController {
 
   @Get('blocks')
   @Returns(blockPageSchema)
-  listBlocks(@CurrentUser() user: AuthUser, @Query({ schema: pageQuerySchema }) query: PageQuery): Promise<Page<Block>> {
+  listBlocks(
+    @CurrentUser() user: AuthUser,
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+  ): Promise<Page<Block>> {
     return this.service.listBlocks(user.id, query);
   }
 

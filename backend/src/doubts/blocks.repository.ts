@@ -20,7 +20,11 @@ export class BlocksRepository {
     return (await executor.$count(doubtBlocks, isPair)) > 0;
   }
 
-  listBlocks(blockerId: string, limit: number, afterOrdinal: number = 0): Promise<WithOrdinal<Block>[]> {
+  listBlocks(
+    blockerId: string,
+    limit: number,
+    afterOrdinal: number = 0,
+  ): Promise<WithOrdinal<Block>[]> {
     const { id, ordinal } = doubtBlocks;
     return this.database
       .select({ id, ordinal, displayName: users.displayName })
@@ -32,6 +36,8 @@ export class BlocksRepository {
   }
 
   async deleteBlock(blockerId: string, id: string): Promise<void> {
-    await this.database.delete(doubtBlocks).where(and(eq(doubtBlocks.id, id), eq(doubtBlocks.blockerId, blockerId)));
+    await this.database
+      .delete(doubtBlocks)
+      .where(and(eq(doubtBlocks.id, id), eq(doubtBlocks.blockerId, blockerId)));
   }
 }

@@ -19,14 +19,22 @@ export class BlocksService {
   blockAuthor(user: Viewer, postId: string): Promise<void> {
     return this.postAccessService.changePost(user, postId, async ({ transaction, post }) => {
       if (post.authorId === null || post.isOwn || post.isByEditor) {
-        throw new ApiError(403, 'forbidden', `The author of post ${postId} must be another student or mentor`);
+        throw new ApiError(
+          403,
+          'forbidden',
+          `The author of post ${postId} must be another student or mentor`,
+        );
       }
       await this.repository.insertBlock(transaction, user.id, post.authorId);
     });
   }
 
   async listBlocks(userId: string, { cursor, limit }: PageQuery): Promise<Page<Block>> {
-    const rows = await this.repository.listBlocks(userId, limit + 1, decodeCursor(cursor, ordinalSchema));
+    const rows = await this.repository.listBlocks(
+      userId,
+      limit + 1,
+      decodeCursor(cursor, ordinalSchema),
+    );
     return toPage(rows, limit, (row) => row.ordinal);
   }
 

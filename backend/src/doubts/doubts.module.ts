@@ -18,8 +18,19 @@ import { ThreadsRepository } from './threads.repository.js';
 import { ThreadsService } from './threads.service.js';
 
 @Module({
- imports: [NotificationsModule, RichTextModule, UploadsModule],
- controllers: [BlocksController, DoubtsController, ModerationController],
- providers: [BlocksRepository, BlocksService, LinkedQuestionsRepository, ModerationRepository, ModerationService, PostAccessService, PostingService, PostsRepository, ThreadsRepository, ThreadsService],
+  imports: [NotificationsModule, RichTextModule, UploadsModule],
+  controllers: [BlocksController, DoubtsController, ModerationController],
+  providers: [
+    BlocksRepository,
+    BlocksService,
+    LinkedQuestionsRepository,
+    ModerationRepository,
+    ModerationService,
+    PostAccessService,
+    PostingService,
+    PostsRepository,
+    ThreadsRepository,
+    ThreadsService,
+  ],
 })
 export class DoubtsModule {}

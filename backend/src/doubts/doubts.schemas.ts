@@ -28,7 +28,9 @@ export const threadInputSchema = z
   .meta({ id: 'DoubtThreadInput' });
 export type ThreadInput = z.infer<typeof threadInputSchema>;
 
-export const acceptanceSchema = z.object({ replyId: idSchema.nullable() }).meta({ id: 'DoubtAcceptance' });
+export const acceptanceSchema = z
+  .object({ replyId: idSchema.nullable() })
+  .meta({ id: 'DoubtAcceptance' });
 export type Acceptance = z.infer<typeof acceptanceSchema>;
 
 export const threadQuerySchema = pageQuerySchema.extend({

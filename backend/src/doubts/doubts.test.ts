@@ -2,8 +2,21 @@ import { randomUUID } from 'node:crypto';
 
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { createSimpleTest, sitTest, startAttempt, type TestFixture } from '../../test/attempt-factories.js';
-import { buildThreadInput, createReply, createThread, getThread, listReplies, listThreadIds, postReply } from '../../test/doubt-factories.js';
+import {
+  createSimpleTest,
+  sitTest,
+  startAttempt,
+  type TestFixture,
+} from '../../test/attempt-factories.js';
+import {
+  buildThreadInput,
+  createReply,
+  createThread,
+  getThread,
+  listReplies,
+  listThreadIds,
+  postReply,
+} from '../../test/doubt-factories.js';
 import { type TestUser, useTestApp } from '../../test/test-app.js';
 
 const app = useTestApp();
@@ -24,7 +37,9 @@ describe('posting a thread', () => {
     [2000, 204],
     [2001, 400],
   ])('answers a body of %i code points after trimming with %i', async (length, status) => {
-    await author.post('/doubts', buildThreadInput({ body: ` ${'🙂'.repeat(length)} ` })).expect(status);
+    await author
+      .post('/doubts', buildThreadInput({ body: ` ${'🙂'.repeat(length)} ` }))
+      .expect(status);
   });
 
   it('typesets a valid formula and keeps an invalid one as typed', async () => {
@@ -47,7 +62,9 @@ describe('posting a thread', () => {
   it('refuses other content under a used id', async () => {
     const id = await createThread(author);
 
-    const { body } = await author.post('/doubts', buildThreadInput({ id, title: 'Edited' })).expect(409);
+    const { body } = await author
+      .post('/doubts', buildThreadInput({ id, title: 'Edited' }))
+      .expect(409);
 
     expect(body.code).toBe('postIdTaken');
   });
@@ -63,7 +80,9 @@ describe('posting a thread', () => {
     const id = await createThread(author);
     await createReply(author, id);
 
-    const responses = await Promise.all(['/doubts', `/doubts/${id}`, `/doubts/${id}/replies`].map((path) => reader.get(path)));
+    const responses = await Promise.all(
+      ['/doubts', `/doubts/${id}`, `/doubts/${id}/replies`].map((path) => reader.get(path)),
+    );
 
     for (const { text } of responses) {
       expect(text).toContain('Asha');
@@ -74,7 +93,11 @@ describe('posting a thread', () => {
 
 describe('listing threads', () => {
   it('pages newest first', async () => {
-    const ids = [await createThread(author), await createThread(author), await createThread(author)];
+    const ids = [
+      await createThread(author),
+      await createThread(author),
+      await createThread(author),
+    ];
 
     const { body } = await author.get('/doubts?filter=mine&limit=2');
     const remainingIds = await listThreadIds(author, { filter: 'mine', cursor: body.nextCursor });
@@ -119,7 +142,10 @@ describe('replies', () => {
     await createReply(reader, threadId);
     await createReply(editor, threadId);
 
-    expect(await listReplies(author, threadId)).toMatchObject([{ isByEditor: false }, { isByEditor: true }]);
+    expect(await listReplies(author, threadId)).toMatchObject([
+      { isByEditor: false },
+      { isByEditor: true },
+    ]);
   });
 
   it('stores and notifies once when a reply is repeated', async () => {
@@ -128,7 +154,9 @@ describe('replies', () => {
     await Promise.all([1, 2, 3].map(() => postReply(reader, threadId, id).expect(204)));
 
     expect((await getThread(author, threadId)).replyCount).toBe(1);
-    expect((await author.get('/notifications')).body.items).toMatchObject([{ actorName: 'Kabir', event: { kind: 'doubtReplied', threadId } }]);
+    expect((await author.get('/notifications')).body.items).toMatchObject([
+      { actorName: 'Kabir', event: { kind: 'doubtReplied', threadId } },
+    ]);
   });
 
   it('lets only the author or an editor accept a reply', async () => {
@@ -180,7 +208,10 @@ describe('a linked question', () => {
   it('is withheld from a student whose attempt is running', async () => {
     await startAttempt(reader, test.testId);
 
-    expect(await getThread(reader, threadId)).toMatchObject({ hasLinkedQuestion: true, linkedQuestion: null });
+    expect(await getThread(reader, threadId)).toMatchObject({
+      hasLinkedQuestion: true,
+      linkedQuestion: null,
+    });
     await reader.get(`/doubts/questions/${questionId}`).expect(404);
     await reader.get('/doubts').query({ questionId }).expect(404);
   });

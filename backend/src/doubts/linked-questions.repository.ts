@@ -12,11 +12,19 @@ export class LinkedQuestionsRepository {
   constructor(private readonly database: Database) {}
 
   /** Finds the question for an editor, or for a student who has submitted a test with it. */
-  async findReadableQuestion(viewer: Viewer, id: string): Promise<Omit<LinkedQuestion, 'glyphs'> | undefined> {
+  async findReadableQuestion(
+    viewer: Viewer,
+    id: string,
+  ): Promise<Omit<LinkedQuestion, 'glyphs'> | undefined> {
     if (viewer.role === 'mentor') return undefined;
-    const isReadable = viewer.role === 'editor' ? undefined : hasSubmittedQuestion(viewer.id, questions.id);
+    const isReadable =
+      viewer.role === 'editor' ? undefined : hasSubmittedQuestion(viewer.id, questions.id);
     const [row] = await this.database
-      .select({ id: questions.id, text: questions.textDocument, options: questions.optionDocuments })
+      .select({
+        id: questions.id,
+        text: questions.textDocument,
+        options: questions.optionDocuments,
+      })
       .from(questions)
       .where(and(eq(questions.id, id), isReadable));
     return row;

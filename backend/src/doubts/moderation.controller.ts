@@ -3,7 +3,12 @@ import { Controller, Get, Post, Query } from '@nestjs/common';
 import { type AuthUser, CurrentUser, Roles } from '../common/http/access.js';
 import { IdParam, Returns, ReturnsNoContent } from '../common/http/route-decorators.js';
 import { type Page, type PageQuery, pageQuerySchema } from '../common/pagination.js';
-import { type QueueCounts, queueCountsSchema, type ReportedPost, reportedPostPageSchema } from './moderation.schemas.js';
+import {
+  type QueueCounts,
+  queueCountsSchema,
+  type ReportedPost,
+  reportedPostPageSchema,
+} from './moderation.schemas.js';
 import { ModerationService } from './moderation.service.js';
 
 @Controller('editor/doubts')
@@ -19,7 +24,10 @@ export class ModerationController {
 
   @Get('reported')
   @Returns(reportedPostPageSchema)
-  listReportedPosts(@CurrentUser() user: AuthUser, @Query({ schema: pageQuerySchema }) query: PageQuery): Promise<Page<ReportedPost>> {
+  listReportedPosts(
+    @CurrentUser() user: AuthUser,
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+  ): Promise<Page<ReportedPost>> {
     return this.service.listReportedPosts(user, query);
   }
 

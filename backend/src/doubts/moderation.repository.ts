@@ -18,18 +18,28 @@ export class ModerationRepository {
   }
 
   async countOpenReports(executor: Executor, postId: string): Promise<number> {
-    return executor.$count(doubtReports, and(eq(doubtReports.postId, postId), not(doubtReports.isReviewed)));
+    return executor.$count(
+      doubtReports,
+      and(eq(doubtReports.postId, postId), not(doubtReports.isReviewed)),
+    );
   }
 
   async markReportsReviewed(executor: Executor, postId: string): Promise<void> {
-    await executor.update(doubtReports).set({ isReviewed: true }).where(eq(doubtReports.postId, postId));
+    await executor
+      .update(doubtReports)
+      .set({ isReviewed: true })
+      .where(eq(doubtReports.postId, postId));
   }
 
   async countReportedPosts(): Promise<number> {
     return this.database.$count(doubtPosts, sql`${doubtPosts.isAwaitingReview}`);
   }
 
-  listReportedPosts(viewer: Viewer, limit: number, afterOrdinal: number = 0): Promise<WithOrdinal<ReportedPost>[]> {
+  listReportedPosts(
+    viewer: Viewer,
+    limit: number,
+    afterOrdinal: number = 0,
+  ): Promise<WithOrdinal<ReportedPost>[]> {
     const { ordinal, threadId, body } = doubtPosts;
     return this.database
       .select({

@@ -5,11 +5,16 @@ import { idSchema } from '../common/validation/field-schemas.js';
 import { postHeaderSchema } from './doubts.schemas.js';
 
 export const reportReasonSchema = z
-  .enum(['abuse', 'personalDetails', 'spam', 'other'], 'must be abuse, personalDetails, spam or other')
+  .enum(
+    ['abuse', 'personalDetails', 'spam', 'other'],
+    'must be abuse, personalDetails, spam or other',
+  )
   .meta({ id: 'DoubtReportReason' });
 export type ReportReason = z.infer<typeof reportReasonSchema>;
 
-export const reportInputSchema = z.object({ reason: reportReasonSchema }).meta({ id: 'DoubtReportInput' });
+export const reportInputSchema = z
+  .object({ reason: reportReasonSchema })
+  .meta({ id: 'DoubtReportInput' });
 export type ReportInput = z.infer<typeof reportInputSchema>;
 
 const reportedPostSchema = postHeaderSchema

@@ -1,6 +1,16 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { buildThreadInput, createReply, createThread, getThread, listReplies, listThreadIds, postReply, reportAsNewUsers, reportPost } from '../../test/doubt-factories.js';
+import {
+  buildThreadInput,
+  createReply,
+  createThread,
+  getThread,
+  listReplies,
+  listThreadIds,
+  postReply,
+  reportAsNewUsers,
+  reportPost,
+} from '../../test/doubt-factories.js';
 import { createImage, uploadImage } from '../../test/image-factories.js';
 import { type TestUser, useTestApp } from '../../test/test-app.js';
 import { DAY_MS } from '../common/durations.js';
@@ -59,7 +69,10 @@ describe('reports', () => {
 
     await Promise.all([1, 2, 3].map(() => reportPost(reader, threadId).expect(204)));
 
-    expect((await getThread(reader, threadId)).openingPost).toMatchObject({ isHidden: false, isReported: true });
+    expect((await getThread(reader, threadId)).openingPost).toMatchObject({
+      isHidden: false,
+      isReported: true,
+    });
   });
 
   it('does not count earlier reports or reporters after a restore', async () => {
@@ -93,7 +106,10 @@ describe('reports', () => {
 
     await reportPost(reader, await createThread(author));
 
-    expect((await editor.get('/editor/doubts/counts')).body).toEqual({ reportedCount: before.reportedCount + 1, unansweredCount: before.unansweredCount + 1 });
+    expect((await editor.get('/editor/doubts/counts')).body).toEqual({
+      reportedCount: before.reportedCount + 1,
+      unansweredCount: before.unansweredCount + 1,
+    });
   });
 
   it('keeps the queue and restoring from students', async () => {
@@ -122,7 +138,11 @@ describe('deletion', () => {
 
     await createReply(reader, threadId);
 
-    expect(await getThread(reader, threadId)).toMatchObject({ openingPost: { authorName: null, isOwn: false }, image: null, replyCount: 1 });
+    expect(await getThread(reader, threadId)).toMatchObject({
+      openingPost: { authorName: null, isOwn: false },
+      image: null,
+      replyCount: 1,
+    });
   });
 });
 
@@ -164,7 +184,9 @@ describe('images', () => {
   });
 
   it("refuses a post's image as a figure", async () => {
-    const { body } = await editor.post('/editor/rich-text/preview', { sources: [`![](${image.url})`] });
+    const { body } = await editor.post('/editor/rich-text/preview', {
+      sources: [`![](${image.url})`],
+    });
 
     expect(body.results[0].errors).toHaveLength(1);
   });

@@ -24,14 +24,24 @@ export class PostAccessService {
    * Runs `change` under the lock of the post's thread, then refreshes the thread's reply summary.
    * Throws 404 unless `viewer` may read both the post and its thread.
    */
-  changePost(viewer: Viewer, postId: string, change: (lockedPost: LockedPost) => Promise<void>): Promise<void> {
+  changePost(
+    viewer: Viewer,
+    postId: string,
+    change: (lockedPost: LockedPost) => Promise<void>,
+  ): Promise<void> {
     return this.database.transaction(async (transaction) => {
       const threadId = await this.threadsRepository.lockThreadOfPost(transaction, postId);
-      const visibleThread = threadId && (await this.threadsRepository.findThread(transaction, viewer, threadId));
+      const visibleThread =
+        threadId && (await this.threadsRepository.findThread(transaction, viewer, threadId));
       const post = await this.postsRepository.findPost(transaction, viewer, postId);
       if (!visibleThread || !post) throw new NotFoundError('Post', postId);
 
-      await change({ transaction, post, thread: visibleThread.thread, isOpeningPost: postId === threadId });
+      await change({
+        transaction,
+        post,
+        thread: visibleThread.thread,
+        isOpeningPost: postId === threadId,
+      });
       await this.threadsRepository.refreshReplySummary(transaction, threadId);
     });
   }

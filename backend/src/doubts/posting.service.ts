@@ -43,13 +43,26 @@ export class PostingService {
     const { id, subject, title, imageId, questionId } = input;
     const post = await this.buildNewPost(author, id, input);
     if (!post) return;
-    if (questionId && !(await this.linkedQuestionsRepository.findReadableQuestion(author, questionId))) {
-      throw new InvalidFieldError('questionId', 'unknownQuestion', 'must be a question of a test that the author has submitted');
+    if (
+      questionId &&
+      !(await this.linkedQuestionsRepository.findReadableQuestion(author, questionId))
+    ) {
+      throw new InvalidFieldError(
+        'questionId',
+        'unknownQuestion',
+        'must be a question of a test that the author has submitted',
+      );
     }
     const searchText = `${title} ${toPlainText(post.bodyDocument)}`.toLowerCase();
 
     await this.database.transaction(async (transaction) => {
-      await this.threadsRepository.insertThread(transaction, { id, subject, title, searchText, questionId });
+      await this.threadsRepository.insertThread(transaction, {
+        id,
+        subject,
+        title,
+        searchText,
+        questionId,
+      });
       if (!(await this.insertPost(transaction, post)) || !imageId) return;
       await this.uploadsService.attachImage(transaction, imageId, author.id);
       await this.threadsRepository.updateThread(transaction, id, { imageId });
@@ -66,30 +79,51 @@ export class PostingService {
       const isInserted = await this.insertPost(transaction, reply);
       if (!isInserted || openingPost.authorId === null || openingPost.isOwn) return;
       const event = { kind: 'doubtReplied', threadId, threadTitle: thread.title } as const;
-      await this.notificationsService.notifyUsers(transaction, [{ userId: openingPost.authorId, actorId: author.id, event }]);
+      await this.notificationsService.notifyUsers(transaction, [
+        { userId: openingPost.authorId, actorId: author.id, event },
+      ]);
     });
   }
 
-  private async assertMayReply(author: Viewer, { transaction, post, isOpeningPost }: LockedPost): Promise<void> {
+  private async assertMayReply(
+    author: Viewer,
+    { transaction, post, isOpeningPost }: LockedPost,
+  ): Promise<void> {
     if (!isOpeningPost) throw new NotFoundError('Thread', post.id);
     if (author.role === 'editor') return;
     if (post.isHidden) {
       throw new ApiError(409, 'threadHidden', `Thread ${post.id} is hidden until its review`);
     }
-    if (post.authorId && (await this.blocksRepository.hasBlocked(transaction, post.authorId, author.id))) {
+    if (
+      post.authorId &&
+      (await this.blocksRepository.hasBlocked(transaction, post.authorId, author.id))
+    ) {
       throw new ApiError(403, 'replyRefused', `Thread ${post.id} accepts no reply from this user`);
     }
   }
 
   /** Returns the row to insert, or undefined when an equal request has been stored. */
-  private async buildNewPost(author: Viewer, threadId: string, input: ReplyInput): Promise<NewPostRow | undefined> {
+  private async buildNewPost(
+    author: Viewer,
+    threadId: string,
+    input: ReplyInput,
+  ): Promise<NewPostRow | undefined> {
     const { id, body } = input;
     const requestHash = hashToken(JSON.stringify([author.id, threadId, input]));
     if (await this.isRequestStored(this.database, { id, requestHash })) return undefined;
     if (author.role !== 'editor') await this.rateLimiter.consume(POSTS_PER_USER, author.id);
     const bodyDocument = await this.richTextService.typesetLeniently(body);
     const excerpt = toExcerpt(bodyDocument, EXCERPT_LENGTH);
-    return { id, threadId, authorId: author.id, requestHash, body, bodyDocument, excerpt, createdAt: this.clock.now() };
+    return {
+      id,
+      threadId,
+      authorId: author.id,
+      requestHash,
+      body,
+      bodyDocument,
+      excerpt,
+      createdAt: this.clock.now(),
+    };
   }
 
   /** Returns false when an equal, concurrent request has stored the post first. */
@@ -99,7 +133,10 @@ export class PostingService {
   }
 
   /** Throws 409 when a different request has taken `id`. */
-  private async isRequestStored(executor: Executor, { id, requestHash }: Pick<NewPostRow, 'id' | 'requestHash'>): Promise<boolean> {
+  private async isRequestStored(
+    executor: Executor,
+    { id, requestHash }: Pick<NewPostRow, 'id' | 'requestHash'>,
+  ): Promise<boolean> {
     const storedHash = await this.postsRepository.findRequestHash(executor, id);
     if (storedHash !== undefined && storedHash !== requestHash) {
       throw new ApiError(409, 'postIdTaken', `id ${id} belongs to a post with other content`);

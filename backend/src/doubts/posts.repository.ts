@@ -5,7 +5,13 @@ import { Database, type Executor } from '../common/database/database.js';
 import { users } from '../users/users.tables.js';
 import type { Post } from './doubts.schemas.js';
 import { doubtPosts, doubtReports, type NewPostRow } from './doubts.tables.js';
-import { getHeaderColumns, isAuthor, isVisibleTo, type Viewer, type WithOrdinal } from './post-selection.js';
+import {
+  getHeaderColumns,
+  isAuthor,
+  isVisibleTo,
+  type Viewer,
+  type WithOrdinal,
+} from './post-selection.js';
 
 export type VisiblePost = WithOrdinal<Post> & { threadId: string; authorId: string | null };
 
@@ -18,23 +24,43 @@ export class PostsRepository {
     return post;
   }
 
-  listReplies(viewer: Viewer, threadId: string, limit: number, afterOrdinal: number = 0): Promise<VisiblePost[]> {
-    const condition = and(eq(doubtPosts.threadId, threadId), ne(doubtPosts.id, threadId), gt(doubtPosts.ordinal, afterOrdinal));
+  listReplies(
+    viewer: Viewer,
+    threadId: string,
+    limit: number,
+    afterOrdinal: number = 0,
+  ): Promise<VisiblePost[]> {
+    const condition = and(
+      eq(doubtPosts.threadId, threadId),
+      ne(doubtPosts.id, threadId),
+      gt(doubtPosts.ordinal, afterOrdinal),
+    );
     return this.selectPosts(this.database, viewer, condition, limit);
   }
 
   async findRequestHash(executor: Executor, id: string): Promise<string | undefined> {
-    const [row] = await executor.select({ requestHash: doubtPosts.requestHash }).from(doubtPosts).where(eq(doubtPosts.id, id));
+    const [row] = await executor
+      .select({ requestHash: doubtPosts.requestHash })
+      .from(doubtPosts)
+      .where(eq(doubtPosts.id, id));
     return row?.requestHash;
   }
 
   /** Returns false when the id is taken. */
   async insertPost(executor: Executor, row: NewPostRow): Promise<boolean> {
-    const rows = await executor.insert(doubtPosts).values(row).onConflictDoNothing().returning({ id: doubtPosts.id });
+    const rows = await executor
+      .insert(doubtPosts)
+      .values(row)
+      .onConflictDoNothing()
+      .returning({ id: doubtPosts.id });
     return rows.length > 0;
   }
 
-  async updatePost(executor: Executor, id: string, changes: Pick<NewPostRow, 'isHidden' | 'isAwaitingReview'>): Promise<void> {
+  async updatePost(
+    executor: Executor,
+    id: string,
+    changes: Pick<NewPostRow, 'isHidden' | 'isAwaitingReview'>,
+  ): Promise<void> {
     await executor.update(doubtPosts).set(changes).where(eq(doubtPosts.id, id));
   }
 
@@ -42,7 +68,12 @@ export class PostsRepository {
     await executor.delete(doubtPosts).where(eq(doubtPosts.id, id));
   }
 
-  private selectPosts(executor: Executor, viewer: Viewer, condition: SQL | undefined, limit: number): Promise<VisiblePost[]> {
+  private selectPosts(
+    executor: Executor,
+    viewer: Viewer,
+    condition: SQL | undefined,
+    limit: number,
+  ): Promise<VisiblePost[]> {
     const { ordinal, threadId, authorId } = doubtPosts;
     return executor
       .select({

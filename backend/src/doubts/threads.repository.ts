@@ -8,7 +8,13 @@ import { uploads } from '../uploads/uploads.tables.js';
 import { users } from '../users/users.tables.js';
 import type { ThreadQuery, ThreadSummary } from './doubts.schemas.js';
 import { doubtPosts, doubtThreads, type NewThreadRow, type ThreadRow } from './doubts.tables.js';
-import { getHeaderColumns, isAuthor, isVisibleTo, type Viewer, type WithOrdinal } from './post-selection.js';
+import {
+  getHeaderColumns,
+  isAuthor,
+  isVisibleTo,
+  type Viewer,
+  type WithOrdinal,
+} from './post-selection.js';
 
 export interface VisibleThread {
   thread: ThreadRow;
@@ -22,7 +28,11 @@ const isUnanswered = and(not(doubtThreads.isAnswered), not(doubtPosts.isHidden))
 export class ThreadsRepository {
   constructor(private readonly database: Database) {}
 
-  listThreads(viewer: Viewer, query: ThreadQuery, beforeOrdinal?: number): Promise<WithOrdinal<ThreadSummary>[]> {
+  listThreads(
+    viewer: Viewer,
+    query: ThreadQuery,
+    beforeOrdinal?: number,
+  ): Promise<WithOrdinal<ThreadSummary>[]> {
     const { ordinal, subject, title, replyCount } = doubtThreads;
     return this.database
       .select({
@@ -39,7 +49,13 @@ export class ThreadsRepository {
       .from(doubtThreads)
       .innerJoin(doubtPosts, isOpeningPost)
       .leftJoin(users, isAuthor)
-      .where(and(isVisibleTo(viewer), matchesQuery(viewer, query), beforeOrdinal === undefined ? undefined : lt(ordinal, beforeOrdinal)))
+      .where(
+        and(
+          isVisibleTo(viewer),
+          matchesQuery(viewer, query),
+          beforeOrdinal === undefined ? undefined : lt(ordinal, beforeOrdinal),
+        ),
+      )
       .orderBy(desc(ordinal))
       .limit(query.limit + 1);
   }
@@ -53,7 +69,11 @@ export class ThreadsRepository {
     return this.database.$count(threads.as('unanswered'));
   }
 
-  async findThread(executor: Executor, viewer: Viewer, id: string): Promise<VisibleThread | undefined> {
+  async findThread(
+    executor: Executor,
+    viewer: Viewer,
+    id: string,
+  ): Promise<VisibleThread | undefined> {
     const [row] = await executor
       .select({
         thread: doubtThreads,
@@ -68,8 +88,15 @@ export class ThreadsRepository {
 
   /** Locks the thread that holds the post `postId`, and returns its id. */
   async lockThreadOfPost(executor: Executor, postId: string): Promise<string | undefined> {
-    const threadId = executor.select({ threadId: doubtPosts.threadId }).from(doubtPosts).where(eq(doubtPosts.id, postId));
-    const [row] = await executor.select({ id: doubtThreads.id }).from(doubtThreads).where(eq(doubtThreads.id, threadId)).for('update');
+    const threadId = executor
+      .select({ threadId: doubtPosts.threadId })
+      .from(doubtPosts)
+      .where(eq(doubtPosts.id, postId));
+    const [row] = await executor
+      .select({ id: doubtThreads.id })
+      .from(doubtThreads)
+      .where(eq(doubtThreads.id, threadId))
+      .for('update');
     return row?.id;
   }
 
@@ -78,7 +105,11 @@ export class ThreadsRepository {
     await executor.insert(doubtThreads).values(row).onConflictDoNothing();
   }
 
-  async updateThread(executor: Executor, id: string, changes: Pick<NewThreadRow, 'imageId' | 'acceptedReplyId'>): Promise<void> {
+  async updateThread(
+    executor: Executor,
+    id: string,
+    changes: Pick<NewThreadRow, 'imageId' | 'acceptedReplyId'>,
+  ): Promise<void> {
     await executor.update(doubtThreads).set(changes).where(eq(doubtThreads.id, id));
   }
 
@@ -101,7 +132,10 @@ export class ThreadsRepository {
   }
 }
 
-function matchesQuery(viewer: Viewer, { subject, filter, search, questionId }: ThreadQuery): SQL | undefined {
+function matchesQuery(
+  viewer: Viewer,
+  { subject, filter, search, questionId }: ThreadQuery,
+): SQL | undefined {
   const searchWords = search?.toLowerCase().match(/\S+/g) ?? [];
   return and(
     subject && eq(doubtThreads.subject, subject),

@@ -1,9 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, not, sql } from 'drizzle-orm';
 
-import { attempts } from '../attempts/attempts.tables.js';
-import { testQuestions } from '../catalog/catalog.tables.js';
+import { hasSubmittedQuestion } from '../attempts/submitted-question.js';
 import { Database, type Executor } from '../common/database/database.js';
+import { questions } from '../questions/questions.tables.js';
 import { users } from '../users/users.tables.js';
 import {
   type NewQuestionReportRow,
@@ -21,19 +21,11 @@ export class QuestionReportsRepository {
   constructor(private readonly database: Database) {}
 
   async hasSubmittedQuestion(userId: string, questionId: string): Promise<boolean> {
-    const rows = await this.database
-      .select({ id: attempts.id })
-      .from(attempts)
-      .innerJoin(testQuestions, eq(testQuestions.testId, attempts.testId))
-      .where(
-        and(
-          eq(attempts.userId, userId),
-          eq(attempts.status, 'submitted'),
-          eq(testQuestions.questionId, questionId),
-        ),
-      )
-      .limit(1);
-    return rows.length > 0;
+    const isSubmitted = and(
+      eq(questions.id, questionId),
+      hasSubmittedQuestion(userId, questions.id),
+    );
+    return (await this.database.$count(questions, isSubmitted)) > 0;
   }
 
   /** Returns false when the user has an open report of the question. */

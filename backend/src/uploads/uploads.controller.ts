@@ -7,7 +7,12 @@ import { type AuthUser, CurrentUser, Public, SignedIn } from '../common/http/acc
 import { AcceptsFile } from '../common/http/file-routes.js';
 import { IdParam, Returns } from '../common/http/route-decorators.js';
 import { createByteLimitError, MAX_IMAGE_BYTES } from './encode-image.js';
-import { type UploadedImage, uploadedImageSchema, type UploadQuery, uploadQuerySchema } from './uploads.schemas.js';
+import {
+  type UploadedImage,
+  uploadedImageSchema,
+  type UploadQuery,
+  uploadQuerySchema,
+} from './uploads.schemas.js';
 import { UploadsService } from './uploads.service.js';
 
 const BINARY_SCHEMA = { type: 'string', format: 'binary' } as const;

@@ -34,7 +34,10 @@ export class UploadsRepository {
   }
 
   async findByDeduplicationKey(key: string): Promise<ImageRow | undefined> {
-    const [row] = await this.database.select(IMAGE_COLUMNS).from(uploads).where(eq(uploads.deduplicationKey, key));
+    const [row] = await this.database
+      .select(IMAGE_COLUMNS)
+      .from(uploads)
+      .where(eq(uploads.deduplicationKey, key));
     return row;
   }
 
@@ -57,7 +60,10 @@ export class UploadsRepository {
   }
 
   async replaceAttachedId(executor: Executor, id: string): Promise<void> {
-    await executor.update(uploads).set({ id: sql`gen_random_uuid()` }).where(and(eq(uploads.id, id), isAttached));
+    await executor
+      .update(uploads)
+      .set({ id: sql`gen_random_uuid()` })
+      .where(and(eq(uploads.id, id), isAttached));
   }
 
   async deleteAttached(executor: Executor, id: string): Promise<void> {
@@ -65,7 +71,9 @@ export class UploadsRepository {
   }
 
   async deletePostImages(executor: Executor, ownerId: string): Promise<void> {
-    await executor.delete(uploads).where(and(eq(uploads.ownerId, ownerId), ne(uploads.kind, 'figure')));
+    await executor
+      .delete(uploads)
+      .where(and(eq(uploads.ownerId, ownerId), ne(uploads.kind, 'figure')));
   }
 
   async clearOwner(executor: Executor, ownerId: string): Promise<void> {
@@ -76,6 +84,8 @@ export class UploadsRepository {
   }
 
   async deletePending(createdUntil: Date): Promise<void> {
-    await this.database.delete(uploads).where(and(eq(uploads.kind, 'pending'), lte(uploads.createdAt, createdUntil)));
+    await this.database
+      .delete(uploads)
+      .where(and(eq(uploads.kind, 'pending'), lte(uploads.createdAt, createdUntil)));
   }
 }

@@ -36,7 +36,11 @@ export class UploadsService implements OnModuleInit {
   }
 
   /** Each upload is a separate image, so deleting one post's image leaves another's intact. */
-  async uploadImage(bytes: Buffer, user: AuthUser, purpose: UploadQuery['purpose']): Promise<UploadedImage> {
+  async uploadImage(
+    bytes: Buffer,
+    user: AuthUser,
+    purpose: UploadQuery['purpose'],
+  ): Promise<UploadedImage> {
     if (user.role !== 'editor') await this.rateLimiter.consume(UPLOADS_PER_USER, user.id);
     const kind = user.role === 'editor' && purpose === 'figure' ? 'figure' : 'pending';
     return this.insertImage(bytes, { kind, ownerId: user.id });
@@ -73,7 +77,11 @@ export class UploadsService implements OnModuleInit {
   /** Takes a pending upload of `ownerId` for one post, which exempts it from the sweep. */
   async attachImage(executor: Executor, imageId: string, ownerId: string): Promise<void> {
     if (await this.repository.markAttached(executor, imageId, ownerId)) return;
-    throw new InvalidFieldError('imageId', 'unknownImage', 'must be an unused post upload of the author');
+    throw new InvalidFieldError(
+      'imageId',
+      'unknownImage',
+      'must be an unused post upload of the author',
+    );
   }
 
   /** Gives an attached image a new id, so that every URL served so far answers 404. */

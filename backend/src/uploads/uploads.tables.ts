@@ -25,7 +25,12 @@ export const uploads = pgTable(
     webpBytes: bytea().notNull(),
     createdAt: instant().notNull(),
   },
-  (table) => [index('uploads_owner_id_index').on(table.ownerId), index('uploads_pending_index').on(table.createdAt).where(sql`${table.kind} = 'pending'`)],
+  (table) => [
+    index('uploads_owner_id_index').on(table.ownerId),
+    index('uploads_pending_index')
+      .on(table.createdAt)
+      .where(sql`${table.kind} = 'pending'`),
+  ],
 );
 
 export type UploadRow = typeof uploads.$inferSelect;

@@ -23,6 +23,10 @@ export const WORDING_BY_CODE: Record<string, string> = {
   storeNotConfigured: 'Payments are not available on this phone yet. Please try again later.',
   seriesUnlocked: 'This series is already unlocked for you.',
 
+  postIdTaken: 'This was already posted before your last edit. Post again to add the new version.',
+  threadHidden: 'This doubt is hidden until an editor reviews it, so it cannot take replies.',
+  replyRefused: 'You cannot reply to this doubt.',
+
   imageTooLarge: 'That image is too large. Choose one under 10 MB.',
   unsupportedImage: 'That file is not an image we can read. Choose a photo or a screenshot.',
   topicExists: 'This chapter already has a topic with that name. Merge the two instead.',

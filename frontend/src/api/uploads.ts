@@ -4,11 +4,15 @@ import type { Schemas } from './types';
 
 const UPLOAD_TIMEOUT_MS = 120_000;
 
-export function uploadImage(file: Blob): Promise<Schemas['UploadedImage']> {
+/** A `figure` goes into an editor's rich text; a `post` image is attached to a doubt. */
+export type ImagePurpose = 'figure' | 'post';
+
+export function uploadImage(file: Blob, purpose: ImagePurpose): Promise<Schemas['UploadedImage']> {
   const formData = new FormData();
   formData.append('file', file);
   return readData(
     apiClient.POST('/uploads', {
+      params: { query: { purpose } },
       // The generated type of a binary field is string, so the serializer supplies the body.
       body: { file: '' },
       bodySerializer: () => formData,

@@ -2,7 +2,7 @@ import { useIsMutating, useMutation } from '@tanstack/react-query';
 
 import { ApiError, getErrorMessage } from '@/api/errors';
 import type { Schemas } from '@/api/types';
-import { uploadImage } from '@/api/uploads';
+import { type ImagePurpose, uploadImage } from '@/api/uploads';
 import { getServices } from '@/services';
 
 const UPLOAD_MUTATION_KEY = ['uploadImage'];
@@ -26,10 +26,11 @@ function isImageRefused(error: unknown): boolean {
 
 export function useImageAttachment(
   onUploaded: (image: Schemas['UploadedImage']) => void,
+  purpose: ImagePurpose = 'figure',
 ): ImageAttachment {
   const upload = useMutation({
     mutationKey: UPLOAD_MUTATION_KEY,
-    mutationFn: uploadImage,
+    mutationFn: (file: Blob) => uploadImage(file, purpose),
     onSuccess: (image) => onUploaded(image),
   });
   const pick = useMutation({

@@ -65,6 +65,11 @@ export function formatClock(durationSec: number | null): string {
   return hours === 0 ? `${minutes}:${seconds}` : `${hours}:${padTwoDigits(minutes)}:${seconds}`;
 }
 
+/** Counts code points after trimming, as the server's length limits do. */
+export function countCharacters(text: string): number {
+  return Array.from(text.trim()).length;
+}
+
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }

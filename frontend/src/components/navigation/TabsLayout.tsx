@@ -61,5 +61,6 @@ export function TabsLayout(): ReactElement {
 
 const styles = StyleSheet.create({
   tabBar: { paddingTop: spacing.xs, elevation: 0 },
-  label: { fontWeight: '600' },
+  // Wider than a tab's padded box at 320 dp, where "Questions" would be truncated.
+  label: { minWidth: 62, textAlign: 'center', fontWeight: '600' },
 });

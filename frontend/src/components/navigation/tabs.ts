@@ -3,6 +3,7 @@ import House from 'lucide-react-native/icons/house';
 import Layers from 'lucide-react-native/icons/layers';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Library from 'lucide-react-native/icons/library';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
 
@@ -26,5 +27,6 @@ export const TABS: Tab[] = [
   { name: 'series', title: 'Series', icon: Layers, roles: ['student'] },
   { name: 'reports', title: 'Reports', icon: ChartNoAxesColumn, roles: ['student'] },
   { name: 'catalog', title: 'Series', icon: Layers, roles: ['editor'] },
+  { name: 'doubts', title: 'Doubts', icon: MessagesSquare, roles: ['student', 'mentor', 'editor'] },
   { name: 'profile', title: 'Profile', icon: UserRound, roles: ['student', 'mentor', 'editor'] },
 ];

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
 import { BareInput } from '@/components/ui/BareInput';
+import { CharacterCounter } from '@/components/ui/CharacterCounter';
 import { FieldFrame, type FieldFrameProps, getFieldBoxStyle } from '@/components/ui/FieldFrame';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -27,6 +28,8 @@ type Props = FieldFrameProps & {
   /** `errors` when the screen draws its own preview. `none` for users who are not editors. */
   preview?: 'document' | 'errors' | 'none';
   canAttachImage?: boolean;
+  /** Shows a counter. */
+  maxCharacterCount?: number;
   /** Drawn inside the box, after the text. */
   trailing?: ReactNode;
 };
@@ -42,6 +45,7 @@ export function RichTextInput({
   isCompact = false,
   preview = 'document',
   canAttachImage = true,
+  maxCharacterCount,
   trailing,
   ...frameProps
 }: Props): ReactElement {
@@ -72,8 +76,12 @@ export function RichTextInput({
     />
   );
 
+  const counter = maxCharacterCount !== undefined && (
+    <CharacterCounter text={value} maxCount={maxCharacterCount} />
+  );
+
   return (
-    <FieldFrame {...frameProps} error={error}>
+    <FieldFrame {...frameProps} error={error} counter={counter}>
       <View style={[getFieldBoxStyle(theme, { hasError: Boolean(error), isFocused }), styles.box]}>
         {(!isCompact || isLastFocused) && (
           <SymbolBar

@@ -3,14 +3,13 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatNumber } from '@/lib/format';
 import { spacing, useTheme } from '@/theme';
 
 import { BareInput, type BareInputProps } from './BareInput';
+import { CharacterCounter } from './CharacterCounter';
 import { FieldFrame, getFieldBoxStyle, type FieldFrameProps } from './FieldFrame';
 import { Icon, type IconComponent } from './Icon';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
 
 export type TextFieldProps = BareInputProps &
   FieldFrameProps & {
@@ -76,16 +75,6 @@ export function TextField({
         {trailing}
       </View>
     </FieldFrame>
-  );
-}
-
-/** Counts code points after trimming, as the server's length limits do. */
-function CharacterCounter({ text, maxCount }: { text: string; maxCount: number }): ReactElement {
-  const count = Array.from(text.trim()).length;
-  return (
-    <Text variant="meta" color={count > maxCount ? 'error' : 'textMuted'} isTabular>
-      {formatNumber(count)} / {formatNumber(maxCount)}
-    </Text>
   );
 }
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { useIsWideScreen } from '@/hooks/useIsWideScreen';
 import { NeedsAttentionSection } from '@/screens/question-quality/NeedsAttentionSection';
+import { QueueEntry } from '@/screens/doubts/QueueEntry';
 import { spacing } from '@/theme';
 
 import { ContentCounts } from './ContentCounts';
@@ -27,6 +28,7 @@ export function ConsoleDashboard({ overview }: Props): ReactElement {
         {isSetUp && <QuickActions />}
         <UnsavedQuestions />
         <NeedsAttentionSection />
+        <QueueEntry />
         <DraftTests overview={overview} />
       </View>
       <View style={column}>

@@ -16,7 +16,12 @@ import { radii } from '@/theme';
 import { ConsoleDashboard } from './ConsoleDashboard';
 
 function refreshConsole(): Promise<void> {
-  return invalidatePaths('/editor/overview', '/editor/needs-attention', '/editor/question-imports');
+  return invalidatePaths(
+    '/editor/overview',
+    '/editor/needs-attention',
+    '/editor/question-imports',
+    '/editor/doubts/counts',
+  );
 }
 
 export function ConsoleScreen(): ReactElement {

@@ -1,6 +1,7 @@
 import { router, type Href } from 'expo-router';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Layers from 'lucide-react-native/icons/layers';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -24,6 +25,7 @@ function listQuickLinks({ lastScore }: Props): QuickLink[] {
   return [
     { label: 'Series', href: '/series', icon: Layers, tone: 'accent' },
     { label: 'Reports', href: '/reports', icon: ChartNoAxesColumn, tone: 'physics' },
+    { label: 'Doubts', href: '/doubts', icon: MessagesSquare, tone: 'chemistry' },
     { label: 'Ranks', href: ranksHref, icon: Trophy, tone: 'warning' },
   ];
 }

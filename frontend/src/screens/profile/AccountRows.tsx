@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import Trash from 'lucide-react-native/icons/trash';
@@ -23,6 +24,9 @@ export function AccountRows(): ReactElement {
         />
       )}
       <ListRow icon={KeyRound} title="Password" onPress={() => router.push('/password')} />
+      {role !== 'editor' && (
+        <ListRow icon={Ban} title="Blocked users" onPress={() => router.push('/blocked-users')} />
+      )}
       <SignOutRow />
       <ListRow
         icon={Trash}

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
@@ -12,9 +13,7 @@ import { spacing } from '@/theme';
 import { JumpGrid } from './JumpGrid';
 import type { SolutionBrowser } from './useSolutionBrowser';
 
-const ARROW_SIZE = 50;
-
-/** Previous, next, and a drawer that jumps to any question of the current filter. */
+/** Previous, next, Ask a doubt, and a drawer that jumps to any question of the current filter. */
 export function SolutionPager({ browser }: { browser: SolutionBrowser }): ReactElement {
   const { entries, currentIndex, selectQuestion } = browser;
   const [isDrawerOpen, setIsDrawerOpen] = useState(false);
@@ -27,31 +26,43 @@ export function SolutionPager({ browser }: { browser: SolutionBrowser }): ReactE
     setIsDrawerOpen(false);
   }
 
+  function openDoubtForm(): void {
+    const question = entries[currentIndex]?.question;
+    router.push({
+      pathname: '/doubts/new',
+      params: { questionId: question?.id, subject: question?.subject },
+    });
+  }
+
   return (
-    <View style={styles.pager}>
-      <IconButton
-        icon={ChevronLeft}
-        label="Previous question"
-        size={ARROW_SIZE}
-        isDisabled={!previousId}
-        onPress={() => previousId && selectQuestion(previousId)}
-      />
-      <Button
-        variant="secondary"
-        icon={LayoutGrid}
-        label={position}
-        accessibilityLabel={`${position}. Jump to a question`}
-        onPress={() => setIsDrawerOpen(true)}
-        style={styles.position}
-      />
-      <IconButton
-        variant="primary"
-        icon={ChevronRight}
-        label="Next question"
-        size={ARROW_SIZE}
-        isDisabled={!nextId}
-        onPress={() => nextId && selectQuestion(nextId)}
-      />
+    <>
+      <View style={styles.pager}>
+        <IconButton
+          icon={ChevronLeft}
+          label="Previous question"
+          isDisabled={!previousId}
+          onPress={() => previousId && selectQuestion(previousId)}
+        />
+        <IconButton
+          icon={LayoutGrid}
+          label={`${position}. Jump to a question`}
+          onPress={() => setIsDrawerOpen(true)}
+        />
+        <Button
+          variant="secondary"
+          size="small"
+          label="Ask a doubt"
+          onPress={openDoubtForm}
+          style={styles.ask}
+        />
+        <IconButton
+          variant="primary"
+          icon={ChevronRight}
+          label="Next question"
+          isDisabled={!nextId}
+          onPress={() => nextId && selectQuestion(nextId)}
+        />
+      </View>
       <Drawer
         title="Jump to a question"
         isOpen={isDrawerOpen}
@@ -59,11 +70,11 @@ export function SolutionPager({ browser }: { browser: SolutionBrowser }): ReactE
       >
         <JumpGrid entries={entries} currentIndex={currentIndex} onSelect={jumpToQuestion} />
       </Drawer>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  pager: { flexDirection: 'row', alignItems: 'center' },
-  position: { flex: 1, marginHorizontal: spacing.sm },
+  pager: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  ask: { flex: 1 },
 });

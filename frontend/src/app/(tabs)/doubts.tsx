@@ -1,0 +1,1 @@
+export { DoubtsScreen as default } from '@/screens/doubts/DoubtsScreen';
