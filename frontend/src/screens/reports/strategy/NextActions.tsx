@@ -49,8 +49,8 @@ export function NextActions({ actions, subtitle }: Props): ReactElement {
         <ListRow
           icon={CircleCheck}
           tone="success"
-          title="Nothing to fix"
-          subtitle="No marks or minutes went to a habit. A harder test is the next step."
+          title="No costly habits"
+          subtitle="No answer was wrong, slow or unsaved, and no question went unseen."
         />
       )}
       {drawerAction && (
@@ -88,8 +88,8 @@ type TestPickerProps = { action: Action; isOpen: boolean; onClose: () => void };
 function TestPicker({ action, isOpen, onClose }: TestPickerProps): ReactElement {
   return (
     <Drawer isOpen={isOpen} onClose={onClose} title={actionWording[action.kind].title}>
+      <Text color="textSecondary">Choose a test to see these questions.</Text>
       <View>
-        <Text color="textSecondary">Choose a test to see these questions.</Text>
         {action.attempts.map(({ attemptId, testTitle, submittedAt, questionIds }) => (
           <ListRow
             key={attemptId}

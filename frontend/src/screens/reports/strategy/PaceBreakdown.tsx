@@ -39,6 +39,7 @@ export function PaceBreakdown({ classes, onOpenClass }: Props): ReactElement {
             key={total.paceClass}
             total={total}
             color={colors[paceColors[total.paceClass]]}
+            hasChevronColumn={onOpenClass !== undefined}
             onPress={
               onOpenClass && total.questionCount > 0
                 ? () => onOpenClass(total.paceClass)
@@ -55,9 +56,9 @@ export function PaceBreakdown({ classes, onOpenClass }: Props): ReactElement {
   );
 }
 
-type ClassRowProps = { total: ClassTotal; color: string; onPress?: () => void };
+type ClassRowProps = { total: ClassTotal; color: string; hasChevronColumn: boolean; onPress?: () => void };
 
-function ClassRow({ total, color, onPress }: ClassRowProps): ReactElement {
+function ClassRow({ total, color, hasChevronColumn, onPress }: ClassRowProps): ReactElement {
   const { label, hint } = paceClasses[total.paceClass];
   const { questionCount, timeSec } = total;
   return (
@@ -78,7 +79,7 @@ function ClassRow({ total, color, onPress }: ClassRowProps): ReactElement {
               </Text>
             )}
           </View>
-          {onPress && <Icon icon={ChevronRight} size={16} color="textMuted" />}
+          {hasChevronColumn && <View style={styles.chevron}>{onPress && <Icon icon={ChevronRight} size={spacing.lg} color="textMuted" />}</View>}
         </>
       }
       onPress={onPress}
@@ -89,5 +90,6 @@ function ClassRow({ total, color, onPress }: ClassRowProps): ReactElement {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: 2, height: 14, borderRadius: radii.full, overflow: 'hidden' },
   swatch: { width: spacing.md, height: spacing.md, borderRadius: radii.full },
+  chevron: { width: spacing.lg },
   total: { alignItems: 'flex-end', gap: 2 },
 });

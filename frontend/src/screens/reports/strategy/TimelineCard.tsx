@@ -52,7 +52,7 @@ export function TimelineCard(props: Props): ReactElement {
       {visitIndex === null ? (
         <Text variant={hasVisits ? 'caption' : 'body'} color="textMuted">
           {hasVisits
-            ? `${summarizeTimeline(timeline)} Touch a bar to see its question.`
+            ? `${summarizeTimeline(timeline)} Touch a bar for details.`
             : 'No time on questions was recorded in this test.'}
         </Text>
       ) : (

@@ -1,5 +1,6 @@
 import { findChart, tapChart } from '@test/chartDriver';
 import { fakeApi } from '@test/fakeApi';
+import { buildReportAttempt, buildScoreTrend } from '@test/fixtures/reports';
 import { buildSolutions } from '@test/fixtures/solutions';
 import { buildAction, buildAttemptStrategy, buildTimeline } from '@test/fixtures/strategy';
 import { buildUser } from '@test/fixtures/users';
@@ -58,15 +59,27 @@ describe('the report of one attempt', () => {
     expect(await screen.findByRole('heading', { name: 'Question 3' })).toBeOnTheScreen();
   });
 
-  it('says so when there is nothing to fix', async () => {
+  it('says so when no action applies', async () => {
     await openReport({ actions: [] });
-    expect(screen.getByText('Nothing to fix')).toBeOnTheScreen();
+    expect(screen.getByText('No costly habits')).toBeOnTheScreen();
   });
 
   it('explains a withheld timeline, and gives no advice', async () => {
     await openReport({ timeline: null, actions: [] });
     expect(screen.getByText('Waiting for any unsent answers')).toBeOnTheScreen();
     expect(screen.queryByText('Do this next')).toBeNull();
+  });
+
+  it('opens from a mentor’s list of the student’s tests', async () => {
+    fakeApi.on('get', '/reports', () => ({ trends: [buildScoreTrend([90])] }));
+    fakeApi.on('get', '/reports/attempts', () => ({ items: [buildReportAttempt()], nextCursor: null }));
+    fakeApi.on('get', REPORT_PATH, () => buildAttemptStrategy());
+    await renderApp({ url: '/students/student-1', user: buildUser({ role: 'mentor' }) });
+
+    fireEvent.press(await screen.findByRole('button', { name: /Laws of Motion/ }));
+
+    await screen.findByText('Do this next');
+    expect(fakeApi.getRequests('get', REPORT_PATH)).toMatchObject([{ query: { studentId: 'student-1' } }]);
   });
 
   it('gives a mentor no control that opens a question', async () => {
