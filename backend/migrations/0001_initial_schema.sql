@@ -423,7 +423,6 @@ CREATE TABLE "cohort_deltas" (
 	"question_ids" uuid[] NOT NULL,
 	"outcomes" "outcome"[] NOT NULL,
 	"times_sec" smallint[] NOT NULL,
-	"option_masks" smallint[] NOT NULL,
 	CONSTRAINT "cohort_deltas_test_id_id_pk" PRIMARY KEY("test_id","id")
 );
 --> statement-breakpoint
@@ -431,11 +430,8 @@ CREATE TABLE "question_cohorts" (
 	"test_id" uuid NOT NULL,
 	"question_id" uuid NOT NULL,
 	"student_count" integer NOT NULL,
-	"answered_count" integer NOT NULL,
 	"correct_count" integer NOT NULL,
 	"bonus_count" integer NOT NULL,
-	"option_counts" integer[] NOT NULL,
-	"median_time_sec" double precision,
 	CONSTRAINT "question_cohorts_test_id_question_id_pk" PRIMARY KEY("test_id","question_id")
 );
 --> statement-breakpoint
@@ -699,7 +695,6 @@ CREATE INDEX "questions_search_index" ON "questions" USING gin ("search_text" gi
 CREATE UNIQUE INDEX "topics_name_unique" ON "topics" USING btree ("subject",lower("chapter"),lower("name"));--> statement-breakpoint
 CREATE INDEX "regrades_question_index" ON "regrades" USING btree ("question_id","ordinal");--> statement-breakpoint
 CREATE INDEX "regrades_running_index" ON "regrades" USING btree ("ordinal") WHERE "regrades"."completed_at" is null;--> statement-breakpoint
-CREATE INDEX "question_cohorts_question_index" ON "question_cohorts" USING btree ("question_id");--> statement-breakpoint
 CREATE INDEX "attempt_results_user_index" ON "attempt_results" USING btree ("user_id","submitted_at");--> statement-breakpoint
 CREATE INDEX "attempt_results_leaderboard_index" ON "attempt_results" USING btree ("test_id",(-"score"),"ordinal") WHERE "attempt_results"."is_ranked";--> statement-breakpoint
 CREATE INDEX "graded_responses_question_index" ON "graded_responses" USING btree ("question_id");--> statement-breakpoint

@@ -1,32 +1,21 @@
 import { inArray, type SQL, sql } from 'drizzle-orm';
 
 import { PreparedStatement } from '../common/database/prepared-statement.js';
-import { ASSESSED_OUTCOMES, CORRECT_OUTCOMES } from '../grading/score-summary.js';
-import { OPTION_COUNT } from '../questions/questions.schemas.js';
+import { CORRECT_OUTCOMES } from '../grading/score-summary.js';
 
 const MIN_SOLVER_COUNT = sql.raw('30');
 
 const testId = sql`${sql.placeholder('testId')}::uuid`;
-const isAssessed = inArray(sql`outcome`, ASSESSED_OUTCOMES);
 const isCorrect = inArray(sql`outcome`, CORRECT_OUTCOMES);
-
-function joinPerOption(buildTerm: (optionIndex: number) => string, separator: string): SQL {
-  const terms = Array.from({ length: OPTION_COUNT }, (_, optionIndex) => buildTerm(optionIndex));
-  return sql.raw(terms.join(separator));
-}
 
 /** Reads `result_deltas` and `response_deltas` of the statement that it is part of. */
 export const insertCohortDeltas = sql`
-  insert into cohort_deltas
-    (test_id, sign, sections, question_ids, outcomes, times_sec, option_masks)
-  select "testId", sign, sections, question_ids, outcomes, times_sec, option_masks
+  insert into cohort_deltas (test_id, sign, sections, question_ids, outcomes, times_sec)
+  select "testId", sign, sections, question_ids, outcomes, times_sec
   from result_deltas
   join (
     select attempt_id as "attemptId", sign, array_agg(question_id) as question_ids,
-      array_agg(outcome) as outcomes, array_agg(nullif((time_ms + 500) / 1000, 0)) as times_sec,
-      array_agg(coalesce(
-        ${joinPerOption((index) => `(value @> '[${index}]')::int * ${2 ** index}`, ' + ')}, 0
-      )) as option_masks
+      array_agg(outcome) as outcomes, array_agg(nullif((time_ms + 500) / 1000, 0)) as times_sec
     from response_deltas group by attempt_id, sign
   ) as lists using ("attemptId", sign)
   where "isRanked"
@@ -47,23 +36,18 @@ export const foldCohortDeltas = new PreparedStatement<
       returning *
     ), responses as (
       select sign, response.*
-      from deltas, unnest(question_ids, outcomes, times_sec, option_masks)
-        as response(question_id, outcome, time_sec, option_mask)
+      from deltas, unnest(question_ids, outcomes, times_sec)
+        as response(question_id, outcome, time_sec)
     ), question_upsert as (
-      insert into question_cohorts as stored (test_id, question_id, student_count, answered_count,
-        correct_count, bonus_count, option_counts)
-      select ${testId}, question_id, sum(sign), sum(sign * (${isAssessed})::int),
-        sum(sign * (${isCorrect})::int), sum(sign * (outcome = 'bonus')::int),
-        array[${joinPerOption((index) => `sum(sign * (option_mask >> ${index} & 1))`, ', ')}]
+      insert into question_cohorts as stored
+        (test_id, question_id, student_count, correct_count, bonus_count)
+      select ${testId}, question_id, sum(sign),
+        sum(sign * (${isCorrect})::int), sum(sign * (outcome = 'bonus')::int)
       from responses group by question_id
       on conflict (test_id, question_id) do update set
         student_count = stored.student_count + excluded.student_count,
-        answered_count = stored.answered_count + excluded.answered_count,
         correct_count = stored.correct_count + excluded.correct_count,
-        bonus_count = stored.bonus_count + excluded.bonus_count,
-        option_counts = array(
-          select stored_count + added_count
-          from unnest(stored.option_counts, excluded.option_counts) as pair(stored_count, added_count))
+        bonus_count = stored.bonus_count + excluded.bonus_count
     ), bin_upsert as (
       insert into question_time_bins as stored
         (test_id, question_id, time_sec, seen_count, correct_count)
@@ -117,8 +101,8 @@ function selectMedian(runningCount: SQL, totalCount: SQL): SQL {
 export const summarizeCohort = new PreparedStatement<{ testId: string }>(
   'summarize_cohort',
   sql`
-    with medians as (
-      select question_id, figures.*
+    with questions as (
+      select question.*, figures.*
       from question_cohorts as question, lateral (
         select ${selectMedian(sql`seen_so_far`, sql`seen_total`)} as median_time_sec,
           case when max(correct_total) >= ${MIN_SOLVER_COUNT}
@@ -134,10 +118,6 @@ export const summarizeCohort = new PreparedStatement<{ testId: string }>(
         ) as bins
       ) as figures
       where test_id = ${testId}
-    ), questions as (
-      update question_cohorts as stored set median_time_sec = medians.median_time_sec
-      from medians where (stored.test_id, stored.question_id) = (${testId}, medians.question_id)
-      returning stored.*, solver_time_sec
     )
     insert into test_cohorts
       (test_id, student_count, correct_shares, median_times_sec, solver_times_sec)

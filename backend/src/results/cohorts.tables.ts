@@ -1,7 +1,5 @@
 import {
   bigint,
-  doublePrecision,
-  index,
   integer,
   json,
   jsonb,
@@ -28,13 +26,11 @@ export const cohortDeltas = pgTable(
     testId: uuid().notNull(),
     sign: smallint().notNull(),
     sections: jsonb().notNull(),
-    /** This and the next three arrays hold one element per question. */
+    /** This and the next two arrays hold one element per question. */
     questionIds: uuid().array().notNull(),
     outcomes: outcomeEnum().array().notNull(),
     /** Null for a question on which no time was spent. */
     timesSec: smallint().array().notNull(),
-    /** Bit n is set when option n was chosen. */
-    optionMasks: smallint().array().notNull(),
   },
   (table) => [primaryKey({ columns: [table.testId, table.id] })],
 );
@@ -45,19 +41,10 @@ export const questionCohorts = pgTable(
     testId: uuid().notNull(),
     questionId: uuid().notNull(),
     studentCount: integer().notNull(),
-    /** Correct, partly correct or wrong. */
-    answeredCount: integer().notNull(),
     correctCount: integer().notNull(),
     bonusCount: integer().notNull(),
-    /** By option index. */
-    optionCounts: integer().array().notNull(),
-    /** Of the students who spent time on the question. */
-    medianTimeSec: doublePrecision(),
   },
-  (table) => [
-    primaryKey({ columns: [table.testId, table.questionId] }),
-    index('question_cohorts_question_index').on(table.questionId),
-  ],
+  (table) => [primaryKey({ columns: [table.testId, table.questionId] })],
 );
 
 export const questionTimeBins = pgTable(

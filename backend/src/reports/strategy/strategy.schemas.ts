@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { dateTimeSchema, idSchema } from '../../common/validation/field-schemas.js';
+import { attemptQuestionsSchema } from '../attempt-questions.schemas.js';
 import { reportQuerySchema } from '../report-query.schemas.js';
 
 export const attemptQuerySchema = reportQuerySchema.pick({ studentId: true });
@@ -39,14 +40,7 @@ const actionSchema = z
     unit: z.enum(['marks', 'seconds']),
     stake: z.number().describe('In unit'),
     attempts: z
-      .array(
-        z.object({
-          attemptId: idSchema,
-          testTitle: z.string(),
-          submittedAt: dateTimeSchema,
-          questionIds: z.array(idSchema),
-        }),
-      )
+      .array(attemptQuestionsSchema)
       .describe('Where the questions are, latest first. Empty for a mentor'),
   })
   .meta({ id: 'StrategyAction' });

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { difficultySchema, subjectSchema } from '../../common/enums.js';
-import { dateTimeSchema, idSchema } from '../../common/validation/field-schemas.js';
+import { idSchema } from '../../common/validation/field-schemas.js';
+import { attemptQuestionsSchema } from '../attempt-questions.schemas.js';
 
 export const topicMasterySchema = z
   .object({
@@ -83,14 +84,7 @@ export type KnowledgeReport = z.infer<typeof knowledgeReportSchema>;
 export const topicMistakesSchema = z
   .object({
     attempts: z
-      .array(
-        z.object({
-          attemptId: idSchema,
-          testTitle: z.string(),
-          submittedAt: dateTimeSchema,
-          questionIds: z.array(idSchema),
-        }),
-      )
+      .array(attemptQuestionsSchema)
       .describe('The latest attempts with a wrong answer in the topic, newest first'),
   })
   .meta({ id: 'TopicMistakes' });

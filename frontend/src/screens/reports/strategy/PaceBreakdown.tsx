@@ -56,7 +56,12 @@ export function PaceBreakdown({ classes, onOpenClass }: Props): ReactElement {
   );
 }
 
-type ClassRowProps = { total: ClassTotal; color: string; hasChevronColumn: boolean; onPress?: () => void };
+type ClassRowProps = {
+  total: ClassTotal;
+  color: string;
+  hasChevronColumn: boolean;
+  onPress?: () => void;
+};
 
 function ClassRow({ total, color, hasChevronColumn, onPress }: ClassRowProps): ReactElement {
   const { label, hint } = paceClasses[total.paceClass];
@@ -79,7 +84,11 @@ function ClassRow({ total, color, hasChevronColumn, onPress }: ClassRowProps): R
               </Text>
             )}
           </View>
-          {hasChevronColumn && <View style={styles.chevron}>{onPress && <Icon icon={ChevronRight} size={spacing.lg} color="textMuted" />}</View>}
+          {hasChevronColumn && (
+            <View style={styles.chevron}>
+              {onPress && <Icon icon={ChevronRight} size={spacing.lg} color="textMuted" />}
+            </View>
+          )}
         </>
       }
       onPress={onPress}

@@ -1,5 +1,6 @@
 import { findChart, tapChart } from '@test/chartDriver';
 import { fakeApi } from '@test/fakeApi';
+import { buildStudent } from '@test/fixtures/people';
 import { buildReportAttempt, buildScoreTrend } from '@test/fixtures/reports';
 import { buildSolutions } from '@test/fixtures/solutions';
 import { buildAction, buildAttemptStrategy, buildTimeline } from '@test/fixtures/strategy';
@@ -71,15 +72,21 @@ describe('the report of one attempt', () => {
   });
 
   it('opens from a mentor’s list of the student’s tests', async () => {
+    fakeApi.on('get', '/students/{studentId}', () => buildStudent());
     fakeApi.on('get', '/reports', () => ({ trends: [buildScoreTrend([90])] }));
-    fakeApi.on('get', '/reports/attempts', () => ({ items: [buildReportAttempt()], nextCursor: null }));
+    fakeApi.on('get', '/reports/attempts', () => ({
+      items: [buildReportAttempt()],
+      nextCursor: null,
+    }));
     fakeApi.on('get', REPORT_PATH, () => buildAttemptStrategy());
     await renderApp({ url: '/students/student-1', user: buildUser({ role: 'mentor' }) });
 
     fireEvent.press(await screen.findByRole('button', { name: /Laws of Motion/ }));
 
     await screen.findByText('Do this next');
-    expect(fakeApi.getRequests('get', REPORT_PATH)).toMatchObject([{ query: { studentId: 'student-1' } }]);
+    expect(fakeApi.getRequests('get', REPORT_PATH)).toMatchObject([
+      { query: { studentId: 'student-1' } },
+    ]);
   });
 
   it('gives a mentor no control that opens a question', async () => {
