@@ -1,7 +1,9 @@
 import { api, apiClient, readData } from './client';
 import { createPagedQueryOptions } from './paging';
-import { invalidatePaths } from './queryClient';
+import { invalidatePaths, queryClient } from './queryClient';
 import type { Schemas } from './types';
+
+const ENTITLEMENT_PATHS = ['/purchases', '/series', '/series/{id}', '/tests/{id}'] as const;
 
 export function getPurchaseListQueryOptions() {
   return createPagedQueryOptions(['get', '/purchases'], (cursor, signal) =>
@@ -25,6 +27,12 @@ export function verifyPurchase(body: Schemas['ReceiptSubmission']): Promise<Sche
 }
 
 /** Refetches the purchases and every response that says whether a test is locked. */
-export function invalidateEntitlements(): Promise<void> {
-  return invalidatePaths('/purchases', '/series', '/series/{id}', '/tests/{id}');
+export async function invalidateEntitlements(): Promise<void> {
+  // Invalidation does not restart a first fetch, whose response can predate the purchase.
+  await Promise.all(
+    ENTITLEMENT_PATHS.map((path) =>
+      queryClient.cancelQueries({ queryKey: ['get', path], type: 'active' }),
+    ),
+  );
+  await invalidatePaths(...ENTITLEMENT_PATHS);
 }

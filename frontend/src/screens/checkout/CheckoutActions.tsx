@@ -19,10 +19,18 @@ export function CheckoutActions({ checkout }: { checkout: Checkout }): ReactElem
   const { series, view, offerError, isBusy } = checkout;
 
   if (view.kind !== 'order') {
-    return view.kind === 'unlocked' ? (
-      <Button label="Start practising" onPress={() => leaveCheckout(series.id)} />
-    ) : (
-      <Button label="Check again" isLoading={isBusy} onPress={checkout.checkAgain} />
+    if (view.kind === 'unlocked') {
+      return <Button label="Start practising" onPress={() => leaveCheckout(series.id)} />;
+    }
+    return (
+      <>
+        {checkout.hasChecked && (
+          <Text aria-live="polite" variant="caption" color="textMuted" align="center">
+            We checked, and it isn’t confirmed yet.
+          </Text>
+        )}
+        <Button label="Check again" isLoading={isBusy} onPress={checkout.checkAgain} />
+      </>
     );
   }
 

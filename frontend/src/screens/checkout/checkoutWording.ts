@@ -16,7 +16,7 @@ export const VIEW_BY_STATUS: Record<CheckoutStatus, CheckoutView> = {
   cancelled: {
     kind: 'order',
     isRetry: true,
-    notice: { tone: 'info', title: 'Payment cancelled', message: 'You have not been charged.' },
+    notice: { tone: 'info', title: 'Payment cancelled', message: 'The series is still locked.' },
   },
   failed: {
     kind: 'order',
@@ -78,7 +78,7 @@ export const VIEW_BY_STATUS: Record<CheckoutStatus, CheckoutView> = {
     kind: 'waiting',
     title: 'We couldn’t confirm it yet',
     message:
-      'Your payment is safe with the store. Don’t pay again: we will check it each time you open the app.',
+      'Your payment is safe with the store. Don’t pay again: we keep checking it for you.',
   },
   paid: {
     kind: 'unlocked',

@@ -15,6 +15,7 @@ export interface Checkout {
   /** Why the payment sheet did not open at the latest press of Pay. */
   offerError: unknown;
   isBusy: boolean;
+  hasChecked: boolean;
   pay: () => void;
   checkAgain: () => void;
 }
@@ -51,7 +52,11 @@ export function useCheckout(
     view: VIEW_BY_STATUS[status],
     offerError: payment.error,
     isBusy: payment.isPending || check.isPending,
-    pay: () => payment.mutate(),
+    hasChecked: check.isSuccess,
+    pay: () => {
+      check.reset();
+      payment.mutate();
+    },
     checkAgain: () => check.mutate(),
   };
 }

@@ -104,6 +104,22 @@ it('offers a retry when Check again finds the pending payment failed', async () 
   expect(await screen.findByRole('button', { name: 'Try again · ₹149' })).toBeOnTheScreen();
 });
 
+it('says when Check again finds no change', async () => {
+  await openCheckout('pending');
+  await pressButton('Check again');
+  expect(await screen.findByText('We checked, and it isn’t confirmed yet.')).toBeOnTheScreen();
+});
+
+it('shows a purchase that is recovered while the series is first loading', async () => {
+  fakeApi.stall('get', '/series/{id}');
+  await renderApp({ url: '/checkout/series-1' });
+
+  answerVerification('paid');
+  act(() => fakeBilling.emitReceipt(buildReceipt()));
+
+  expect(await screen.findByText('You already own this series')).toBeOnTheScreen();
+});
+
 it('offers no second payment while an earlier one is pending', async () => {
   await openCheckout('pending');
   await screen.findByText('Payment pending');
