@@ -6,7 +6,10 @@ import { createAccount, getEditorAccount, signIn } from './accounts';
 import { readData } from './api';
 
 /** Publishes a 3-minute JEE Main test in one new topic at +4/−1. Option A is always the key. */
-export async function createShortTest(questionCount: number = 4): Promise<string> {
+export async function createShortTest(
+  questionCount: number = 4,
+  priceInr: number = 0,
+): Promise<string> {
   const { api } = await getEditorAccount();
   const name = `Kinematics ${randomUUID()}`;
   const topic = await readData(
@@ -33,7 +36,7 @@ export async function createShortTest(questionCount: number = 4): Promise<string
     questionIds.push(question.id);
   }
   const facts = { title: name, exam: 'jeeMain', kind: 'chapter', published: true } as const;
-  const series = await readData(api.POST('/editor/series', { body: { ...facts, priceInr: 0 } }));
+  const series = await readData(api.POST('/editor/series', { body: { ...facts, priceInr } }));
   const sections = [{ name: 'Physics', questionIds, marksCorrect: 4, marksWrong: -1 }];
   const test = await readData(
     api.POST('/editor/tests', {

@@ -77,8 +77,7 @@ export const VIEW_BY_STATUS: Record<CheckoutStatus, CheckoutView> = {
   unconfirmed: {
     kind: 'waiting',
     title: 'We couldn’t confirm it yet',
-    message:
-      'Your payment is safe with the store. Don’t pay again: we keep checking it for you.',
+    message: 'Your payment is safe with the store. Don’t pay again: we keep checking it for you.',
   },
   paid: {
     kind: 'unlocked',

@@ -185,7 +185,10 @@ describe('restore', () => {
       buildStorePurchase({ isAcknowledgedAndroid: true }),
       buildStorePurchase({ isAcknowledgedAndroid: false }),
     ]);
-    expect(await storeBilling.restore()).toMatchObject([{ isFinished: true }, { isFinished: false }]);
+    expect(await storeBilling.restore()).toMatchObject([
+      { isFinished: true },
+      { isFinished: false },
+    ]);
   });
 
   it('finishes a receipt without consuming the product', async () => {

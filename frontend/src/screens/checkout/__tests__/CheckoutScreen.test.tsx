@@ -13,7 +13,9 @@ type Status = Schemas['PurchaseStatus'];
 /** Serves the series and the purchase list as they are with a purchase in `status`, or none. */
 function servePurchase(status?: Status): void {
   const isOwned = status === 'paid';
-  fakeApi.on('get', '/series/{id}', () => buildSeries({ priceInr: 149, isOwned, isLocked: !isOwned }));
+  fakeApi.on('get', '/series/{id}', () =>
+    buildSeries({ priceInr: 149, isOwned, isLocked: !isOwned }),
+  );
   fakeApi.on('get', '/purchases', () => ({
     items: status ? [buildPurchase({ status })] : [],
     nextCursor: null,
