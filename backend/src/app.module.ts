@@ -20,9 +20,11 @@ import { QuestionImportsModule } from './question-imports/question-imports.modul
 import { QuestionQualityModule } from './question-quality/question-quality.module.js';
 import { QuestionsModule } from './questions/questions.module.js';
 import { RegradesModule } from './regrades/regrades.module.js';
+import { CausesModule } from './reports/causes/causes.module.js';
 import { ReportsModule } from './reports/reports.module.js';
 import { StrategyModule } from './reports/strategy/strategy.module.js';
 import { ResultsModule } from './results/results.module.js';
+import { RevisionModule } from './revision/revision.module.js';
 import { RichTextModule } from './rich-text/rich-text.module.js';
 import { UploadsModule } from './uploads/uploads.module.js';
 import { UsersModule } from './users/users.module.js';
@@ -33,6 +35,7 @@ import { UsersModule } from './users/users.module.js';
     AttemptsModule,
     AuthModule,
     CatalogModule,
+    CausesModule,
     DoubtsModule,
     FriendsModule,
     HomeModule,
@@ -46,6 +49,7 @@ import { UsersModule } from './users/users.module.js';
     RegradesModule,
     ReportsModule,
     ResultsModule,
+    RevisionModule,
     RichTextModule,
     StrategyModule,
     StudentsModule,

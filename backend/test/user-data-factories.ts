@@ -19,6 +19,7 @@ const USER_DATA_FACTORIES: UserDataFactory[] = [
   addAttempts,
   addOwnTest,
   addQuestionReport,
+  addRevision,
   addFriends,
   addMentor,
   addPurchase,
@@ -61,6 +62,16 @@ async function addQuestionReport(app: TestApp, student: TestUser): Promise<void>
   await sitTest(student, test, [WRONG]);
   const report = { reason: 'wrongKey', comment: `Reported by ${student.displayName}` };
   await student.post(`/questions/${test.questionIds[0]}/reports`, report).expect(204);
+}
+
+/** A reviewed card with a cause, a note and a bookmark. */
+async function addRevision(app: TestApp, student: TestUser): Promise<void> {
+  const test = await createSimpleTest(app, 1);
+  await sitTest(student, test, [WRONG]);
+  const path = `/revision/cards/${test.questionIds[0]}`;
+  const annotation = { cause: 'guess', note: `By ${student.displayName}`, isBookmarked: true };
+  await student.patch(path, annotation).expect(200);
+  await student.post(`${path}/reviews`, { value: RIGHT, reviewCount: 0 }).expect(200);
 }
 
 async function addFriends(app: TestApp, student: TestUser): Promise<void> {

@@ -13,6 +13,7 @@ import { loadDoubts } from './load-doubts.js';
 import { loadErrorReports } from './load-error-reports.js';
 import { loadPeople } from './load-people.js';
 import { loadQuestions, type SampleQuestion } from './load-questions.js';
+import { loadRevision } from './load-revision.js';
 import { scheduleCohortAttempts, scheduleTestStudentAttempts } from './schedule-attempts.js';
 
 /** What the load stored, for the sample data of other features to refer to. */
@@ -59,5 +60,6 @@ export async function loadSampleData(
   await loadErrorReports(app, clock, sampleData);
   await loadPeople(app, clock, sampleData);
   await loadDoubts(app, clock, sampleData);
+  await loadRevision(app, clock, sampleData);
   return sampleData;
 }

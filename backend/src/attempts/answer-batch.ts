@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
 import { toFieldErrors } from '../common/validation/validation.pipe.js';
-import { normalizeValue, VALUE_REQUIREMENTS } from './answer-value.js';
+import { normalizeValue, VALUE_REQUIREMENTS } from '../grading/answer-value.js';
 import {
   type AnswerBatch,
   type AnswerChange,

@@ -9,7 +9,7 @@ import type { AnswerValue } from '../grading/grading.schemas.js';
 import { CORRECT_OUTCOMES } from '../grading/score-summary.js';
 import type { TracedHabit } from '../results/attempt-trace.js';
 import type { SheetEntry } from './answer-sheet.js';
-import { isSameValue } from './answer-value.js';
+import { isSameValue } from '../grading/answer-value.js';
 import type { ExitAction } from './answers.schemas.js';
 
 /** A visit with the values entered in it. `exitAction` is null when the device did not report it. */

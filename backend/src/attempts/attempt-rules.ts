@@ -2,7 +2,7 @@ import { addMs, DAY_MS, MINUTE_MS } from '../common/durations.js';
 import { ApiError } from '../common/errors/api-error.js';
 import type { AttemptRow } from './attempts.tables.js';
 
-const RANKED_GRACE_MS = 15 * MINUTE_MS;
+export const RANKED_GRACE_MS = 15 * MINUTE_MS;
 const LATE_SUBMISSION_DAY_COUNT = 7;
 
 export type Submission = Pick<

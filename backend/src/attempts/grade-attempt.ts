@@ -10,7 +10,7 @@ import type { SectionResult } from '../results/results.schemas.js';
 import type { NewResult } from '../results/results.service.js';
 import type { SubjectResult } from '../results/results.tables.js';
 import type { AnswerSheet } from './answer-sheet.js';
-import { isSameValue } from './answer-value.js';
+import { isSameValue } from '../grading/answer-value.js';
 import type { AttemptRow } from './attempts.tables.js';
 import { findCommonSubject, type TestDefinition } from './test-definition.js';
 import { type GradedSection, traceAttempt } from './trace-attempt.js';

@@ -7,3 +7,8 @@ const INDIA_UTC_OFFSET_MS = 5.5 * HOUR_MS;
 export function getIndiaDayNumber(time: Date): number {
   return Math.floor((time.getTime() + INDIA_UTC_OFFSET_MS) / DAY_MS);
 }
+
+/** Returns 00:00 India Standard Time of the day with `dayNumber`. */
+export function getIndiaDayStart(dayNumber: number): Date {
+  return new Date(dayNumber * DAY_MS - INDIA_UTC_OFFSET_MS);
+}

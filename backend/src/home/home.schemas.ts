@@ -41,6 +41,7 @@ export const homeSchema = z
     runningAttempts: z.array(runningAttemptSchema).describe('Soonest deadline first'),
     lastScore: lastScoreSchema.nullable(),
     weakTopics: z.array(topicMasterySchema).describe('Up to 3, lowest mastery first'),
+    dueMistakeCount: z.int(),
     streakDayCount: z.int().describe('In India Standard Time'),
     exams: z
       .array(z.object({ exam: examSchema, testCount: z.int() }))

@@ -4,6 +4,7 @@ import { ExpiryService } from '../attempts/expiry.service.js';
 import { Clock } from '../common/clock.js';
 import { getScoreShare } from '../reports/performance/score-trends.js';
 import { TopicReportsService } from '../reports/topics/topic-reports.service.js';
+import { NotebookService } from '../revision/notebook.service.js';
 import { HomeRepository } from './home.repository.js';
 import type { Home, LastScore, RunningAttempt } from './home.schemas.js';
 import { countStreakDays } from './streak.js';
@@ -17,17 +18,19 @@ export class HomeService {
     private readonly repository: HomeRepository,
     private readonly expiryService: ExpiryService,
     private readonly topicReportsService: TopicReportsService,
+    private readonly notebookService: NotebookService,
     private readonly clock: Clock,
   ) {}
 
   async getHome(userId: string): Promise<Home> {
     // This submits overdue attempts, so it precedes the reads of results.
     const runningAttempts = await this.listRunningAttempts(userId);
-    const [lastScore, exams, weakTopics, submissionTimes] = await Promise.all([
+    const [lastScore, exams, weakTopics, submissionTimes, revision] = await Promise.all([
       this.findLastScore(userId),
       this.repository.countTestsByExam(userId),
       this.topicReportsService.listWeakestTopics(userId, WEAK_TOPIC_COUNT),
       this.repository.listSubmissionTimes(userId),
+      this.notebookService.getSummary(userId, {}),
     ]);
     const now = this.clock.now();
     return {
@@ -35,6 +38,7 @@ export class HomeService {
       runningAttempts,
       lastScore,
       weakTopics,
+      dueMistakeCount: revision.dueCount,
       streakDayCount: countStreakDays(submissionTimes, now),
       exams,
     };

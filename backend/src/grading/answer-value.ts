@@ -1,6 +1,6 @@
 import type { QuestionType } from '../common/enums.js';
-import { toHundredths } from '../grading/decimal.js';
-import type { AnswerValue } from '../grading/grading.schemas.js';
+import { toHundredths } from './decimal.js';
+import type { AnswerValue } from './grading.schemas.js';
 import { OPTION_COUNT } from '../questions/questions.schemas.js';
 
 const TYPED_DECIMAL_PATTERN = /^(-?)(\d{0,9})(?:\.(\d{0,2}))?$/;

@@ -1,0 +1,25 @@
+import { type Column, type SQL, sql } from 'drizzle-orm';
+
+import { RANKED_GRACE_MS } from '../attempts/attempt-rules.js';
+import { addMs } from '../common/durations.js';
+
+/**
+ * True for a question that practice and revision must not serve to the user: it is in a series
+ * test that the user can still sit or is sitting, and has not submitted. A submit by the server
+ * does not count while a late submit from the device could still be ranked.
+ */
+export function isReservedFor(userId: string, questionId: Column | SQL, now: Date): SQL {
+  const graceStart = addMs(now, -RANKED_GRACE_MS).toISOString();
+  // The test ids are listed once per statement, and leave out every student's practice tests.
+  return sql`exists (
+    select from test_questions as reserved
+    where reserved.question_id = ${questionId} and reserved.test_id = any(array(
+      select id from tests where series_id is not null and published
+      union
+      select test_id from attempts join tests on tests.id = test_id
+      where user_id = ${userId} and series_id is not null and status <> 'abandoned'
+      except
+      select test_id from attempts
+      where user_id = ${userId} and status = 'submitted'
+        and (submission_kind <> 'server' or ends_at < ${graceStart} or key_served_at is not null))))`;
+}

@@ -1,0 +1,196 @@
+import { Injectable } from '@nestjs/common';
+import { and, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+
+import { Database } from '../common/database/database.js';
+import { getFirstRow } from '../common/database/first-row.js';
+import type { Subject } from '../common/enums.js';
+import {
+  type KeyColumns,
+  type QuestionRow,
+  questions,
+  topics,
+} from '../questions/questions.tables.js';
+import {
+  attemptResults,
+  type GradedResponseRow,
+  gradedResponses,
+} from '../results/results.tables.js';
+import {
+  hasStatus,
+  isInNotebook,
+  isReadableBy,
+  isReserved,
+  matchesQuery,
+  matchesScope,
+  type Reader,
+} from './card-conditions.js';
+import type {
+  Annotation,
+  AnnotationChange,
+  CardQuery,
+  CardScope,
+  CardStatus,
+  RevisionSummary,
+} from './revision.schemas.js';
+import { type RevisionCardRow, revisionCards as cards } from './revision.tables.js';
+
+export type CardSortKey = [addedAt: string, questionId: string];
+export type ListedCard = RevisionCardRow & { subject: Subject; topicName: string; excerpt: string };
+export type CardWithQuestion = ListedCard & {
+  question: KeyColumns &
+    Pick<QuestionRow, 'type' | 'textDocument' | 'optionDocuments' | 'explanationDocument'>;
+};
+type CardCounts = Omit<RevisionSummary, 'nextDueAt'> & { nextDueAt: Date | null };
+
+const listedSelection = {
+  ...getTableColumns(cards),
+  subject: topics.subject,
+  topicName: topics.name,
+  excerpt: questions.excerpt,
+};
+
+const questionSelection = {
+  type: questions.type,
+  correctOptions: questions.correctOptions,
+  numericRanges: questions.numericRanges,
+  gradingOverride: questions.gradingOverride,
+  textDocument: questions.textDocument,
+  optionDocuments: questions.optionDocuments,
+  explanationDocument: questions.explanationDocument,
+};
+
+const annotationSelection = {
+  questionId: cards.questionId,
+  cause: cards.cause,
+  note: cards.note,
+  isBookmarked: cards.isBookmarked,
+};
+
+function countWhere(condition: SQL | undefined): SQL<number> {
+  return sql`count(*) filter (where ${condition})`.mapWith(Number);
+}
+
+@Injectable()
+export class RevisionRepository {
+  constructor(private readonly database: Database) {}
+
+  async countCards(reader: Reader, scope: CardScope): Promise<CardCounts> {
+    // `offset 0` keeps the subquery from being inlined, which would repeat its test for each count.
+    const marked = sql`(select *, ${isReserved(reader)} as is_reserved from ${cards}
+      where ${and(eq(cards.userId, reader.userId), isInNotebook, matchesScope(scope))} offset 0) as ${cards}`;
+    const isListedAs = (status: CardStatus): SQL | undefined =>
+      and(sql`not is_reserved`, hasStatus(status, reader.now));
+    const rows = await this.database
+      .select({
+        dueCount: countWhere(isListedAs('due')),
+        scheduledCount: countWhere(isListedAs('scheduled')),
+        fixedCount: countWhere(isListedAs('fixed')),
+        reservedCount: countWhere(sql`is_reserved`),
+        nextDueAt: sql`min(due_at) filter (where ${isListedAs('scheduled')})`.mapWith(cards.dueAt),
+      })
+      .from(marked);
+    return getFirstRow(rows);
+  }
+
+  /** Newest first; fetches one row more than `query.limit`. */
+  listCards(reader: Reader, query: CardQuery, after?: CardSortKey): Promise<ListedCard[]> {
+    const isAfter =
+      after && sql`(${cards.addedAt}, ${cards.questionId}) < (${after[0]}, ${after[1]})`;
+    return this.database
+      .select(listedSelection)
+      .from(cards)
+      .innerJoin(questions, eq(questions.id, cards.questionId))
+      .innerJoin(topics, eq(topics.id, questions.topicId))
+      .where(and(isReadableBy(reader), matchesQuery(query, reader.now), isAfter))
+      .orderBy(desc(cards.addedAt), desc(cards.questionId))
+      .limit(query.limit + 1);
+  }
+
+  listDueCards(reader: Reader, scope: CardScope, limit: number): Promise<CardWithQuestion[]> {
+    // The limit precedes the join, so that only the returned questions' documents are read.
+    const dueIds = this.database
+      .select({ id: cards.questionId })
+      .from(cards)
+      .where(and(isReadableBy(reader), hasStatus('due', reader.now), matchesScope(scope)))
+      .orderBy(cards.dueAt, cards.questionId)
+      .limit(limit);
+    return this.listWithQuestions(
+      and(eq(cards.userId, reader.userId), sql`${cards.questionId} in ${dueIds}`),
+    );
+  }
+
+  async findCard(reader: Reader, questionId: string): Promise<CardWithQuestion | undefined> {
+    const [card] = await this.listWithQuestions(
+      and(isReadableBy(reader), eq(cards.questionId, questionId)),
+    );
+    return card;
+  }
+
+  /** Returns the latest wrong response, or else the latest one. Undefined without a submit. */
+  async findResponse(
+    userId: string,
+    questionId: string,
+  ): Promise<Pick<GradedResponseRow, 'value' | 'outcome'> | undefined> {
+    const [response] = await this.database
+      .select({ value: gradedResponses.value, outcome: gradedResponses.outcome })
+      .from(attemptResults)
+      .innerJoin(gradedResponses, eq(gradedResponses.attemptId, attemptResults.attemptId))
+      .where(and(eq(attemptResults.userId, userId), eq(gradedResponses.questionId, questionId)))
+      .orderBy(desc(eq(gradedResponses.outcome, 'wrong')), desc(attemptResults.submittedAt))
+      .limit(1);
+    return response;
+  }
+
+  /** Changes nothing when another review, a submit or a regrade has changed `card` since its read. */
+  async saveReview(
+    { userId, questionId, reviewCount, mistakeCount }: RevisionCardRow,
+    changes: Partial<RevisionCardRow>,
+  ): Promise<void> {
+    await this.database
+      .update(cards)
+      .set({ ...changes, reviewCount: reviewCount + 1 })
+      .where(
+        and(
+          eq(cards.userId, userId),
+          eq(cards.questionId, questionId),
+          eq(cards.reviewCount, reviewCount),
+          eq(cards.mistakeCount, mistakeCount),
+        ),
+      );
+  }
+
+  listAnnotations(userId: string, attemptId: string): Promise<Annotation[]> {
+    return this.database
+      .select(annotationSelection)
+      .from(attemptResults)
+      .innerJoin(gradedResponses, eq(gradedResponses.attemptId, attemptResults.attemptId))
+      .innerJoin(
+        cards,
+        and(eq(cards.userId, userId), eq(cards.questionId, gradedResponses.questionId)),
+      )
+      .where(and(eq(attemptResults.attemptId, attemptId), eq(attemptResults.userId, userId)));
+  }
+
+  async saveAnnotation(
+    { userId, now }: Reader,
+    questionId: string,
+    change: AnnotationChange,
+  ): Promise<Annotation> {
+    const rows = await this.database
+      .insert(cards)
+      .values({ userId, questionId, addedAt: now, ...change })
+      .onConflictDoUpdate({ target: [cards.userId, cards.questionId], set: change })
+      .returning(annotationSelection);
+    return getFirstRow(rows);
+  }
+
+  private listWithQuestions(condition: SQL | undefined): Promise<CardWithQuestion[]> {
+    return this.database
+      .select({ ...listedSelection, question: questionSelection })
+      .from(cards)
+      .innerJoin(questions, eq(questions.id, cards.questionId))
+      .innerJoin(topics, eq(topics.id, questions.topicId))
+      .where(condition)
+      .orderBy(cards.dueAt, cards.questionId);
+  }
+}
