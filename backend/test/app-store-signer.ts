@@ -16,7 +16,7 @@ interface Certificate {
   privateKey: webcrypto.CryptoKey;
 }
 
-export interface AppStoreSigner {
+interface AppStoreSigner {
   rootCertificate: Buffer;
   signPayload: (payload: object) => Promise<string>;
 }

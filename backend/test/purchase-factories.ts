@@ -4,7 +4,7 @@ import type { ApiClient } from './api-client.js';
 import { createSeries } from './content-factories.js';
 import type { TestApp, TestUser } from './test-app.js';
 
-export interface PaidSeries {
+interface PaidSeries {
   seriesId: string;
   productId: string;
   editor: TestUser;

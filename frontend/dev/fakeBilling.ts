@@ -8,7 +8,7 @@ import type { Billing, PaymentResult, Receipt } from '@/services/billing';
 const STORAGE_KEY = 'kasoti.fakeBilling';
 export const SLOW_PAYMENT_SEC = 20;
 
-export type SheetChoice = 'succeed' | 'succeedLater' | 'stayPending' | 'fail' | 'cancel';
+type SheetChoice = 'succeed' | 'succeedLater' | 'stayPending' | 'fail' | 'cancel';
 
 interface FakeOrder {
   productId: string;
