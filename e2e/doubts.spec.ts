@@ -67,7 +67,7 @@ test('a doubt whose response was lost is posted once after a restart', async ({ 
     { times: 1 },
   );
   await page.getByRole('button', { name: 'Post doubt' }).click();
-  await expect(page.getByText('Your draft is saved')).toBeVisible();
+  await expect(page.getByText('Couldn’t post. Your draft is saved.')).toBeVisible();
 
   await page.reload();
   await expect(page.getByRole('textbox', { name: 'Details' })).toHaveValue(BODY);

@@ -82,7 +82,7 @@ export function NewDoubtScreen(): ReactElement {
       {error ? (
         <Banner
           tone="error"
-          title="Your draft is saved"
+          title="Couldn’t post. Your draft is saved."
           message={imageError ?? getErrorMessage(error)}
         />
       ) : null}

@@ -12,13 +12,13 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { PagedList } from '@/components/ui/PagedList';
-import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/theme';
 
 import { reportReasonLabels } from './doubtWording';
 import { type PostAction, PostActionDrawer } from './PostActionDrawer';
 import { PostByline } from './PostByline';
+import { PostSkeletons } from './PostSkeletons';
 
 type ReportedPost = Schemas['ReportedDoubtPost'];
 
@@ -40,7 +40,7 @@ export function ReportedPosts(): ReactElement {
             onSelectAction={(action) => setReview({ post, action, isOpen: true })}
           />
         )}
-        skeleton={<SkeletonList rowCount={3} rowHeight={220} />}
+        skeleton={<PostSkeletons count={3} />}
         empty={
           <EmptyState
             illustration="done"

@@ -9,8 +9,8 @@ import {
   type ThreadFilter,
 } from '@/api/doubts';
 import { PagedList } from '@/components/ui/PagedList';
-import { SkeletonList } from '@/components/ui/SkeletonList';
 
+import { PostSkeletons } from './PostSkeletons';
 import { ThreadCard } from './ThreadCard';
 
 type Props = { filter: ThreadFilter; empty: ReactNode; header?: ReactNode };
@@ -27,7 +27,7 @@ export function ThreadList({ filter, empty, header }: Props): ReactElement {
       query={query}
       getKey={(thread) => thread.id}
       renderItem={(thread) => <ThreadCard thread={thread} />}
-      skeleton={<SkeletonList rowCount={4} rowHeight={148} />}
+      skeleton={<PostSkeletons count={4} />}
       header={header}
       empty={empty}
       onRefresh={invalidateDoubts}

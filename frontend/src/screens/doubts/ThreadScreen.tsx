@@ -11,13 +11,13 @@ import { getVisibleData } from '@/components/ui/queryState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Text } from '@/components/ui/Text';
 import { useCurrentUser } from '@/store/authStore';
 import { spacing } from '@/theme';
 
 import { OpeningPost } from './OpeningPost';
 import { PostMenu } from './PostMenu';
+import { PostSkeletons } from './PostSkeletons';
 import { ReplyCard } from './ReplyCard';
 import { ReplyComposer } from './ReplyComposer';
 
@@ -45,7 +45,7 @@ export function ThreadScreen(): ReactElement {
       {thread ? (
         <ThreadPosts thread={thread} onOpenMenu={openMenu} />
       ) : (
-        <QueryFallback query={query} skeleton={<SkeletonList rowCount={3} rowHeight={140} />} />
+        <QueryFallback query={query} skeleton={<PostSkeletons count={3} />} />
       )}
       {menu && (
         <PostMenu key={menu.openCount} post={menu.post} isOpeningPost={menu.post.id === threadId} />
@@ -100,7 +100,7 @@ function ThreadPosts({ thread, onOpenMenu }: PostsProps): ReactElement {
           onOpenMenu={() => onOpenMenu(reply)}
         />
       )}
-      skeleton={<SkeletonList rowCount={2} rowHeight={112} />}
+      skeleton={<PostSkeletons count={2} />}
       empty={!acceptedReply && <Text color="textSecondary">{getEmptyMessage(openingPost)}</Text>}
       onRefresh={invalidateDoubts}
     />

@@ -51,7 +51,7 @@ describe('NewDoubtScreen', () => {
     fakeApi.fail('post', '/doubts', { status: 500, code: 'internalError' });
     await fillForm();
     await pressControl('Post doubt');
-    await screen.findByText('Your draft is saved');
+    await screen.findByText('Couldn’t post. Your draft is saved.');
 
     await postSuccessfully();
 

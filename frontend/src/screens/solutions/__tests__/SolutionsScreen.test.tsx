@@ -100,6 +100,15 @@ describe('solution navigation', () => {
     expectQuestion(3);
   });
 
+  it('links the current question to a new doubt', async () => {
+    fakeApi.stall('get', '/doubts/questions/{id}');
+    await openSolutions(mixedPaper, '?questionId=question-4');
+    pressButton('Ask a doubt');
+    await screen.findByLabelText('Details');
+    const [request] = fakeApi.getRequests('get', '/doubts/questions/{id}');
+    expect(request?.params).toEqual({ id: 'question-4' });
+  });
+
   it('starts at the questionId parameter', async () => {
     await openSolutions(mixedPaper, '?questionId=question-4');
     expectQuestion(4);
