@@ -6,7 +6,7 @@ type Send = (path: string, body?: object) => Test;
 
 export type ApiClient = Record<'get' | 'post' | 'put' | 'patch' | 'delete', Send>;
 
-export function createApiClient(server: Server, token?: string): ApiClient {
+export function createApiClient(server: Server | string, token?: string): ApiClient {
   const headers = token ? { authorization: `Bearer ${token}` } : {};
   const createSender =
     (method: keyof ApiClient): Send =>
