@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 
 import { createThread } from '@/api/doubts';
 import { ApiError, getErrorMessage } from '@/api/errors';
-import type { Schemas } from '@/api/types';
 import { subjectLabels } from '@/components/questions/questionWording';
 import { RichTextInput } from '@/components/rich-text-input/RichTextInput';
 import { Banner } from '@/components/ui/Banner';
@@ -16,25 +15,16 @@ import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useIsUploadingImage } from '@/hooks/useImageAttachment';
-import { parseLabelKey, type Subject, toSelectOptions } from '@/lib/labels';
-import { createDraftStore, type Draft, NEW_DRAFT_ID, useDraft } from '@/store/draftStore';
+import { parseLabelKey, toSelectOptions } from '@/lib/labels';
+import { type Draft, NEW_DRAFT_ID, useDraft } from '@/store/draftStore';
 
+import { doubtDraftStore, type DoubtValues } from './doubtDrafts';
 import { PhotoField } from './PhotoField';
 import { getBodyError, getTitleError, MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from './postRules';
 import { QuestionContext } from './QuestionContext';
 import { usePostSubmission } from './usePostSubmission';
 
-interface DoubtValues {
-  subject?: Subject;
-  title: string;
-  body: string;
-  image?: Schemas['UploadedImage'];
-  postId?: string;
-}
-
 type FieldErrors = Partial<Record<'subject' | 'title' | 'body' | 'image', string>>;
-
-const doubtDraftStore = createDraftStore<DoubtValues>('kasoti.doubtDrafts');
 
 function getFieldErrors({ subject, title, body }: DoubtValues): FieldErrors {
   return {

@@ -7,13 +7,12 @@ import { getErrorMessage } from '@/api/errors';
 import { RichTextInput } from '@/components/rich-text-input/RichTextInput';
 import { IconButton } from '@/components/ui/IconButton';
 import { showToast } from '@/lib/toast';
-import { createDraftStore, useDraft } from '@/store/draftStore';
+import { useDraft } from '@/store/draftStore';
 import { layout, spacing, useTheme } from '@/theme';
 
+import { replyDraftStore } from './doubtDrafts';
 import { getBodyError, MAX_BODY_LENGTH } from './postRules';
 import { usePostSubmission } from './usePostSubmission';
-
-const replyDraftStore = createDraftStore<{ body: string; postId?: string }>('kasoti.replyDrafts');
 
 export function ReplyComposer({ threadId }: { threadId: string }): ReactElement | null {
   const { colors } = useTheme();

@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 
 import { logger } from '@/lib/logger';
+import { doubtDraftStore, replyDraftStore } from '@/screens/doubts/doubtDrafts';
 import { deleteOnboardingDraft } from '@/screens/onboarding/onboardingDraftStore';
 import { deleteQuestionDrafts } from '@/screens/question-editor/questionDraftStore';
 import { seriesDraftStore } from '@/screens/series-builder/seriesDraft';
@@ -16,6 +17,8 @@ export async function eraseUserData(userId: string): Promise<void> {
   deleteQuestionDrafts(userId);
   deleteUserDrafts(seriesDraftStore, userId);
   deleteUserDrafts(testDraftStore, userId);
+  deleteUserDrafts(doubtDraftStore, userId);
+  deleteUserDrafts(replyDraftStore, userId);
   deleteReminderSettings(userId);
 
   const attempts = Object.values(useAttemptStore.getState().attempts);
