@@ -29,6 +29,7 @@ export function createFakeReminderScheduler(): ReminderScheduler {
       center.isPermissionGranted = center.promptAnswer === 'allow';
       return center.isPermissionGranted;
     },
+    openSettings: jest.fn(async () => undefined),
     async replaceReminders(reminders) {
       center.reminders = reminders;
     },

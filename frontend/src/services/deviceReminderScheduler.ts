@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import type { Reminder, ReminderScheduler } from './reminderScheduler';
 
@@ -32,6 +32,8 @@ export const deviceReminderScheduler: ReminderScheduler = {
     const ios = { allowAlert: true, allowSound: true };
     return (await Notifications.requestPermissionsAsync({ ios })).granted;
   },
+
+  openSettings: () => Linking.openSettings(),
 
   async replaceReminders(reminders) {
     await Notifications.cancelAllScheduledNotificationsAsync();

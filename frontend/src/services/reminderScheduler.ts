@@ -18,6 +18,8 @@ export interface ReminderScheduler {
   hasPermission(): Promise<boolean>;
   /** Shows the system's prompt if it still can. Resolves to whether the permission is granted. */
   requestPermission(): Promise<boolean>;
+  /** Opens the system's settings of this app, where a refused permission can be granted. */
+  openSettings(): Promise<void>;
   /** Removes every scheduled or shown reminder, then schedules `reminders`. */
   replaceReminders(reminders: Reminder[]): Promise<void>;
   /** Also reports the press that launched the app. Returns a function that unsubscribes. */

@@ -1,6 +1,6 @@
 import Flame from 'lucide-react-native/icons/flame';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { NotificationBell } from '@/components/navigation/NotificationBell';
 import { Avatar } from '@/components/ui/Avatar';
@@ -13,15 +13,19 @@ import { layout, spacing } from '@/theme';
 import { getGreeting } from './greeting';
 
 const GREETING_INTERVAL_MS = 60_000;
+/** Below this width, at the default font scale, the streak takes the avatar's space. */
+const MIN_FULL_WIDTH = 375;
 
 export function HomeHeader({ streakDayCount }: { streakDayCount: number }): ReactElement {
   const { displayName } = useCurrentUser();
   const now = useNow(GREETING_INTERVAL_MS);
+  const { width, fontScale } = useWindowDimensions();
+  const hasAvatar = streakDayCount === 0 || width / fontScale >= MIN_FULL_WIDTH;
   return (
     <View style={styles.header}>
-      <Avatar name={displayName} size={44} />
+      {hasAvatar && <Avatar name={displayName} size={44} />}
       <View style={styles.text}>
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" numberOfLines={1}>
           {getGreeting(new Date(now).getHours())}
         </Text>
         <Text variant="header" role="heading" numberOfLines={1}>

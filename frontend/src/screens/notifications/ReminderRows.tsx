@@ -3,13 +3,13 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Timer from 'lucide-react-native/icons/timer';
 import { type ReactElement, useState } from 'react';
-import { Linking } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { formatTimeOfDay } from '@/lib/timeOfDay';
+import { getServices } from '@/services';
 import { useCurrentUser } from '@/store/authStore';
 import { TEST_ENDING_LEAD_MIN } from '@/store/reminders/buildReminders';
 import {
@@ -71,7 +71,7 @@ export function ReminderRows(): ReactElement {
           icon={BellOff}
           title="Your phone is blocking reminders"
           message="Tap to open Settings and allow notifications for Kasoti."
-          onPress={() => Linking.openSettings()}
+          onPress={() => getServices().reminderScheduler.openSettings()}
         />
       )}
       <ReminderTimeDrawer

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { Drawer } from '@/components/ui/Drawer';
@@ -14,6 +14,7 @@ const PERIODS = [
   { title: 'Evening', hours: [17, 18, 19, 20, 21, 22] },
 ];
 const MINUTES = [0, 30];
+const MIN_CHIP_WIDTH = 88;
 
 interface Props {
   isOpen: boolean;
@@ -23,10 +24,12 @@ interface Props {
 }
 
 export function ReminderTimeDrawer({ isOpen, onClose, value, onChange }: Props): ReactElement {
+  const flexBasis = MIN_CHIP_WIDTH * useWindowDimensions().fontScale;
+
   function renderChip(time: TimeOfDay): ReactElement {
     const label = formatTimeOfDay(time);
     return (
-      <View key={label} style={styles.cell}>
+      <View key={label} style={[styles.cell, { flexBasis }]}>
         <Chip
           role="radio"
           label={label}

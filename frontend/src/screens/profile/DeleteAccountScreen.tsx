@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
-import { getErrorMessage, isOfflineError } from '@/api/errors';
+import { getErrorMessage } from '@/api/errors';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDrawer } from '@/components/ui/ConfirmDrawer';
@@ -14,7 +14,7 @@ import { showToast } from '@/lib/toast';
 import { useCurrentUser } from '@/store/authStore';
 import type { Tone } from '@/theme';
 
-import { deleteAccount } from './deleteAccount';
+import { deleteAccount, isOutcomeUnknown } from './deleteAccount';
 import { type DeletionEffect, ERASED_DATA, KEPT_DATA } from './deletionEffects';
 
 type EffectGroupProps = { title: string; tone: Tone; effects: DeletionEffect[] };
@@ -68,7 +68,7 @@ export function DeleteAccountScreen(): ReactElement {
         {deletion.isError && (
           <Banner
             tone="error"
-            title={isOfflineError(deletion.error) ? 'Deletion not confirmed' : 'Not deleted'}
+            title={isOutcomeUnknown(deletion.error) ? 'Deletion not confirmed' : 'Not deleted'}
             message={getErrorMessage(deletion.error)}
           />
         )}

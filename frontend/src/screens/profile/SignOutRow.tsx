@@ -12,7 +12,7 @@ export function SignOutRow(): ReactElement {
   const hasUnsentWork = useHasUnsentWork();
   return (
     <>
-      <ListRow icon={LogOut} title="Sign out" isDestructive onPress={() => setIsConfirming(true)} />
+      <ListRow icon={LogOut} title="Sign out" onPress={() => setIsConfirming(true)} />
       <ConfirmDrawer
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}

@@ -1,12 +1,20 @@
 import { requestAccountDeletion } from '@/api/auth';
-import { isOfflineError } from '@/api/errors';
+import { ApiError, isOfflineError } from '@/api/errors';
 import { endSession, useAuthStore } from '@/store/authStore';
 
 import { eraseUserData } from './eraseUserData';
 
+const GATEWAY_ERROR_STATUSES = [502, 504];
+
+/** Whether the server may have deleted the account although the request failed. */
+export function isOutcomeUnknown(error: unknown): boolean {
+  const isGatewayError = error instanceof ApiError && GATEWAY_ERROR_STATUSES.includes(error.status);
+  return isGatewayError || isOfflineError(error);
+}
+
 /**
- * A request without a response may have succeeded. If so, the session's next change is its expiry;
- * any other change, such as a refreshed profile, shows that the account still exists.
+ * If the account was deleted, the session's next change is its expiry. Any other change, such as
+ * a refreshed profile, shows that the account still exists.
  */
 function eraseIfSessionExpires(userId: string): void {
   const unsubscribe = useAuthStore.subscribe(({ isExpired }) => {
@@ -20,7 +28,7 @@ export async function deleteAccount(userId: string): Promise<void> {
   try {
     await requestAccountDeletion();
   } catch (error) {
-    if (isOfflineError(error)) eraseIfSessionExpires(userId);
+    if (isOutcomeUnknown(error)) eraseIfSessionExpires(userId);
     throw error;
   }
   await endSession();

@@ -18,7 +18,7 @@ export interface DeletionEffect {
 }
 
 export const ERASED_DATA: DeletionEffect[] = [
-  { icon: UserRound, title: 'Your name, email and sign-in' },
+  { icon: UserRound, title: 'Your name, email and password' },
   {
     icon: ChartNoAxesColumn,
     title: 'Your attempts, ranks and reports',
@@ -26,7 +26,7 @@ export const ERASED_DATA: DeletionEffect[] = [
   },
   { icon: Users, title: 'Your links to friends and mentors', roles: ['student'] },
   { icon: Users, title: 'Your links to students', roles: ['mentor'] },
-  { icon: Smartphone, title: 'All that Kasoti saved for you on this phone' },
+  { icon: Smartphone, title: 'Your answers and drafts on this phone' },
 ];
 
 export const KEPT_DATA: DeletionEffect[] = [
