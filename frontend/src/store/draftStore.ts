@@ -7,6 +7,18 @@ import { useCurrentUser } from './authStore';
 /** The draft id of an item that the server does not have yet. */
 export const NEW_DRAFT_ID = 'new';
 
+/** Every draft store is listed here, so that account deletion cannot miss one. */
+const STORAGE_KEYS = [
+  'kasoti.doubtDrafts',
+  'kasoti.replyDrafts',
+  'kasoti.seriesDrafts',
+  'kasoti.testDrafts',
+] as const;
+
+type StorageKey = (typeof STORAGE_KEYS)[number];
+
+const storesByKey = new Map<StorageKey, DraftStore<unknown>>();
+
 interface DraftEntry<Values> {
   /** Absent until the first edit, so that an unedited draft follows the server's state. */
   values?: Values;
@@ -33,7 +45,7 @@ export interface Draft<Values> {
 }
 
 /** Creates a store of wizard drafts that survive a restart. */
-export function createDraftStore<Values>(storageKey: string): DraftStore<Values> {
+export function createDraftStore<Values>(storageKey: StorageKey): DraftStore<Values> {
   const store: DraftStore<Values> = createStore<DraftState<Values>>()(
     persist((): DraftState<Values> => ({ isRestored: false, entries: {} }), {
       name: storageKey,
@@ -43,6 +55,7 @@ export function createDraftStore<Values>(storageKey: string): DraftStore<Values>
       onRehydrateStorage: () => () => store.setState({ isRestored: true }),
     }),
   );
+  storesByKey.set(storageKey, store);
   return store;
 }
 
@@ -77,10 +90,26 @@ export function useDraft<Values>(
   };
 }
 
-export function deleteUserDrafts<Values>(store: DraftStore<Values>, userId: string): void {
-  store.setState(({ entries }) => ({
-    entries: Object.fromEntries(
-      Object.entries(entries).filter(([key]) => !key.startsWith(`${userId}/`)),
-    ),
-  }));
+/** Deletes the user's drafts of every kind, also those of a screen that has not been loaded. */
+export async function deleteUserDrafts(userId: string): Promise<void> {
+  for (const storageKey of STORAGE_KEYS) {
+    const store = storesByKey.get(storageKey) ?? createDraftStore(storageKey);
+    await waitUntilRestored(store);
+    store.setState(({ entries }) => ({
+      entries: Object.fromEntries(
+        Object.entries(entries).filter(([key]) => !key.startsWith(`${userId}/`)),
+      ),
+    }));
+  }
+}
+
+function waitUntilRestored(store: DraftStore<unknown>): Promise<void> {
+  return new Promise((resolve) => {
+    if (store.getState().isRestored) return resolve();
+    const unsubscribe = store.subscribe(({ isRestored }) => {
+      if (!isRestored) return;
+      unsubscribe();
+      resolve();
+    });
+  });
 }

@@ -61,7 +61,7 @@ export function describeNotification(
       return {
         icon: MessagesSquare,
         tone: 'chemistry',
-        title: `${name} replied to a doubt`,
+        title: `${name} replied to your doubt`,
         message: event.threadTitle,
         path: `/doubts/${event.threadId}`,
       };

@@ -1,11 +1,8 @@
 import { Image } from 'expo-image';
 
 import { logger } from '@/lib/logger';
-import { doubtDraftStore, replyDraftStore } from '@/screens/doubts/doubtDrafts';
 import { deleteOnboardingDraft } from '@/screens/onboarding/onboardingDraftStore';
 import { deleteQuestionDrafts } from '@/screens/question-editor/questionDraftStore';
-import { seriesDraftStore } from '@/screens/series-builder/seriesDraft';
-import { testDraftStore } from '@/screens/test-builder/testDraft';
 import { deleteBackups } from '@/store/attempts/attemptStorage';
 import { removeAttempt, useAttemptStore } from '@/store/attempts/attemptStore';
 import { deleteUserDrafts } from '@/store/draftStore';
@@ -15,10 +12,6 @@ import { deleteReminderSettings } from '@/store/reminders/reminderSettings';
 export async function eraseUserData(userId: string): Promise<void> {
   deleteOnboardingDraft(userId);
   deleteQuestionDrafts(userId);
-  deleteUserDrafts(seriesDraftStore, userId);
-  deleteUserDrafts(testDraftStore, userId);
-  deleteUserDrafts(doubtDraftStore, userId);
-  deleteUserDrafts(replyDraftStore, userId);
   deleteReminderSettings(userId);
 
   const attempts = Object.values(useAttemptStore.getState().attempts);
@@ -27,6 +20,7 @@ export async function eraseUserData(userId: string): Promise<void> {
     await Promise.all([
       ...ownAttempts.map(({ id }) => removeAttempt(id)),
       deleteBackups(),
+      deleteUserDrafts(userId),
       Image.clearDiskCache(),
     ]);
   } catch (error) {

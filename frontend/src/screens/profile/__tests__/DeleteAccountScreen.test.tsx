@@ -11,7 +11,6 @@ import { renderApp } from '@test/renderApp';
 
 import { useOnboardingDraftStore } from '@/screens/onboarding/onboardingDraftStore';
 import { useQuestionDraftStore } from '@/screens/question-editor/questionDraftStore';
-import { seriesDraftStore } from '@/screens/series-builder/seriesDraft';
 import { testDraftStore } from '@/screens/test-builder/testDraft';
 import { startLocalAttempt } from '@/store/attempts/attemptLifecycle';
 import { loadPaper, storePaper } from '@/store/attempts/paperFiles';
@@ -30,7 +29,7 @@ async function storeUserData(): Promise<void> {
   useOnboardingDraftStore.setState({ userId: user.id });
   useQuestionDraftStore.setState({ draftsByUserId: { [user.id]: {} } });
   const entries = { [`${user.id}/new`]: { stepIndex: 1 }, ...OTHER_USERS_DRAFT };
-  seriesDraftStore.setState({ entries });
+  await AsyncStorage.setItem('kasoti.doubtDrafts', JSON.stringify({ state: { entries }, version: 1 }));
   testDraftStore.setState({ entries });
   updateReminderSettings(user.id, { isDailyEnabled: true });
 }
