@@ -24,9 +24,18 @@ const FIELD_WORDING = {
   newPassword: ACCOUNT_FIELD_WORDING.password,
 };
 
-type Props = PropsWithChildren<{ header: ReactElement; isSendingMail: boolean; onForgotPassword: () => void }>;
+type Props = PropsWithChildren<{
+  header: ReactElement;
+  isSendingMail: boolean;
+  onForgotPassword: () => void;
+}>;
 
-export function ChangePasswordForm({ header, isSendingMail, onForgotPassword, children }: Props): ReactElement {
+export function ChangePasswordForm({
+  header,
+  isSendingMail,
+  onForgotPassword,
+  children,
+}: Props): ReactElement {
   const form = useForm({
     resolver: zodResolver(passwordChangeSchema),
     defaultValues: { currentPassword: '', newPassword: '' },
@@ -55,7 +64,10 @@ export function ChangePasswordForm({ header, isSendingMail, onForgotPassword, ch
         control={form.control}
         name="currentPassword"
         label="Current password"
-        labelAction={{ label: isSendingMail ? 'Sending…' : 'Forgot it?', onPress: onForgotPassword }}
+        labelAction={{
+          label: isSendingMail ? 'Sending…' : 'Forgot it?',
+          onPress: onForgotPassword,
+        }}
         autoComplete="current-password"
         returnKeyType="next"
         submitBehavior="submit"

@@ -39,7 +39,11 @@ export function PasswordScreen(): ReactElement {
   }
   if (methodsQuery.data?.hasPassword) {
     return (
-      <ChangePasswordForm header={header} isSendingMail={isSending} onForgotPassword={() => sendMail(email)}>
+      <ChangePasswordForm
+        header={header}
+        isSendingMail={isSending}
+        onForgotPassword={() => sendMail(email)}
+      >
         {mailFailure}
       </ChangePasswordForm>
     );

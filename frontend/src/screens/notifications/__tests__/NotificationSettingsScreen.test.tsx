@@ -110,6 +110,8 @@ describe('inbox preferences', () => {
     await renderApp({ url: SETTINGS_URL, user: buildUser({ role: 'mentor' }) });
 
     expect(await screen.findByLabelText('New students')).toBeOnTheScreen();
-    expect(screen.queryByText(/Daily practice|Test about|Friend requests|Score changes/)).toBeNull();
+    expect(
+      screen.queryByText(/Daily practice|Test about|Friend requests|Score changes/),
+    ).toBeNull();
   });
 });

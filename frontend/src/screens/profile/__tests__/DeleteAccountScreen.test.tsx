@@ -29,7 +29,10 @@ async function storeUserData(): Promise<void> {
   useOnboardingDraftStore.setState({ userId: user.id });
   useQuestionDraftStore.setState({ draftsByUserId: { [user.id]: {} } });
   const entries = { [`${user.id}/new`]: { stepIndex: 1 }, ...OTHER_USERS_DRAFT };
-  await AsyncStorage.setItem('kasoti.doubtDrafts', JSON.stringify({ state: { entries }, version: 1 }));
+  await AsyncStorage.setItem(
+    'kasoti.doubtDrafts',
+    JSON.stringify({ state: { entries }, version: 1 }),
+  );
   testDraftStore.setState({ entries });
   updateReminderSettings(user.id, { isDailyEnabled: true });
 }
