@@ -1,0 +1,1 @@
+export { QuickPracticeScreen as default } from '@/screens/practice/QuickPracticeScreen';
