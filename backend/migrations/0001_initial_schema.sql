@@ -1,7 +1,7 @@
 CREATE TYPE "public"."attempt_status" AS ENUM('inProgress', 'submitted', 'abandoned');--> statement-breakpoint
 CREATE TYPE "public"."exit_action" AS ENUM('suspend', 'navigate', 'submit', 'markAndNext', 'saveAndNext');--> statement-breakpoint
 CREATE TYPE "public"."submission_kind" AS ENUM('student', 'timer', 'server', 'late');--> statement-breakpoint
-CREATE TYPE "public"."unranked_reason" AS ENUM('retake', 'editor', 'lateSubmission');--> statement-breakpoint
+CREATE TYPE "public"."unranked_reason" AS ENUM('retake', 'editor', 'lateSubmission', 'practice');--> statement-breakpoint
 CREATE TYPE "public"."test_kind" AS ENUM('chapter', 'subject', 'combination', 'mock', 'previousYear');--> statement-breakpoint
 CREATE TYPE "public"."class_level" AS ENUM('XI', 'XII', 'dropper');--> statement-breakpoint
 CREATE TYPE "public"."difficulty" AS ENUM('simple', 'intermediate', 'difficult');--> statement-breakpoint
@@ -655,6 +655,7 @@ CREATE INDEX "series_ordinal_index" ON "series" USING btree ("ordinal");--> stat
 CREATE INDEX "test_questions_question_index" ON "test_questions" USING btree ("question_id","test_id");--> statement-breakpoint
 CREATE INDEX "tests_series_index" ON "tests" USING btree ("series_id","position");--> statement-breakpoint
 CREATE INDEX "tests_owner_index" ON "tests" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "tests_practice_created_index" ON "tests" USING btree ("created_at") WHERE "tests"."owner_id" is not null;--> statement-breakpoint
 CREATE INDEX "tests_ordinal_index" ON "tests" USING btree ("ordinal") WHERE "tests"."series_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "doubt_blocks_pair_unique" ON "doubt_blocks" USING btree ("blocker_id","blocked_id");--> statement-breakpoint
 CREATE INDEX "doubt_blocks_blocked_index" ON "doubt_blocks" USING btree ("blocked_id");--> statement-breakpoint

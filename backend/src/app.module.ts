@@ -15,6 +15,7 @@ import { LeaderboardsModule } from './leaderboards/leaderboards.module.js';
 import { MentorsModule } from './mentors/mentors.module.js';
 import { StudentsModule } from './mentors/students/students.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
+import { PracticeModule } from './practice/practice.module.js';
 import { PurchasesModule } from './purchases/purchases.module.js';
 import { QuestionImportsModule } from './question-imports/question-imports.module.js';
 import { QuestionQualityModule } from './question-quality/question-quality.module.js';
@@ -42,6 +43,7 @@ import { UsersModule } from './users/users.module.js';
     LeaderboardsModule,
     MentorsModule,
     NotificationsModule,
+    PracticeModule,
     PurchasesModule,
     QuestionImportsModule,
     QuestionQualityModule,

@@ -79,6 +79,7 @@ export class AttemptsService {
     return this.database.transaction(async (transaction) => {
       const test = await this.testAccessService.lockStartableTest(transaction, user, testId);
       const now = this.clock.now();
+      const isPractice = test.ownerId !== null;
       if (previous) {
         // The marks that a retake carries imply the key as much as the solutions do.
         await this.repository.recordKeyServed(transaction, previous, now);
@@ -87,9 +88,8 @@ export class AttemptsService {
         userId: user.id,
         testId,
         attemptNumber: (previous?.attemptNumber ?? 0) + 1,
-        unrankedReason: getUnrankedReason(user, previous),
-        isKeyKnown:
-          previous !== undefined && (previous.status === 'submitted' || previous.isKeyKnown),
+        unrankedReason: isPractice ? 'practice' : getUnrankedReason(user, previous),
+        isKeyKnown: isPractice || previous?.status === 'submitted' || previous?.isKeyKnown === true,
         startedAt: now,
         endsAt: addMs(now, test.durationMin * MINUTE_MS),
       });

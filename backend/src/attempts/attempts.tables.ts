@@ -39,7 +39,7 @@ export const attempts = pgTable(
     status: attemptStatusEnum().notNull(),
     /** Null for a ranked attempt. */
     unrankedReason: unrankedReasonEnum(),
-    /** The user had submitted the test before this attempt, which may therefore imply the key. */
+    /** A practice test, or one that the user had submitted before: the attempt may imply the key. */
     isKeyKnown: boolean().notNull(),
     startedAt: instant().notNull(),
     endsAt: instant().notNull(),

@@ -42,6 +42,6 @@ import { TestsRepository } from './tests.repository.js';
     TestEditorService,
     TestsRepository,
   ],
-  exports: [SeriesEditorService, TestAccessService, TestEditorService],
+  exports: [SeriesEditorService, TestAccessService, TestEditorService, TestsRepository],
 })
 export class CatalogModule {}

@@ -74,6 +74,9 @@ export const tests = pgTable(
   (table) => [
     index('tests_series_index').on(table.seriesId, table.position),
     index('tests_owner_index').on(table.ownerId),
+    index('tests_practice_created_index')
+      .on(table.createdAt)
+      .where(sql`${table.ownerId} is not null`),
     index('tests_ordinal_index')
       .on(table.ordinal)
       .where(sql`${table.seriesId} is not null`),

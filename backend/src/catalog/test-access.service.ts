@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 
+import { Clock } from '../common/clock.js';
 import type { Executor, Transaction } from '../common/database/database.js';
 import { ApiError, NotFoundError } from '../common/errors/api-error.js';
 import { EntitlementsService } from '../purchases/entitlements.service.js';
@@ -18,6 +19,7 @@ export class TestAccessService {
   constructor(
     private readonly repository: TestsRepository,
     private readonly entitlementsService: EntitlementsService,
+    private readonly clock: Clock,
   ) {}
 
   /**
@@ -50,6 +52,16 @@ export class TestAccessService {
         409,
         'testIncomplete',
         `test ${testId} has a question that lacks its options, answer or topic`,
+      );
+    }
+    if (
+      test.ownerId !== null &&
+      (await this.repository.hasReservedQuestion(transaction, testId, viewer.id, this.clock.now()))
+    ) {
+      throw new ApiError(
+        409,
+        'practiceOutdated',
+        `practice test ${testId} shares a question with a published test that is not submitted`,
       );
     }
     return test;

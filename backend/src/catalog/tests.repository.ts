@@ -15,6 +15,7 @@ import {
   tests,
   testSections,
 } from './catalog.tables.js';
+import { isReservedFor } from './reserved-questions.js';
 import type { BuiltSection, EditorTestQuery } from './tests.schemas.js';
 
 export interface EditableTest {
@@ -109,6 +110,18 @@ export class TestsRepository {
       )
       .limit(1);
     return rows.length > 0;
+  }
+
+  async hasReservedQuestion(
+    executor: Executor,
+    testId: string,
+    userId: string,
+    now: Date,
+  ): Promise<boolean> {
+    const isReserved = isReservedFor(userId, testQuestions.questionId, now);
+    return (
+      (await executor.$count(testQuestions, and(eq(testQuestions.testId, testId), isReserved))) > 0
+    );
   }
 
   async insertTest(executor: Executor, row: NewTestRow): Promise<string> {

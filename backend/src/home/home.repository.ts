@@ -6,6 +6,7 @@ import { attemptAnswers, attempts } from '../attempts/attempts.tables.js';
 import { tests } from '../catalog/catalog.tables.js';
 import { Database } from '../common/database/database.js';
 import { attemptResults } from '../results/results.tables.js';
+import { isSeriesResult } from '../results/series-results.js';
 import type { Home, LastScore, RunningAttempt } from './home.schemas.js';
 
 type OpenAttemptRow = Omit<RunningAttempt, 'startedAt' | 'endsAt'> & {
@@ -44,7 +45,7 @@ export class HomeRepository {
   /** Lists the newest results in the exam of the user's last result, newest first. */
   listRecentScores(userId: string, limit: number): Promise<ScoreRow[]> {
     const { attemptId, submittedAt, score, maxScore, accuracy, exam } = attemptResults;
-    const isOwn = eq(attemptResults.userId, userId);
+    const isOwn = and(eq(attemptResults.userId, userId), isSeriesResult);
     const newestFirst = [desc(submittedAt), desc(attemptId)];
     const lastExam = this.database
       .select({ exam })
@@ -73,7 +74,7 @@ export class HomeRepository {
     return this.database
       .select({ exam: attemptResults.exam, testCount: countDistinct(attemptResults.testId) })
       .from(attemptResults)
-      .where(eq(attemptResults.userId, userId))
+      .where(and(eq(attemptResults.userId, userId), isSeriesResult))
       .groupBy(attemptResults.exam)
       .orderBy(attemptResults.exam);
   }

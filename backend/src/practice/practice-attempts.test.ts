@@ -41,7 +41,9 @@ describe('a practice attempt', () => {
 
     const { responseMarks } = await getAttempt(topic.student, attemptId);
 
-    expect(responseMarks).toMatchObject([{ choices: [{ options: RIGHT, marks: 4 }], otherMarks: -1 }]);
+    expect(responseMarks).toMatchObject([
+      { choices: [{ options: RIGHT, marks: 4 }], otherMarks: -1 },
+    ]);
   });
 
   it('is unranked', async () => {
@@ -90,14 +92,17 @@ describe('a practice attempt', () => {
     expect((await topic.student.get('/home')).body).toMatchObject({ lastScore, exams });
   });
 
-  it.each(['performance', 'attempts', 'strategy'])('leaves /reports/%s unchanged', async (name) => {
-    const topic = await createOpenTopic(app, 1);
-    const { body: expectedBody } = await topic.student.get(`/reports/${name}`).expect(200);
+  it.each(['/reports', '/reports/attempts', '/reports/strategy'])(
+    'leaves %s unchanged',
+    async (path) => {
+      const topic = await createOpenTopic(app, 1);
+      const { body: expectedBody } = await topic.student.get(path).expect(200);
 
-    await submitPractice(topic);
+      await submitPractice(topic);
 
-    expect((await topic.student.get(`/reports/${name}`)).body).toEqual(expectedBody);
-  });
+      expect((await topic.student.get(path)).body).toEqual(expectedBody);
+    },
+  );
 
   it("is left out of a mentor's count and average", async () => {
     const topic = await createOpenTopic(app, 1);

@@ -1,18 +1,13 @@
 import { z } from 'zod';
 
 import { difficultySchema, examSchema, subjectSchema } from '../common/enums.js';
-import {
-  boundedInteger,
-  boundedText,
-  dateTimeSchema,
-  idSchema,
-} from '../common/validation/field-schemas.js';
+import { boundedInteger, dateTimeSchema, idSchema } from '../common/validation/field-schemas.js';
+import { topicLabelSchema } from '../questions/topics.schemas.js';
 
 const DEFAULT_QUESTION_COUNT = 10;
 const MAX_QUESTION_COUNT = 50;
 const MAX_DURATION_MIN = 180;
 const MAX_FILTER_LENGTH = 300;
-const MAX_CHAPTER_LENGTH = 200;
 
 function boundedList<Item extends z.ZodType>(item: Item): z.ZodOptional<z.ZodArray<Item>> {
   const error = `must have 1 to ${MAX_FILTER_LENGTH} items`;
@@ -32,9 +27,7 @@ export const practiceInputSchema = z
     relatedQuestionIds: boundedList(idSchema).describe(
       'Selects the topics of these questions. Only questions of submitted attempts count',
     ),
-    chapters: boundedList(
-      z.object({ subject: subjectSchema, chapter: boundedText(1, MAX_CHAPTER_LENGTH) }),
-    ),
+    chapters: boundedList(z.object({ subject: subjectSchema, chapter: topicLabelSchema })),
     difficulties: boundedList(difficultySchema),
     source: practiceSourceSchema.optional(),
     questionCount: boundedInteger(1, MAX_QUESTION_COUNT)

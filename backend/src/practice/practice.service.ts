@@ -11,7 +11,7 @@ import type { Exam } from '../common/enums.js';
 import { ApiError } from '../common/errors/api-error.js';
 import { PeriodicTasks } from '../common/jobs/periodic-tasks.js';
 import { type RateLimit, RateLimiter } from '../common/rate-limits/rate-limiter.js';
-import { QuestionBankRepository } from '../questions/question-bank.repository.js';
+import { QuestionBankService } from '../questions/question-bank.service.js';
 import { UsersService } from '../users/users.service.js';
 import {
   chooseExam,
@@ -35,7 +35,7 @@ export class PracticeService implements OnModuleInit {
     private readonly database: Database,
     private readonly repository: PracticeRepository,
     private readonly poolRepository: PracticePoolRepository,
-    private readonly bankRepository: QuestionBankRepository,
+    private readonly bankService: QuestionBankService,
     private readonly testsRepository: TestsRepository,
     private readonly usersService: UsersService,
     private readonly rateLimiter: RateLimiter,
@@ -97,7 +97,7 @@ export class PracticeService implements OnModuleInit {
       if (lockedIds.length === 0) {
         throw new ApiError(409, 'noPracticeQuestions', 'no question qualifies for the filter');
       }
-      const questions = await this.bankRepository.findByIds(transaction, lockedIds);
+      const questions = await this.bankService.findQuestions(transaction, lockedIds);
       const topics = questions.flatMap(({ topic }) => topic ?? []);
       const exam = input.exam ?? chooseExam(targetExam, topics);
       await this.testsRepository.insertTest(transaction, {

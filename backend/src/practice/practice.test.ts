@@ -185,6 +185,8 @@ describe('the overview', () => {
 
     const { body } = await topic.student.get('/practice?exam=jeeMain');
 
-    expect(body.recentResults).toMatchObject([{ attemptId: test.attemptId, score: 3, maxScore: 8 }]);
+    expect(body.recentResults).toMatchObject([
+      { attemptId: test.attemptId, score: 3, maxScore: 8 },
+    ]);
   });
 });

@@ -5,7 +5,7 @@ import { dateTimeSchema, idSchema } from '../common/validation/field-schemas.js'
 import { outcomeSchema, scoreSummarySchema } from '../grading/grading.schemas.js';
 
 export const unrankedReasonSchema = z
-  .enum(['retake', 'editor', 'lateSubmission'])
+  .enum(['retake', 'editor', 'lateSubmission', 'practice'])
   .meta({ id: 'UnrankedReason' });
 export type UnrankedReason = z.infer<typeof unrankedReasonSchema>;
 

@@ -8,6 +8,10 @@ export const WORDING_BY_CODE: Record<string, string> = {
   emailTaken: 'This email already has an account. Sign in instead.',
   roleAlreadyChosen: 'This account is already set up with another role.',
 
+  noPracticeQuestions: 'No questions match any more. Change your choices and try again.',
+  practiceOutdated:
+    'One of these questions is now in a test you have yet to take. Start a new practice.',
+
   attemptNotSubmitted: 'Solutions open after you submit the test.',
   attemptSubmitted: 'This test has already been submitted.',
   attemptExpired: 'The time is up, so this test has been submitted.',

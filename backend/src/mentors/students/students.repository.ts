@@ -5,6 +5,7 @@ import { attempts } from '../../attempts/attempts.tables.js';
 import { Database } from '../../common/database/database.js';
 import { fromIndiaTime, toIndiaTime } from '../../common/database/india-time-sql.js';
 import { attemptResults } from '../../results/results.tables.js';
+import { isSeriesResult } from '../../results/series-results.js';
 import { users } from '../../users/users.tables.js';
 import { isAfterUser, isLinkOfMentor } from '../mentor-links.repository.js';
 import type { LinkedUserSortKey } from '../mentors.schemas.js';
@@ -20,7 +21,8 @@ const lastActiveAt: SQL<Date | null> = sql`(
   select max(coalesce(submitted_at, started_at)) from ${attempts}
   where ${attempts.userId} = ${users.id})`.mapWith(attempts.startedAt);
 
-const ownResults = sql`from ${attemptResults} where ${attemptResults.userId} = ${users.id}`;
+const ownResults = sql`from ${attemptResults}
+  where ${attemptResults.userId} = ${users.id} and ${isSeriesResult}`;
 
 const studentColumns = {
   id: users.id,
@@ -67,6 +69,7 @@ export class StudentsRepository {
       .where(
         and(
           eq(userId, studentId),
+          isSeriesResult,
           gte(submittedAt, fromIndiaTime(monthStart)),
           lt(submittedAt, fromIndiaTime(sql`${monthStart} + interval '1 month'`)),
         ),

@@ -4,6 +4,7 @@ import { and, desc, eq, sql } from 'drizzle-orm';
 import { tests } from '../../catalog/catalog.tables.js';
 import { Database } from '../../common/database/database.js';
 import { attemptResults } from '../../results/results.tables.js';
+import { isSeriesResult } from '../../results/series-results.js';
 import { matchesReportScope, type ReportScope } from '../report-scope.js';
 import type { ReportAttempt, ReportAttemptSortKey } from './performance.schemas.js';
 import type { ScoredAttempt } from './score-trends.js';
@@ -27,7 +28,7 @@ export class PerformanceRepository {
       .select({ ...scoreColumns, timeSec, subjects })
       .from(attemptResults)
       .innerJoin(tests, eq(tests.id, attemptResults.testId))
-      .where(matchesReportScope(scope))
+      .where(and(matchesReportScope(scope), isSeriesResult))
       .orderBy(submittedAt, attemptId);
     return rows.map((row) => ({ ...row, submittedAt: row.submittedAt.toISOString() }));
   }
@@ -49,7 +50,7 @@ export class PerformanceRepository {
       })
       .from(attemptResults)
       .innerJoin(tests, eq(tests.id, attemptResults.testId))
-      .where(and(matchesReportScope(scope), isAfterCursor))
+      .where(and(matchesReportScope(scope), isSeriesResult, isAfterCursor))
       .orderBy(desc(submittedAt), desc(attemptId))
       .limit(limit);
   }

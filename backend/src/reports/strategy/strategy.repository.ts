@@ -15,6 +15,7 @@ import {
   attemptResults,
   attemptTraces,
 } from '../../results/results.tables.js';
+import { isSeriesResult } from '../../results/series-results.js';
 import { matchesReportScope, type ReportScope } from '../report-scope.js';
 import type { AttemptTimeline } from './strategy.schemas.js';
 
@@ -95,7 +96,7 @@ export class StrategyRepository {
       .from(attemptResults)
       .innerJoin(attemptTraces, hasTrace)
       .leftJoin(testCohorts, hasCohort)
-      .where(matchesReportScope(scope))
+      .where(and(matchesReportScope(scope), isSeriesResult))
       .orderBy(...LATEST_FIRST);
   }
 

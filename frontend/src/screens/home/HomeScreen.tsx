@@ -9,6 +9,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonList } from '@/components/ui/SkeletonList';
+import { PracticeActions } from '@/screens/practice/PracticeActions';
 import { useCurrentUser } from '@/store/authStore';
 import { radii, spacing } from '@/theme';
 
@@ -73,7 +74,8 @@ export function HomeScreen(): ReactElement {
             )}
             {!lastScore && runningAttempts.length === 0 && <FirstTestPrompt />}
             <QuickLinks lastScore={lastScore} />
-            {lastScore && <WeakTopics topics={weakTopics} />}
+            {(lastScore || weakTopics.length > 0) && <WeakTopics topics={weakTopics} />}
+            <PracticeActions weakTopics={weakTopics} />
             <ExamCards exams={exams} />
           </>
         )}

@@ -74,7 +74,7 @@ function RankingNote({ test }: Props): ReactElement | null {
     <Banner
       title="This attempt won’t be ranked"
       message={
-        test.attemptCount > 0
+        test.attemptCount > 0 && test.seriesId !== null
           ? 'Only a first attempt is ranked. You still get your score and solutions.'
           : 'You still get your score and solutions.'
       }

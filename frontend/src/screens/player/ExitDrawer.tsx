@@ -49,7 +49,7 @@ export function ExitDrawer({ attemptId, isOpen, onClose }: Props): ReactElement 
         isOpen={isOpen && isConfirmingDiscard}
         onClose={closeDrawers}
         title="Discard this attempt?"
-        message="You will get no score or solutions for it. You can take the test again, but only a first attempt is ranked."
+        message="You will get no score or solutions for it. You can take the test again, unranked."
         confirmLabel="Discard"
         cancelLabel="Keep going"
         isDestructive

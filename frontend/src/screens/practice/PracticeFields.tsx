@@ -36,7 +36,9 @@ export function PracticeFields(props: DraftProps): ReactElement {
 
   function toggleDifficulty(difficulty: Schemas['Difficulty']): void {
     const others = difficulties.filter((item) => item !== difficulty);
-    onChange({ difficulties: difficulties.includes(difficulty) ? others : [...others, difficulty] });
+    onChange({
+      difficulties: difficulties.includes(difficulty) ? others : [...others, difficulty],
+    });
   }
 
   return (

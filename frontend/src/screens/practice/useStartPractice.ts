@@ -20,7 +20,10 @@ async function createAndStart(input: Input): Promise<StartedPractice> {
 /** Pass as `onSuccess` to `mutate`, which does not call it once the student has left the screen. */
 export function openPlayer({ attemptId, questionCount }: StartedPractice, input: Input): void {
   if (questionCount < input.questionCount) {
-    showToast(`Only ${formatCount(questionCount, 'question is', 'questions are')} available.`, 'info');
+    showToast(
+      `Only ${formatCount(questionCount, 'question is', 'questions are')} available.`,
+      'info',
+    );
   }
   router.replace(`/attempts/${attemptId}/player`);
 }

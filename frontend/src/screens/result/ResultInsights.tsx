@@ -15,12 +15,14 @@ import { WithinReachCard } from './WithinReachCard';
 type Props = {
   attemptId: string;
   sections: Schemas['SectionResult'][];
+  /** False for a test that no other student can sit. */
+  hasCohort: boolean;
   /** Shown between the marks within reach and the comparison, in every state of the query. */
   children: ReactNode;
 };
 
 /** Loads apart from the score, which therefore never waits for it. */
-export function ResultInsights({ attemptId, sections, children }: Props): ReactElement {
+export function ResultInsights({ attemptId, sections, hasCohort, children }: Props): ReactElement {
   const query = useQuery(getResultInsightsQueryOptions(attemptId));
   const insights = getVisibleData(query);
   const fallback = query.error ? (
@@ -39,7 +41,7 @@ export function ResultInsights({ attemptId, sections, children }: Props): ReactE
       {insights?.comparison && (
         <ComparisonCard sections={sections} comparison={insights.comparison} />
       )}
-      {insights?.comparison === null && (
+      {hasCohort && insights?.comparison === null && (
         <Text variant="caption" color="textMuted" align="center">
           The average and the topper appear once 10 students have sat this test.
         </Text>

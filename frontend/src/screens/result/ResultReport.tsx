@@ -22,13 +22,14 @@ type Props = { attempt: Schemas['Attempt']; result: Schemas['AttemptResult'] };
 
 export function ResultReport({ attempt, result }: Props): ReactElement {
   const submissionNotice = submissionNotices[result.submissionKind];
+  const isPractice = result.unrankedReason === 'practice';
   return (
     <>
       <ScoreHero testTitle={attempt.testTitle} result={result} />
       <RegradeNotices attemptId={attempt.id} result={result} />
       {result.unrankedReason && (
         <Banner
-          title="This attempt is unranked"
+          title={isPractice ? 'This was practice' : 'This attempt is unranked'}
           message={unrankedExplanations[result.unrankedReason]}
         />
       )}
@@ -41,7 +42,7 @@ export function ResultReport({ attempt, result }: Props): ReactElement {
       )}
       {submissionNotice && <Banner tone="neutral" icon={Timer} {...submissionNotice} />}
       <ScoreBreakdown result={result} />
-      <ResultInsights attemptId={attempt.id} sections={result.sections}>
+      <ResultInsights attemptId={attempt.id} sections={result.sections} hasCohort={!isPractice}>
         <View>
           {attempt.seriesId && <LeaderboardRow testId={attempt.testId} exam={attempt.exam} />}
           <ListRow

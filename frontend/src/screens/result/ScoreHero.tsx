@@ -44,12 +44,22 @@ export function ScoreHero({ testTitle, result }: Props): ReactElement {
         <Text role="heading" variant="header" color="onHero">
           {testTitle}
         </Text>
-        <Standing {...describeRank(result)} />
-        <Standing
-          label="Percentile"
-          value={formatPercentile(result.percentile)}
-          cohort={`in ${formatCount(result.attemptCount, 'attempt')}`}
-        />
+        {result.unrankedReason === 'practice' ? (
+          <Standing
+            label="Correct"
+            value={formatNumber(result.correctCount)}
+            cohort={`of ${formatCount(result.questionCount, 'question')}`}
+          />
+        ) : (
+          <>
+            <Standing {...describeRank(result)} />
+            <Standing
+              label="Percentile"
+              value={formatPercentile(result.percentile)}
+              cohort={`in ${formatCount(result.attemptCount, 'attempt')}`}
+            />
+          </>
+        )}
       </View>
     </HeroCard>
   );

@@ -6,6 +6,7 @@ type AttemptResult = Schemas['AttemptResult'];
 export const unrankedExplanations: Record<NonNullable<AttemptResult['unrankedReason']>, string> = {
   retake: 'Only your first attempt at a test is ranked.',
   editor: 'Editors’ attempts are left out of ranks and statistics.',
+  practice: 'Private and unranked. Your answers count towards topic mastery.',
   lateSubmission:
     'Your answers reached us too long after the test ended, or after its solutions were opened. Your score still counts in your reports.',
 };

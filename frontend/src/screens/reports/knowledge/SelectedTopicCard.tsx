@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { formatCount } from '@/lib/format';
+import { openQuickPractice } from '@/lib/practiceNavigation';
 import { spacing } from '@/theme';
 
 import { describeProgress, QUADRANTS } from './quadrants';
@@ -38,6 +39,12 @@ export function SelectedTopicCard({ topic, isReadOnly }: Props): ReactElement {
       </Text>
       {!isReadOnly && (
         <View style={styles.actions}>
+          <Button
+            label="Practise"
+            size="small"
+            style={styles.action}
+            onPress={() => openQuickPractice({ topicIds: [topic.id] })}
+          />
           <Button
             label="Review mistakes"
             variant="secondary"

@@ -1,14 +1,18 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
+import { Button } from '@/components/ui/Button';
 import { Drawer } from '@/components/ui/Drawer';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { openSolutions } from '@/lib/attemptNavigation';
 import { formatCount, formatDate } from '@/lib/format';
+import { openQuickPractice } from '@/lib/practiceNavigation';
+import { useAuthStore } from '@/store/authStore';
 
 import { actionWording, describeAction, formatStake } from './actionWording';
 
@@ -19,6 +23,10 @@ type Props = { actions: Action[]; subtitle?: string };
 export function NextActions({ actions, subtitle }: Props): ReactElement {
   const [drawerAction, setDrawerAction] = useState<Action>();
   const [isDrawerOpen, setIsDrawerOpen] = useState(false);
+  const isStudent = useAuthStore((state) => state.session?.user.role === 'student');
+  const relatedQuestionIds = actions
+    .flatMap(({ attempts }) => attempts)
+    .flatMap(({ questionIds }) => questionIds);
 
   function openAction(action: Action): void {
     const [firstAttempt, secondAttempt] = action.attempts;
@@ -45,6 +53,15 @@ export function NextActions({ actions, subtitle }: Props): ReactElement {
           onPress={action.attempts.length > 0 ? () => openAction(action) : undefined}
         />
       ))}
+      {isStudent && relatedQuestionIds.length > 0 && (
+        <Button
+          label="Practise these topics"
+          icon={Play}
+          variant="secondary"
+          size="small"
+          onPress={() => openQuickPractice({ relatedQuestionIds })}
+        />
+      )}
       {actions.length === 0 && (
         <ListRow
           icon={CircleCheck}

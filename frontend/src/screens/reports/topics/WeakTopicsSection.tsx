@@ -6,6 +6,7 @@ import { WeakTopicRow } from '@/components/reports/WeakTopicRow';
 import { Button } from '@/components/ui/Button';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
+import { PracticeActions } from '@/screens/practice/PracticeActions';
 import { spacing } from '@/theme';
 
 type Props = { topics: Schemas['TopicMastery'][]; isReadOnly: boolean };
@@ -34,6 +35,7 @@ export function WeakTopicsSection({ topics, isReadOnly }: Props): ReactElement {
           onPress={() => setIsExpanded(true)}
         />
       )}
+      {!isReadOnly && <PracticeActions weakTopics={topics} />}
     </View>
   );
 }
