@@ -7,6 +7,11 @@ const iconRootImport = {
   message: "Import 'lucide-react-native/icons/<name>': the root import bundles every icon.",
 };
 
+const zodRootImport = {
+  name: 'zod',
+  message: "Import 'zod/v3': Metro bundles all of Zod 4, with its compiler and every locale.",
+};
+
 module.exports = defineConfig([
   globalIgnores(['backend/', 'packages/', '**/dist/', '**/.expo/', '**/expo-env.d.ts']),
   expoConfig,
@@ -33,7 +38,10 @@ module.exports = defineConfig([
       '@typescript-eslint/ban-ts-comment': 'error',
       '@typescript-eslint/consistent-type-imports': ['error', { disallowTypeAnnotations: false }],
       '@typescript-eslint/no-explicit-any': 'error',
-      '@typescript-eslint/no-restricted-imports': ['error', { paths: [iconRootImport] }],
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        { paths: [iconRootImport, zodRootImport] },
+      ],
     },
   },
   {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { DEFAULT_WORDING, WORDING_BY_CODE, WORDING_BY_STATUS } from './errorWording';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 // These limits mirror the server's, so that a form can refuse a value without a connection.
 const MAX_NAME_LENGTH = 50;
@@ -24,7 +24,7 @@ export const displayNameSchema = z
   .trim()
   .refine((name) => hasCodePointCount(name, 1, MAX_NAME_LENGTH), ACCOUNT_FIELD_WORDING.displayName);
 
-export const emailSchema = z.string().trim().pipe(z.email(ACCOUNT_FIELD_WORDING.email));
+export const emailSchema = z.string().trim().email(ACCOUNT_FIELD_WORDING.email);
 
 export const newPasswordSchema = z
   .string()

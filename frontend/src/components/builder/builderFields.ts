@@ -1,9 +1,9 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 const MAX_TITLE_LENGTH = 200;
 
 /** Counts code points after trimming, as the server does. */
-export function createNameSchema(maxLength: number, emptyMessage: string): z.ZodString {
+export function createNameSchema(maxLength: number, emptyMessage: string): z.ZodType<string> {
   return z
     .string()
     .trim()
@@ -13,7 +13,7 @@ export function createNameSchema(maxLength: number, emptyMessage: string): z.Zod
 
 export const titleSchema = createNameSchema(MAX_TITLE_LENGTH, 'Enter a title.');
 
-type NumberSchema = z.ZodType<number, string>;
+type NumberSchema = z.ZodType<number, z.ZodTypeDef, string>;
 
 function createNumberSchema(
   pattern: RegExp,
@@ -43,7 +43,9 @@ export function getFieldError(schema: z.ZodType, text: string): string | undefin
 }
 
 /** Parses an empty field as undefined, and any other text with `schema`. */
-export function allowEmpty(schema: NumberSchema): z.ZodType<number | undefined, string> {
+export function allowEmpty(
+  schema: NumberSchema,
+): z.ZodType<number | undefined, z.ZodTypeDef, string> {
   return z
     .string()
     .transform((text) => text.trim() || undefined)

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { getErrorMessage, hasErrorCode } from '@/api/errors';
 import { Button } from '@/components/ui/Button';
@@ -13,8 +13,8 @@ import { radii } from '@/theme';
 const codeFormSchema = z.object({
   code: z
     .string()
-    .overwrite((text) => text.replace(/\s/g, '').toUpperCase())
-    .regex(/^[A-Z0-9]{6}$/, 'Enter the 6 letters and digits of the code.'),
+    .transform((text) => text.replace(/\s/g, '').toUpperCase())
+    .refine((code) => /^[A-Z0-9]{6}$/.test(code), 'Enter the 6 letters and digits of the code.'),
 });
 
 type Props = {

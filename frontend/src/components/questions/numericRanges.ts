@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Schemas } from '@/api/types';
 
@@ -7,24 +7,23 @@ export type RangeValues = { min: string; max: string };
 
 export const EMPTY_RANGE: RangeValues = { min: '', max: '' };
 
+const BOUND_PATTERN = /^$|^[-+]?(\d{1,9}(\.\d{0,2})?|\.\d{1,2})$/;
+
 const boundSchema = z
   .string()
   .trim()
-  .overwrite((text) => text.replace('−', '-'))
-  .regex(
-    /^$|^[-+]?(\d{1,9}(\.\d{0,2})?|\.\d{1,2})$/,
-    'Enter a number with up to 9 digits and 2 decimals.',
-  );
+  .transform((text) => text.replace('−', '-'))
+  .refine((text) => BOUND_PATTERN.test(text), 'Enter a number with up to 9 digits and 2 decimals.');
 
 export const rangeSchema = z
   .object({ min: boundSchema, max: boundSchema })
   .refine(({ min, max }) => min !== '' || max === '', {
     path: ['min'],
-    error: 'Enter the lowest value.',
+    message: 'Enter the lowest value.',
   })
   .refine(({ min, max }) => max === '' || !(Number(max) < Number(min)), {
     path: ['max'],
-    error: 'This cannot be below the answer.',
+    message: 'This cannot be below the answer.',
   });
 
 /** Converts ranges that `rangeSchema` has parsed, and leaves out the empty ones. */

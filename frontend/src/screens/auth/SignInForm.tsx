@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { signIn } from '@/api/auth';
 import { getErrorMessage, hasErrorCode } from '@/api/errors';

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { changePassword } from '@/api/auth';
 import { setServerErrors } from '@/api/formErrors';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Schemas } from '@/api/types';
 import { rangeSchema, toNumericRanges } from '@/components/questions/numericRanges';
@@ -13,7 +13,7 @@ export type FieldErrors = Partial<Record<string, string>>;
 const MAX_TEXT_LENGTH = 20_000;
 const MAX_OPTION_LENGTH = 2000;
 
-function createSourceSchema(maxLength: number): z.ZodString {
+function createSourceSchema(maxLength: number): z.ZodType<string> {
   return z
     .string()
     .trim()
@@ -36,7 +36,7 @@ const typedFieldsSchema = z
   })
   .refine(({ text, imageUrl }) => text !== '' || imageUrl !== null, {
     path: ['text'],
-    error: 'Type the question, or add an image of it.',
+    message: 'Type the question, or add an image of it.',
   });
 
 type ParseResult = { input: Schemas['QuestionInput'] } | { fieldErrors: FieldErrors };

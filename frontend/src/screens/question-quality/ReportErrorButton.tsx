@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { setServerErrors } from '@/api/formErrors';
 import { reportQuestion } from '@/api/questionQuality';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Schemas } from '@/api/types';
 import {
@@ -37,7 +37,7 @@ export const sectionFormSchema = z
   })
   .refine((fields) => (fields.maxAnsweredCount ?? 0) <= fields.plannedCount, {
     path: ['maxAnsweredCount'],
-    error: 'Enter no more than the number of questions.',
+    message: 'Enter no more than the number of questions.',
   });
 export type SectionFormValues = z.input<typeof sectionFormSchema>;
 export type SectionFormOutput = z.output<typeof sectionFormSchema>;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { restoreClock, type DeviceTime } from './examClock';
 import { applyChange, EMPTY_ANSWER, endVisit, type LocalAttempt } from './localAttempt';
@@ -10,6 +10,8 @@ export const KEY_PREFIX = 'kasoti.attempts/';
 
 /** The logs are stored in chunks, so that a write stays small however long they grow. */
 const CHUNK_LENGTH = 20;
+
+const entrySchema = z.object({ version: z.literal(FORMAT_VERSION), data: z.unknown() });
 
 const headerSchema = z.object({
   id: z.string(),
@@ -102,8 +104,7 @@ export function listChangedEntries(attempt: LocalAttempt, stored?: LocalAttempt)
 
 function parseEntry<Data>(json: string, schema: z.ZodType<Data>): Data | null {
   try {
-    const entrySchema = z.object({ version: z.literal(FORMAT_VERSION), data: schema });
-    return entrySchema.parse(JSON.parse(json)).data;
+    return schema.parse(entrySchema.parse(JSON.parse(json)).data);
   } catch {
     return null;
   }
