@@ -27,7 +27,13 @@ export async function createApp(
     { logger: createLogger(config.logLevel), abortOnError: false },
   );
   await app.register(helmet);
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    // Up to this size, a stream through the thread pool costs the event loop more than gzip does.
+    syncThreshold: 32 * 1024,
+    zlibOptions: { level: 3 },
+  });
   // Each upload route passes its own size limit to request.file().
   await app.register(multipart, { limits: { files: 1, fields: 10, fieldSize: 1000 } });
   app.useGlobalPipes(createValidationPipe());

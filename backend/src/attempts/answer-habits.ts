@@ -1,3 +1,4 @@
+import { concatMap } from '../common/collections.js';
 import { sumMarks } from '../grading/decimal.js';
 import {
   type AnswerKey,
@@ -69,7 +70,9 @@ function listEdits({ visits, valueChanges }: SheetEntry): Edit[] {
 
 /** One tap answers a single-correct question; other answers are complete when their visit ends. */
 function findFirstAnswer({ type }: AnswerKey, edits: Edit[]): AnswerValue {
-  const answers = edits.flatMap(({ values }) => (type === 'singleMCQ' ? values : values.slice(-1)));
+  const answers = concatMap(edits, ({ values }) =>
+    type === 'singleMCQ' ? values : values.slice(-1),
+  );
   return answers.find((answer) => answer !== null) ?? null;
 }
 

@@ -1,4 +1,4 @@
-import { groupBy } from '../common/collections.js';
+import { concatMap, groupBy } from '../common/collections.js';
 import { getFirstRow } from '../common/database/first-row.js';
 import { toSeconds } from '../common/durations.js';
 import type { Subject } from '../common/enums.js';
@@ -34,7 +34,7 @@ export function gradeAttempt(
     timeUsedSec: toSeconds(attempt.timeUsedMs ?? definition.durationMs),
     sections: summarizeTabs(sections),
     subjects: summarizeSubjects(sections),
-    responses: sections.flatMap(({ responses }) => responses),
+    responses: concatMap(sections, ({ responses }) => responses),
     trace: traceAttempt(definition, sections, sheet),
   };
 }
@@ -75,7 +75,7 @@ function gradeSections(definition: TestDefinition, sheet: AnswerSheet): GradedSe
 }
 
 function summarizeSections(sections: GradedSection[]): ScoreSummary {
-  const responses = sections.flatMap((section) => section.responses);
+  const responses = concatMap(sections, (section) => section.responses);
   return summarizeResponses(responses, sumMarks(sections.map(({ maxScore }) => maxScore)));
 }
 
@@ -98,7 +98,7 @@ function summarizeTabs(sections: GradedSection[]): SectionResult[] {
 }
 
 function summarizeSubjects(sections: GradedSection[]): SubjectResult[] {
-  const parts = groupBy(sections.flatMap(splitBySubject), ({ subject }) => subject);
+  const parts = groupBy(concatMap(sections, splitBySubject), ({ subject }) => subject);
   return [...parts].map(([subject, subjectParts]) => ({
     subject,
     ...summarizeSections(subjectParts),

@@ -1,3 +1,4 @@
+import { concatMap } from '../common/collections.js';
 import { toSeconds } from '../common/durations.js';
 import { sumMarks } from '../grading/decimal.js';
 import { ASSESSED_OUTCOMES } from '../grading/score-summary.js';
@@ -20,16 +21,18 @@ export function traceAttempt(
   sections: GradedSection[],
   sheet: AnswerSheet,
 ): AttemptTrace {
-  const responses = sections.flatMap((section) => section.responses);
+  const responses = concatMap(sections, (section) => section.responses);
   const penalties = responses.map(({ marks }) => Math.max(0, -marks));
   const bonusCount = responses.filter(({ outcome }) => outcome === 'bonus').length;
   return {
     answerableCount: sections.reduce((sum, section) => sum + getAnswerLimit(section), -bonusCount),
     penaltyMarks: sumMarks(penalties),
     columns: toQuestionColumns(
-      sections.flatMap((section) => traceQuestions(section, getPaperTimeSec(definition, section))),
+      concatMap(sections, (section) =>
+        traceQuestions(section, getPaperTimeSec(definition, section)),
+      ),
     ),
-    habits: sections.flatMap((section) => traceHabits(section, sheet)),
+    habits: concatMap(sections, (section) => traceHabits(section, sheet)),
   };
 }
 
@@ -75,7 +78,7 @@ function getState({ outcome, value, visited }: GradedResponse): TracedQuestion['
 }
 
 function traceHabits(section: GradedSection, sheet: AnswerSheet): AttemptTrace['habits'] {
-  return section.questions.flatMap((question, index) => {
+  return concatMap(section.questions, (question, index) => {
     const entry = sheet.get(question.id);
     const response = section.responses[index];
     if (!entry || !response || !ASSESSED_OUTCOMES.includes(response.outcome)) {

@@ -5,12 +5,10 @@ import type { Executor, Transaction } from '../common/database/database.js';
 import { ApiError, NotFoundError } from '../common/errors/api-error.js';
 import { EntitlementsService } from '../purchases/entitlements.service.js';
 import { isSeriesLocked, isTestVisible, type Viewer } from './access-rules.js';
-import type { SeriesRow, TestRow } from './catalog.tables.js';
-import { TestsRepository } from './tests.repository.js';
+import type { TestRow } from './catalog.tables.js';
+import { TestsRepository, type TestWithSeries } from './tests.repository.js';
 
-export interface VisibleTest {
-  test: TestRow;
-  series: SeriesRow | null;
+export interface VisibleTest extends TestWithSeries {
   isLocked: boolean;
 }
 
@@ -38,8 +36,8 @@ export class TestAccessService {
         `role must be student or editor, received ${viewer.role}`,
       );
     }
-    await this.repository.lockTest(transaction, testId, 'key share');
-    const { test, isLocked } = await this.getVisibleTest(transaction, viewer, testId);
+    const row = await this.repository.lockForStart(transaction, testId);
+    const { test, isLocked } = await this.checkAccess(transaction, viewer, testId, row);
     if (isLocked) {
       throw new ApiError(
         403,
@@ -69,6 +67,15 @@ export class TestAccessService {
 
   async getVisibleTest(executor: Executor, viewer: Viewer, testId: string): Promise<VisibleTest> {
     const row = await this.repository.findWithSeries(executor, testId);
+    return this.checkAccess(executor, viewer, testId, row);
+  }
+
+  private async checkAccess(
+    executor: Executor,
+    viewer: Viewer,
+    testId: string,
+    row: TestWithSeries | undefined,
+  ): Promise<VisibleTest> {
     if (!row || !isTestVisible(viewer, row.test, row.series)) {
       throw new NotFoundError('test', testId);
     }

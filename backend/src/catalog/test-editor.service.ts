@@ -162,7 +162,7 @@ export class TestEditorService {
 
   /** The lock comes first, so that the check sees an attempt that was just starting. */
   private async lockUnattemptedTest(transaction: Transaction, id: string): Promise<void> {
-    await this.repository.lockTest(transaction, id, 'update');
+    await this.repository.lockForEdit(transaction, id);
     if ((await this.getEditable(transaction, id)).isAttempted) {
       throw new ApiError(
         409,

@@ -1,10 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, ilike, lt, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, ilike, lt, type SQL, sql } from 'drizzle-orm';
 
 import { attempts } from '../attempts/attempts.tables.js';
 import type { Executor, Transaction } from '../common/database/database.js';
 import { getFirstRow } from '../common/database/first-row.js';
 import { toContainsPattern } from '../common/database/like-pattern.js';
+import { PreparedSelection } from '../common/database/prepared-statement.js';
 import { questions } from '../questions/questions.tables.js';
 import {
   type NewTestRow,
@@ -24,21 +25,51 @@ export interface EditableTest {
   isAttempted: boolean;
 }
 
+export interface TestWithSeries {
+  test: TestRow;
+  series: SeriesRow | null;
+}
+
+const testColumns = getTableColumns(tests);
+const seriesColumns = getTableColumns(series);
+
+const lockTestForStart = new PreparedSelection<{ id: string }, typeof testColumns>(
+  'lock_test_for_start',
+  testColumns,
+  (selection) => sql`
+    select ${selection} from tests where id = ${sql.placeholder('id')} for key share`,
+);
+
+const selectSeries = new PreparedSelection<{ id: string | null }, typeof seriesColumns>(
+  'select_series',
+  seriesColumns,
+  (selection) => sql`select ${selection} from series where id = ${sql.placeholder('id')}`,
+);
+
 @Injectable()
 export class TestsRepository {
-  /** Attempts start under `key share`, which only `update` blocks. */
-  async lockTest(
-    transaction: Transaction,
-    id: string,
-    strength: 'key share' | 'update',
-  ): Promise<void> {
-    await transaction.select({ id: tests.id }).from(tests).where(eq(tests.id, id)).for(strength);
+  /** Waits for the attempts that are starting, and blocks later starts. */
+  async lockForEdit(transaction: Transaction, id: string): Promise<void> {
+    await transaction.select({ id: tests.id }).from(tests).where(eq(tests.id, id)).for('update');
+  }
+
+  /**
+   * Only `lockForEdit` blocks this lock. The series is read separately, because a join that has
+   * waited for an edit would not see the series to which that edit moved the test.
+   */
+  async lockForStart(transaction: Transaction, id: string): Promise<TestWithSeries | undefined> {
+    const [test] = await lockTestForStart.execute(transaction, { id });
+    if (!test) {
+      return undefined;
+    }
+    const [seriesRow] = await selectSeries.execute(transaction, { id: test.seriesId });
+    return { test, series: seriesRow ?? null };
   }
 
   async findWithSeries(
     executor: Executor,
     id: string,
-  ): Promise<{ test: TestRow; series: SeriesRow | null } | undefined> {
+  ): Promise<TestWithSeries | undefined> {
     const [row] = await executor
       .select({ test: tests, series })
       .from(tests)

@@ -16,3 +16,11 @@ export function groupBy<Item, Key>(
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }
+
+/** Like Array.prototype.flatMap, which is slow enough in V8 to take half the time of grading. */
+export function concatMap<Item, Result>(
+  items: readonly Item[],
+  getResults: (item: Item, index: number) => readonly Result[],
+): Result[] {
+  return ([] as Result[]).concat(...items.map(getResults));
+}
