@@ -66,10 +66,7 @@ export class TestsRepository {
     return { test, series: seriesRow ?? null };
   }
 
-  async findWithSeries(
-    executor: Executor,
-    id: string,
-  ): Promise<TestWithSeries | undefined> {
+  async findWithSeries(executor: Executor, id: string): Promise<TestWithSeries | undefined> {
     const [row] = await executor
       .select({ test: tests, series })
       .from(tests)
