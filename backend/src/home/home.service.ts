@@ -25,12 +25,12 @@ export class HomeService {
   async getHome(userId: string): Promise<Home> {
     // This submits overdue attempts, so it precedes the reads of results.
     const runningAttempts = await this.listRunningAttempts(userId);
-    const [lastScore, exams, weakTopics, submissionTimes, revision] = await Promise.all([
+    const [lastScore, exams, weakTopics, submissionTimes, dueMistakeCount] = await Promise.all([
       this.findLastScore(userId),
       this.repository.countTestsByExam(userId),
       this.topicReportsService.listWeakestTopics(userId, WEAK_TOPIC_COUNT),
       this.repository.listSubmissionTimes(userId),
-      this.notebookService.getSummary(userId, {}),
+      this.notebookService.countDueCards(userId),
     ]);
     const now = this.clock.now();
     return {
@@ -38,7 +38,7 @@ export class HomeService {
       runningAttempts,
       lastScore,
       weakTopics,
-      dueMistakeCount: revision.dueCount,
+      dueMistakeCount,
       streakDayCount: countStreakDays(submissionTimes, now),
       exams,
     };

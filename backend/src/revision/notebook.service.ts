@@ -21,6 +21,7 @@ import type {
   CardQuery,
   CardScope,
   CardSolution,
+  NotebookTopics,
   RevisionSummary,
 } from './revision.schemas.js';
 import { getCardStatus, REQUIRED_STREAK } from './schedule.js';
@@ -36,8 +37,17 @@ export class NotebookService {
   ) {}
 
   async getSummary(userId: string, scope: CardScope): Promise<RevisionSummary> {
-    const counts = await this.repository.countCards({ userId, now: this.clock.now() }, scope);
-    return { ...counts, nextDueAt: counts.nextDueAt?.toISOString() ?? null };
+    const reader = { userId, now: this.clock.now() };
+    const [counts, reservedCount] = await Promise.all([
+      this.repository.countCards(reader, scope),
+      this.repository.countReservedCards(reader, scope),
+    ]);
+    return { ...counts, reservedCount, nextDueAt: counts.nextDueAt?.toISOString() ?? null };
+  }
+
+  async countDueCards(userId: string): Promise<number> {
+    const { dueCount } = await this.repository.countCards({ userId, now: this.clock.now() }, {});
+    return dueCount;
   }
 
   async listCards(userId: string, query: CardQuery): Promise<CardPage> {
@@ -46,6 +56,10 @@ export class NotebookService {
     const rows = await this.repository.listCards({ userId, now }, query, after);
     const cards = rows.map((row) => toCard(row, now));
     return toPage(cards, query.limit, ({ addedAt, questionId }) => [addedAt, questionId]);
+  }
+
+  async listTopics(userId: string): Promise<NotebookTopics> {
+    return { topics: await this.repository.listTopics({ userId, now: this.clock.now() }) };
   }
 
   /** Throws 404 for a reserved question, as for one that the student has no card for. */

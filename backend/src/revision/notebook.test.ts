@@ -72,6 +72,12 @@ describe('the notebook', () => {
     });
   });
 
+  it('lists each topic of its cards once', async () => {
+    const { student } = await createMistakes(app, [WRONG, WRONG]);
+
+    expect((await student.get('/revision/topics')).body.topics).toHaveLength(1);
+  });
+
   it('pages through cards of the same time without a gap or a repeat', async () => {
     const { student, questionIds } = await createMistakes(app, [WRONG, WRONG, WRONG]);
 

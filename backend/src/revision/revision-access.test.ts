@@ -21,6 +21,7 @@ const app = useTestApp();
 
 const NOTHING_EXPOSED = {
   cardCount: 0,
+  topicCount: 0,
   queueLength: 0,
   dueCount: 0,
   solutionStatus: 404,
@@ -35,6 +36,7 @@ async function getExposure(
   const path = `/revision/cards/${questionId}`;
   return {
     cardCount: (await listCardIds(student)).length,
+    topicCount: (await student.get('/revision/topics')).body.topics.length,
     queueLength: (await student.get('/revision/queue')).body.questions.length,
     dueCount: (await student.get('/revision/summary')).body.dueCount,
     solutionStatus: (await student.get(path)).status,

@@ -19,6 +19,8 @@ import {
   cardScopeSchema,
   type CardSolution,
   cardSolutionSchema,
+  type NotebookTopics,
+  notebookTopicsSchema,
   type ReviewInput,
   reviewInputSchema,
   type ReviewQueue,
@@ -42,6 +44,12 @@ export class RevisionController {
     @Query({ schema: cardScopeSchema }) scope: CardScope,
   ): Promise<RevisionSummary> {
     return this.notebookService.getSummary(user.id, scope);
+  }
+
+  @Get('topics')
+  @Returns(notebookTopicsSchema)
+  listTopics(@CurrentUser() user: AuthUser): Promise<NotebookTopics> {
+    return this.notebookService.listTopics(user.id);
   }
 
   @Get('queue')

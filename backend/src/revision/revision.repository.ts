@@ -29,7 +29,7 @@ import type {
   AnnotationChange,
   CardQuery,
   CardScope,
-  CardStatus,
+  NotebookTopics,
   RevisionSummary,
 } from './revision.schemas.js';
 import { type RevisionCardRow, revisionCards as cards } from './revision.tables.js';
@@ -40,7 +40,7 @@ export type CardWithQuestion = ListedCard & {
   question: KeyColumns &
     Pick<QuestionRow, 'type' | 'textDocument' | 'optionDocuments' | 'explanationDocument'>;
 };
-type CardCounts = Omit<RevisionSummary, 'nextDueAt'> & { nextDueAt: Date | null };
+type CardCounts = Omit<RevisionSummary, 'nextDueAt' | 'reservedCount'> & { nextDueAt: Date | null };
 
 const listedSelection = {
   ...getTableColumns(cards),
@@ -75,21 +75,24 @@ export class RevisionRepository {
   constructor(private readonly database: Database) {}
 
   async countCards(reader: Reader, scope: CardScope): Promise<CardCounts> {
-    // `offset 0` keeps the subquery from being inlined, which would repeat its test for each count.
-    const marked = sql`(select *, ${isReserved(reader)} as is_reserved from ${cards}
-      where ${and(eq(cards.userId, reader.userId), isInNotebook, matchesScope(scope))} offset 0) as ${cards}`;
-    const isListedAs = (status: CardStatus): SQL | undefined =>
-      and(sql`not is_reserved`, hasStatus(status, reader.now));
+    const isScheduled = hasStatus('scheduled', reader.now);
     const rows = await this.database
       .select({
-        dueCount: countWhere(isListedAs('due')),
-        scheduledCount: countWhere(isListedAs('scheduled')),
-        fixedCount: countWhere(isListedAs('fixed')),
-        reservedCount: countWhere(sql`is_reserved`),
-        nextDueAt: sql`min(due_at) filter (where ${isListedAs('scheduled')})`.mapWith(cards.dueAt),
+        dueCount: countWhere(hasStatus('due', reader.now)),
+        scheduledCount: countWhere(isScheduled),
+        fixedCount: countWhere(hasStatus('fixed', reader.now)),
+        nextDueAt: sql`min(${cards.dueAt}) filter (where ${isScheduled})`.mapWith(cards.dueAt),
       })
-      .from(marked);
+      .from(cards)
+      .where(and(isReadableBy(reader), matchesScope(scope)));
     return getFirstRow(rows);
+  }
+
+  countReservedCards(reader: Reader, scope: CardScope): Promise<number> {
+    return this.database.$count(
+      cards,
+      and(eq(cards.userId, reader.userId), isInNotebook, isReserved(reader), matchesScope(scope)),
+    );
   }
 
   /** Newest first; fetches one row more than `query.limit`. */
@@ -104,6 +107,16 @@ export class RevisionRepository {
       .where(and(isReadableBy(reader), matchesQuery(query, reader.now), isAfter))
       .orderBy(desc(cards.addedAt), desc(cards.questionId))
       .limit(query.limit + 1);
+  }
+
+  listTopics(reader: Reader): Promise<NotebookTopics['topics']> {
+    return this.database
+      .selectDistinct({ id: topics.id, name: topics.name, subject: topics.subject })
+      .from(cards)
+      .innerJoin(questions, eq(questions.id, cards.questionId))
+      .innerJoin(topics, eq(topics.id, questions.topicId))
+      .where(and(isReadableBy(reader), isInNotebook))
+      .orderBy(topics.subject, topics.name);
   }
 
   listDueCards(reader: Reader, scope: CardScope, limit: number): Promise<CardWithQuestion[]> {

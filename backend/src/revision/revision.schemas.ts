@@ -90,6 +90,11 @@ export const revisionSummarySchema = z
   .meta({ id: 'RevisionSummary' });
 export type RevisionSummary = z.infer<typeof revisionSummarySchema>;
 
+export const notebookTopicsSchema = z
+  .object({ topics: z.array(z.object({ id: idSchema, name: z.string(), subject: subjectSchema })) })
+  .meta({ id: 'NotebookTopics' });
+export type NotebookTopics = z.infer<typeof notebookTopicsSchema>;
+
 const questionFields = {
   type: questionTypeSchema,
   text: richDocumentSchema,
