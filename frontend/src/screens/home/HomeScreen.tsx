@@ -13,6 +13,7 @@ import { PracticeActions } from '@/screens/practice/PracticeActions';
 import { useCurrentUser } from '@/store/authStore';
 import { radii, spacing } from '@/theme';
 
+import { DueRevisionCard } from './DueRevisionCard';
 import { ExamCards } from './ExamCards';
 import { HomeHeader } from './HomeHeader';
 import { LastScoreCard } from './LastScoreCard';
@@ -65,11 +66,12 @@ export function HomeScreen(): ReactElement {
     >
       <RunningAttempts home={homeQuery.data} receivedAtMs={homeQuery.dataUpdatedAt} />
       <QueryView query={homeQuery} skeleton={<HomeSkeleton />}>
-        {({ runningAttempts, lastScore, weakTopics, exams }) => (
+        {({ runningAttempts, lastScore, dueMistakeCount, weakTopics, exams }) => (
           <>
             {lastScore && (
               <View style={styles.tiles}>
                 <LastScoreCard lastScore={lastScore} />
+                <DueRevisionCard dueCount={dueMistakeCount} />
               </View>
             )}
             {!lastScore && runningAttempts.length === 0 && <FirstTestPrompt />}

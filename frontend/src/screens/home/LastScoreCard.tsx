@@ -19,11 +19,11 @@ export function LastScoreCard({ lastScore }: { lastScore: LastScore }): ReactEle
   return (
     <Card style={styles.card} onPress={() => router.push(`/attempts/${attemptId}/result`)}>
       <Text variant="meta" color="textMuted">
-        Last score · {formatDate(submittedAt)}
+        Last score
       </Text>
       <ScoreText score={score} maxScore={maxScore} variant="stat" />
       <Text variant="meta" color="textSecondary" numberOfLines={1}>
-        {testTitle}
+        {formatDate(submittedAt)} · {testTitle}
       </Text>
       {scoreShareChange !== null && (
         <View style={styles.trend}>

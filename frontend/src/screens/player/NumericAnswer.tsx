@@ -1,108 +1,35 @@
-import Delete from 'lucide-react-native/icons/delete';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/ui/IconButton';
-import { PressableScale } from '@/components/ui/PressableScale';
-import { Text } from '@/components/ui/Text';
+import { NumericKeypad, TypedNumber } from '@/components/attempt/NumericKeypad';
+import type { PlayerQuestion } from '@/components/attempt/paperLayout';
 import { useAttempt } from '@/store/attempts/attemptHooks';
 import type { AnswerValue } from '@/store/attempts/localAttempt';
 import { applyNumericKey, type NumericKey } from '@/store/attempts/numericInput';
-import { radii, spacing, useTheme } from '@/theme';
 
-import type { PlayerQuestion } from '@/components/attempt/paperLayout';
 import { changeValue, type Player } from './playerActions';
 
 type Props = { player: Player; question: PlayerQuestion };
-
-const KEYS: NumericKey[] = ['7', '8', '9', '4', '5', '6', '1', '2', '3', '0', '.', '-'];
-const KEY_NAMES: Partial<Record<NumericKey, string>> = { '.': 'Decimal point', '-': 'Minus sign' };
 
 function getTypedText(value: AnswerValue | undefined): string {
   return typeof value === 'string' ? value : '';
 }
 
-function toDisplayText(text: string): string {
-  return text.replace('-', '−');
-}
-
-/** The exam's on-screen keypad. The system keyboard would cover the question. */
 export function NumericAnswer({ player, question }: Props): ReactElement {
-  const { colors } = useTheme();
-
   function pressKey(key: NumericKey): void {
     changeValue(player, question, (value) => applyNumericKey(getTypedText(value), key) || null);
   }
 
   return (
-    <View style={styles.container}>
-      <View style={[styles.field, { borderColor: colors.accentText }]}>
-        <TypedNumber player={player} question={question} />
-        <IconButton
-          icon={Delete}
-          label="Backspace"
-          variant="plain"
-          onPress={() => pressKey('backspace')}
-        />
-      </View>
-      <View style={styles.keypad}>
-        {KEYS.map((key) => (
-          <PressableScale
-            key={key}
-            aria-label={KEY_NAMES[key] ?? key}
-            haptic
-            onPress={() => pressKey(key)}
-            style={[styles.key, { backgroundColor: colors.card }]}
-          >
-            <Text variant="section">{toDisplayText(key)}</Text>
-          </PressableScale>
-        ))}
-      </View>
-    </View>
+    <NumericKeypad onPressKey={pressKey}>
+      <StoredNumber player={player} question={question} />
+    </NumericKeypad>
   );
 }
 
-function TypedNumber({ player, question }: Props): ReactElement {
+/** Selects its own state, so that a key press does not render the keypad again. */
+function StoredNumber({ player, question }: Props): ReactElement {
   const text = useAttempt(player.attemptId, ({ answers }) =>
-    toDisplayText(getTypedText(answers[question.id]?.value)),
+    getTypedText(answers[question.id]?.value),
   );
-  return (
-    <View
-      accessible
-      aria-live="polite"
-      aria-label={`Your answer: ${text || 'empty'}`}
-      style={styles.typed}
-    >
-      {text ? (
-        <Text variant="stat" isTabular>
-          {text}
-        </Text>
-      ) : (
-        <Text color="textMuted">Up to 2 decimal places</Text>
-      )}
-    </View>
-  );
+  return <TypedNumber typedText={text ?? ''} />;
 }
-
-const styles = StyleSheet.create({
-  container: { marginTop: 'auto', gap: spacing.md },
-  field: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: 56,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
-    borderWidth: 2,
-    borderRadius: radii.input,
-  },
-  typed: { flex: 1 },
-  keypad: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  key: {
-    flexBasis: '30%',
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    minHeight: 50,
-    borderRadius: radii.input,
-  },
-});

@@ -12,6 +12,7 @@ import {
   type ExitAction,
   type LocalAttempt,
 } from '@/store/attempts/localAttempt';
+import { applyOptionPress } from '@/store/attempts/optionInput';
 
 import {
   getPhaseIndex,
@@ -63,14 +64,7 @@ export function changeValue(
 
 /** A single-correct question keeps its selection; in a multi-correct one a press toggles. */
 export function selectOption(player: Player, question: PlayerQuestion, optionIndex: number): void {
-  changeValue(player, question, (currentValue) => {
-    if (question.type === 'singleMCQ') return [optionIndex];
-    const selected = Array.isArray(currentValue) ? currentValue : [];
-    const toggled = selected.includes(optionIndex)
-      ? selected.filter((index) => index !== optionIndex)
-      : [...selected, optionIndex].sort((first, second) => first - second);
-    return toggled.length > 0 ? toggled : null;
-  });
+  changeValue(player, question, (value) => applyOptionPress(question.type, value, optionIndex));
 }
 
 export function openQuestion(player: Player, question: PlayerQuestion): void {

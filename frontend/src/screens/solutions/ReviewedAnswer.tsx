@@ -10,10 +10,9 @@ import { Text } from '@/components/ui/Text';
 import { outcomeTones } from '@/lib/labels';
 import { radii, spacing, type Tone } from '@/theme';
 
-import { formatDecimal, formatNumericKey, reviewOption } from './answerReview';
-import type { SolutionEntry } from './solutionEntries';
+import { formatDecimal, formatNumericKey, type ReviewedEntry, reviewOption } from './answerReview';
 
-type Props = { entry: SolutionEntry; glyphs: Schemas['GlyphTable'] };
+type Props = { entry: ReviewedEntry; glyphs: Schemas['GlyphTable'] };
 
 /** The student's answer beside the key. */
 export function ReviewedAnswer({ entry, glyphs }: Props): ReactElement {

@@ -13,6 +13,7 @@ import { Screen, type ScreenScrollRef } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { ReportErrorButton } from '@/screens/question-quality/ReportErrorButton';
+import { SolutionAnnotation, SolutionBookmark } from '@/screens/revision/SolutionAnnotation';
 import { radii } from '@/theme';
 
 import type { SolutionFilter } from './solutionEntries';
@@ -45,7 +46,14 @@ export function SolutionsScreen(): ReactElement {
     <Screen
       header={
         <>
-          <ScreenHeader title="Solutions" />
+          <ScreenHeader
+            title="Solutions"
+            trailing={
+              questionId && (
+                <SolutionBookmark key={questionId} attemptId={attemptId} questionId={questionId} />
+              )
+            }
+          />
           {solutions && (
             <ChipRow options={browser.filterOptions} value={filter} onChange={selectFilter} />
           )}
@@ -68,6 +76,11 @@ export function SolutionsScreen(): ReactElement {
           entry ? (
             <Fragment key={questionId}>
               <SolutionView entry={entry} glyphs={glyphs} />
+              <SolutionAnnotation
+                attemptId={attemptId}
+                questionId={entry.question.id}
+                isMistake={entry.response.outcome === 'wrong'}
+              />
               <ReportErrorButton questionId={entry.question.id} />
             </Fragment>
           ) : (

@@ -2,11 +2,20 @@ import type { OptionState } from '@/components/ui/OptionRow';
 
 import type { SolutionEntry } from './solutionEntries';
 
+/** The fields that compare an answer with the key. */
+export type ReviewedEntry = {
+  question: Pick<
+    SolutionEntry['question'],
+    'type' | 'options' | 'correctOptions' | 'numericRanges'
+  >;
+  response: Pick<SolutionEntry['response'], 'value' | 'outcome'>;
+};
+
 type OptionReview = { state: OptionState; note?: string };
 
 /** Compares one option with the key. The marks come from the server, never from this comparison. */
 export function reviewOption(
-  { question, response }: SolutionEntry,
+  { question, response }: ReviewedEntry,
   optionIndex: number,
 ): OptionReview {
   const isChosen = Array.isArray(response.value) && response.value.includes(optionIndex);

@@ -1,9 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { SubjectCover } from '@/components/illustrations/SubjectCover';
-import { MistakesDrawer } from '@/components/reports/MistakesDrawer';
 import { WeakBadge } from '@/components/reports/WeakBadge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -17,7 +17,6 @@ import { describeProgress, QUADRANTS } from './quadrants';
 type Props = { topic: Schemas['KnowledgeTopic']; isReadOnly: boolean };
 
 export function SelectedTopicCard({ topic, isReadOnly }: Props): ReactElement {
-  const [isDrawerOpen, setIsDrawerOpen] = useState(false);
   const { label, advice } = QUADRANTS[topic.quadrant];
   return (
     <Card>
@@ -50,11 +49,10 @@ export function SelectedTopicCard({ topic, isReadOnly }: Props): ReactElement {
             variant="secondary"
             size="small"
             style={styles.action}
-            onPress={() => setIsDrawerOpen(true)}
+            onPress={() => router.push({ pathname: '/revision', params: { topicId: topic.id } })}
           />
         </View>
       )}
-      <MistakesDrawer topic={topic} isOpen={isDrawerOpen} onClose={() => setIsDrawerOpen(false)} />
     </Card>
   );
 }

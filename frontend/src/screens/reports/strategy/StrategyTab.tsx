@@ -5,6 +5,7 @@ import { getAttemptStrategyQueryOptions, getStrategyReportQueryOptions } from '@
 import { getVisibleData } from '@/components/ui/queryState';
 import { RetryBanner } from '@/components/ui/RetryBanner';
 import { openAttemptReport } from '@/lib/attemptNavigation';
+import { CauseBreakdown } from '@/screens/revision/CauseBreakdown';
 
 import { ReportTabBody } from '../ReportTabBody';
 import type { ReportTabProps } from '../reportTabProps';
@@ -45,6 +46,7 @@ export function StrategyTab(props: ReportTabProps): ReactElement {
             </>
           )}
           <PaceBreakdown classes={figures.classes} />
+          <CauseBreakdown filter={props.filter} isReadOnly={props.isReadOnly} />
           <HabitsCard figures={figures} />
         </>
       )}

@@ -1,0 +1,1 @@
+export { NotebookScreen as default } from '@/screens/revision/NotebookScreen';

@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { formatCount, formatNumber } from '@/lib/format';
+import { spacing } from '@/theme';
+
+export function DueRevisionCard({ dueCount }: { dueCount: number }): ReactElement {
+  return (
+    <Card
+      accessibilityLabel={`Due for revision: ${formatCount(dueCount, 'mistake')}`}
+      style={styles.card}
+      onPress={() => router.push('/revision')}
+    >
+      <Text variant="meta" color="textMuted">
+        Due for revision
+      </Text>
+      <Text variant="stat" isTabular>
+        {formatNumber(dueCount)}
+        <Text variant="meta" color="textMuted">
+          {dueCount === 1 ? ' mistake' : ' mistakes'}
+        </Text>
+      </Text>
+      <View style={styles.link}>
+        <Text variant="label" color="accentText" style={styles.linkText}>
+          {dueCount > 0 ? 'Revise now' : 'Notebook'}
+        </Text>
+        <Icon icon={ChevronRight} size={16} color="accentText" />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, gap: spacing.xs },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    marginTop: 'auto',
+    paddingVertical: spacing.xs,
+  },
+  linkText: { flexShrink: 1 },
+});
