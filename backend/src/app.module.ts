@@ -14,6 +14,7 @@ import { HomeModule } from './home/home.module.js';
 import { LeaderboardsModule } from './leaderboards/leaderboards.module.js';
 import { MentorsModule } from './mentors/mentors.module.js';
 import { StudentsModule } from './mentors/students/students.module.js';
+import { NcertModule } from './ncert/ncert.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
 import { PracticeModule } from './practice/practice.module.js';
 import { PurchasesModule } from './purchases/purchases.module.js';
@@ -42,6 +43,7 @@ import { UsersModule } from './users/users.module.js';
     HomeModule,
     LeaderboardsModule,
     MentorsModule,
+    NcertModule,
     NotificationsModule,
     PracticeModule,
     PurchasesModule,

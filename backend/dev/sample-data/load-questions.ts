@@ -1,5 +1,4 @@
 import type { INestApplicationContext } from '@nestjs/common';
-import sharp from 'sharp';
 
 import { Database } from '../../src/common/database/database.js';
 import { type Exam, examSchema, type Subject, subjectSchema } from '../../src/common/enums.js';
@@ -7,21 +6,17 @@ import { QuestionBulkService } from '../../src/questions/question-bulk.service.j
 import { type QuestionInput, questionInputSchema } from '../../src/questions/questions.schemas.js';
 import type { Topic } from '../../src/questions/topics.schemas.js';
 import { TopicsService } from '../../src/questions/topics.service.js';
-import { UploadsService } from '../../src/uploads/uploads.service.js';
-import { FIGURE_URL_PATTERN } from './content/figures.js';
 import { SYLLABUS } from './content/syllabus.js';
 import type { SampleTopic } from './content/template.js';
 import { type GeneratedContent, listQuestions } from './generate-content.js';
 import { getRequired } from './get-required.js';
 import type { GeneratedQuestion } from './question-generator.js';
+import { replaceFigureUrls, uploadFigures } from './upload-figures.js';
 
 export interface SampleQuestion extends QuestionInput {
   id: string;
   topic: Topic;
 }
-
-/** 1.5 pixels per SVG unit: sharp text, at a size that suits an option row. */
-const FIGURE_DENSITY_DPI = 108;
 
 const EXAMS_BY_SUBJECT: Record<Subject, Exam[]> = {
   Physics: examSchema.options,
@@ -37,17 +32,16 @@ export async function loadQuestions(
 ): Promise<Map<GeneratedQuestion, SampleQuestion>> {
   const questions = listQuestions(content);
   const topics = await createTopics(app);
-  const figureUrls = await uploadFigures(app, questions);
-  const replaceFigureUrls = (source: string): string =>
-    source.replace(FIGURE_URL_PATTERN, (dataUrl) => getRequired(figureUrls, dataUrl));
+  const sources = questions.flatMap(({ text, options = [] }) => [text, ...options]);
+  const figureUrls = await uploadFigures(app, sources);
 
   const entries = questions.map((question) => {
     const { numericAnswer } = question;
     const topic = getRequired(topics, question.topic);
     const input = questionInputSchema.parse({
       ...question,
-      text: replaceFigureUrls(question.text),
-      options: question.options?.map(replaceFigureUrls),
+      text: replaceFigureUrls(question.text, figureUrls),
+      options: question.options?.map((option) => replaceFigureUrls(option, figureUrls)),
       numericRanges:
         numericAnswer === undefined ? [] : [{ min: numericAnswer, max: numericAnswer }],
       topicId: topic.id,
@@ -82,24 +76,6 @@ async function createTopics(app: INestApplicationContext): Promise<Map<SampleTop
     }
   }
   return topics;
-}
-
-/** Maps each figure's data URL to the URL of its upload. */
-async function uploadFigures(
-  app: INestApplicationContext,
-  questions: GeneratedQuestion[],
-): Promise<Map<string, string>> {
-  const sources = questions.flatMap(({ text, options = [] }) => [text, ...options]);
-  const uploadUrls = new Map<string, string>();
-  for (const [dataUrl, base64 = ''] of sources.join().matchAll(FIGURE_URL_PATTERN)) {
-    if (!uploadUrls.has(dataUrl)) {
-      const svg = Buffer.from(base64, 'base64');
-      const png = await sharp(svg, { density: FIGURE_DENSITY_DPI }).png().toBuffer();
-      const { url } = await app.get(UploadsService).storeImage(png, null);
-      uploadUrls.set(dataUrl, url);
-    }
-  }
-  return uploadUrls;
 }
 
 async function insertQuestions(

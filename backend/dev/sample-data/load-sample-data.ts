@@ -11,6 +11,7 @@ import { loadCatalog, type SampleTest } from './load-catalog.js';
 import { loadCohort } from './load-cohort.js';
 import { loadDoubts } from './load-doubts.js';
 import { loadErrorReports } from './load-error-reports.js';
+import { loadNcertSolutions } from './load-ncert.js';
 import { loadPeople } from './load-people.js';
 import { loadQuestions, type SampleQuestion } from './load-questions.js';
 import { loadRevision } from './load-revision.js';
@@ -44,6 +45,7 @@ export async function loadSampleData(
   const content = generateContent();
   const storedQuestions = await loadQuestions(app, content);
   const tests = await loadCatalog(app, content, storedQuestions);
+  await loadNcertSolutions(app);
 
   const attempts = await loadAttempts(app, clock, [
     ...scheduleTestStudentAttempts(testLogins.student, tests, now),

@@ -6,10 +6,10 @@ import { Injectable } from '@nestjs/common';
 import { ApiError } from '../common/errors/api-error.js';
 import type { Attachments } from '../common/table-files/attachments.js';
 import type { QuestionInput } from '../questions/questions.schemas.js';
-import { MAX_IMAGE_BYTES } from '../uploads/encode-image.js';
 import { getImageUrl, parseImageUrl } from '../uploads/image-url.js';
 import { UploadsService } from '../uploads/uploads.service.js';
-import { type ImageReference, resolveImageReferences } from './rows/image-references.js';
+import { createNotFoundError, findImagePath } from './rows/image-paths.js';
+import { resolveImageReferences } from './rows/image-references.js';
 import { RowError } from './rows/row-error.js';
 import { StagingRepository } from './staging.repository.js';
 
@@ -86,25 +86,4 @@ export class ImportImagesService {
     const storedBytes = id ? await this.uploadsService.findImageBytes(id) : undefined;
     return id && storedBytes?.equals(bytes) ? getImageUrl(id) : undefined;
   }
-}
-
-function findImagePath(attachments: Attachments, image: ImageReference): string {
-  const [path, otherPath] = attachments.findPaths(image.reference);
-  if (path === undefined) {
-    throw createNotFoundError(image);
-  }
-  if (otherPath !== undefined) {
-    const detail = `image name matches both ${path} and ${otherPath}; write its full path`;
-    throw new RowError('ambiguousImage', image.column, detail, image.reference);
-  }
-  if (attachments.getFileSize(path) > MAX_IMAGE_BYTES) {
-    const detail = `image must have at most ${MAX_IMAGE_BYTES} bytes`;
-    throw new RowError('invalidImage', image.column, detail, path);
-  }
-  return path;
-}
-
-function createNotFoundError({ column, reference }: ImageReference): RowError {
-  const detail = 'image must name a file in the same ZIP archive as the table';
-  return new RowError('imageNotFound', column, detail, reference);
 }

@@ -13,7 +13,7 @@ export const importStatusSchema = z
 
 const questionColumnSchema = z.enum(QUESTION_COLUMNS).meta({ id: 'QuestionColumn' });
 
-const rejectionCodeSchema = z
+export const rejectionCodeSchema = z
   .enum([
     'dateCell',
     'errorCell',

@@ -34,6 +34,7 @@ export const WORDING_BY_CODE: Record<string, string> = {
   imageTooLarge: 'That image is too large. Choose one under 10 MB.',
   unsupportedImage: 'That file is not an image we can read. Choose a photo or a screenshot.',
   topicExists: 'This chapter already has a topic with that name. Merge the two instead.',
+  ncertSolutionExists: 'This question already has a solution.',
   topicInUse: 'This topic has questions. Merge it into another topic instead.',
   unknownTopic: 'That topic is no longer available. Choose another one.',
   questionInTest: 'A test uses this question, so it cannot be deleted or change its type.',

@@ -59,13 +59,26 @@ export function createDraftStore<Values>(storageKey: StorageKey): DraftStore<Val
   return store;
 }
 
+function useDraftKey(draftId: string): string {
+  return `${useCurrentUser().id}/${draftId}`;
+}
+
+/** Returns the values of the current user's draft `draftId`, or undefined when it is unedited. */
+export function useDraftValues<Values>(
+  store: DraftStore<Values>,
+  draftId: string,
+): Values | undefined {
+  const key = useDraftKey(draftId);
+  return useStore(store, (state) => state.entries[key]?.values);
+}
+
 /** Returns the current user's draft `draftId`, whose values are `initialValues` until edited. */
 export function useDraft<Values>(
   store: DraftStore<Values>,
   draftId: string,
   initialValues: Values,
 ): Draft<Values> {
-  const key = `${useCurrentUser().id}/${draftId}`;
+  const key = useDraftKey(draftId);
   const entry = useStore(store, (state) => state.entries[key]);
   const isRestored = useStore(store, (state) => state.isRestored);
 

@@ -4,6 +4,8 @@ export type CellDamage = 'dateCell' | 'errorCell' | 'unclosedQuote';
 export interface Cell {
   text: string;
   damage?: CellDamage;
+  /** A workbook stores the cell as a number, so `text` may lack typed zeros: 1.10 is 1.1. */
+  isNumber?: boolean;
 }
 
 /** One row of a sheet or CSV file, before its columns are known. */

@@ -90,7 +90,8 @@ function readNumberCell(storedValue: number, numberFormat: string): Cell {
     return { text: ssf.format(numberFormat, value).trim() };
   }
   const paddedText = /^0\.0+$/.test(numberFormat) ? ssf.format(numberFormat, value) : undefined;
-  return { text: paddedText && Number(paddedText) === value ? paddedText : String(value) };
+  const text = paddedText && Number(paddedText) === value ? paddedText : String(value);
+  return { text, isNumber: true };
 }
 
 /** `A7` is 0 and `AB7` is 27. */

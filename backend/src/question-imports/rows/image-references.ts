@@ -47,10 +47,10 @@ export function listImageReferences(fields: ImageFields): ImageReference[] {
 }
 
 /** Replaces every reference by the URL that `resolve` gives for it. */
-export async function resolveImageReferences(
-  input: QuestionInput,
+export async function resolveImageReferences<Fields extends ImageFields>(
+  input: Fields,
   resolve: (image: ImageReference) => Promise<string>,
-): Promise<QuestionInput> {
+): Promise<Fields> {
   const urls = new Map<string, string>();
   for (const image of listImageReferences(input)) {
     urls.set(image.reference, await resolve(image));

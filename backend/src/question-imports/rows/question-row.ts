@@ -1,9 +1,8 @@
 import type { z } from 'zod';
 
 import type { Exam } from '../../common/enums.js';
-import type { CellDamage } from '../../common/table-files/cells.js';
+import { findRowFault } from '../../common/table-files/row-fault.js';
 import type { TableRow } from '../../common/table-files/table-rows.js';
-import { isStorableText } from '../../common/validation/field-schemas.js';
 import { type QuestionInput, questionInputSchema } from '../../questions/questions.schemas.js';
 import { type TopicInput, topicLabelSchema } from '../../questions/topics.schemas.js';
 import { difficulties, parseExams, statuses, subjects } from './cell-values.js';
@@ -11,13 +10,6 @@ import { getColumnOfField, QUESTION_COLUMNS, type QuestionColumn } from './quest
 import { parseRowAnswer, requireCell, type RowTexts } from './row-answer.js';
 import { RowError } from './row-error.js';
 
-const DAMAGE_DETAILS: Record<CellDamage, string> = {
-  dateCell:
-    'a spreadsheet turned the cell into a date or time; format the column as Text and type it again',
-  errorCell:
-    'a spreadsheet took the cell for a formula; format the column as Text and type it again',
-  unclosedQuote: 'a quotation mark is not closed, so the cell has absorbed the following rows',
-};
 /** Stands in for the row's image during validation, which precedes storing it. */
 const PENDING_IMAGE_URL = '/uploads/00000000-0000-0000-0000-000000000000';
 
@@ -69,30 +61,13 @@ export function parseQuestionRow(row: TableRow<QuestionColumn>): ParsedRow {
   };
 }
 
-function readTexts({ cells, hasExtraCells }: TableRow<QuestionColumn>): RowTexts {
-  const texts: Partial<RowTexts> = {};
-  for (const column of QUESTION_COLUMNS) {
-    const { text = '', damage } = cells[column] ?? {};
-    if (damage) {
-      throw new RowError(damage, column, DAMAGE_DETAILS[damage], text);
-    }
-    // U+FFFD replaces a character that an earlier conversion between encodings has lost.
-    if (!isStorableText(text) || text.includes('\uFFFD')) {
-      throw new RowError(
-        'unreadableText',
-        column,
-        `${column} has a NUL or replacement character`,
-        text,
-      );
-    }
-    texts[column] = text;
+function readTexts(row: TableRow<QuestionColumn>): RowTexts {
+  const fault = findRowFault(row, QUESTION_COLUMNS);
+  if (fault) {
+    throw new RowError(fault.code, fault.column, fault.detail, fault.value);
   }
-  if (hasExtraCells) {
-    const detail =
-      'row has more cells than the header; quote each cell that contains the delimiter';
-    throw new RowError('extraCells', null, detail);
-  }
-  return texts as RowTexts;
+  const entries = QUESTION_COLUMNS.map((column) => [column, row.cells[column]?.text ?? '']);
+  return Object.fromEntries(entries) as RowTexts;
 }
 
 function parseYear(text: string): number | null {

@@ -16,9 +16,15 @@ export class RowError extends Error {
 
   toRejection(rowNumber: number): RowRejection {
     const { code, column } = this;
-    const value = toStorableText(this.value.slice(0, MAX_VALUE_LENGTH));
-    return { rowNumber, code, column, value, detail: toStorableText(this.message) };
+    return { rowNumber, code, column, ...toRejectionTexts(this) };
   }
+}
+
+export function toRejectionTexts(
+  error: Error & { value: string },
+): Pick<RowRejection, 'value' | 'detail'> {
+  const value = toStorableText(error.value.slice(0, MAX_VALUE_LENGTH));
+  return { value, detail: toStorableText(error.message) };
 }
 
 function toStorableText(text: string): string {

@@ -9,7 +9,7 @@ import { showToast } from '@/lib/toast';
 
 import { ErrorBanner } from './ErrorBanner';
 
-type Props = { noun: 'test' | 'series'; message: string; onDelete: () => Promise<void> };
+type Props = { noun: string; message: string; onDelete: () => Promise<void> };
 
 /** Deletes the item of the current screen after a confirmation, and goes back. */
 export function DeleteRow({ noun, message, onDelete }: Props): ReactElement {

@@ -9,6 +9,7 @@ import { spacing } from '@/theme';
 
 import { ContentCounts } from './ContentCounts';
 import { DraftQuestions, DraftTests } from './Drafts';
+import { NcertSection } from './NcertSection';
 import { QuickActions } from './QuickActions';
 import { RecentImports } from './RecentImports';
 import { SetupGuide } from './SetupGuide';
@@ -34,6 +35,7 @@ export function ConsoleDashboard({ overview }: Props): ReactElement {
       <View style={column}>
         <DraftQuestions overview={overview} />
         <RecentImports />
+        <NcertSection />
       </View>
     </View>
   );

@@ -1,4 +1,5 @@
 import { router, type Href } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Layers from 'lucide-react-native/icons/layers';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
@@ -27,6 +28,7 @@ function listQuickLinks({ lastScore }: Props): QuickLink[] {
     { label: 'Reports', href: '/reports', icon: ChartNoAxesColumn, tone: 'physics' },
     { label: 'Doubts', href: '/doubts', icon: MessagesSquare, tone: 'chemistry' },
     { label: 'Ranks', href: ranksHref, icon: Trophy, tone: 'warning' },
+    { label: 'NCERT', href: '/ncert', icon: BookOpen, tone: 'success' },
   ];
 }
 

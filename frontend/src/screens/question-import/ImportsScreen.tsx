@@ -1,11 +1,12 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import BookOpen from 'lucide-react-native/icons/book-open';
-import Download from 'lucide-react-native/icons/download';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
 
-import { getImportListQueryOptions, saveQuestionTemplate } from '@/api/questionImports';
-import { Button } from '@/components/ui/Button';
+import {
+  getImportListQueryOptions,
+  saveQuestionTemplate,
+  uploadQuestionFile,
+} from '@/api/questionImports';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
@@ -14,17 +15,33 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { spacing } from '@/theme';
 
-import { FileGuideDrawer } from './FileGuideDrawer';
+import { FileHelp } from './FileHelp';
 import { ImportRow } from './ImportRow';
-import { saveFile } from './saveFile';
 import { UploadCard } from './UploadCard';
 import { useFileUpload } from './useFileUpload';
 
 const RUNNING_POLL_INTERVAL_MS = 5000;
 
+const COLUMN_GROUPS = {
+  'Every row needs': {
+    question: 'Put formulas between dollar signs: $v = u + at$',
+    'option_a to option_d': 'Leave all four empty for a numeric question',
+    answer: 'B or ABD for options. 6, 5.22 to 5.24, or 8 or 6 for numbers',
+    'subject, chapter': 'New chapters and topics are created for you',
+  },
+  Optional: {
+    explanation: 'A question without one stays a draft',
+    'topic, difficulty, exams, source_year': 'For example Lenses; simple; JEE Main, NEET; 2024',
+    type: 'single, multi or numeric. Needed for JEE Advanced',
+    image: 'The name of a picture in the same ZIP',
+    status: 'Write draft to keep a row unpublished',
+  },
+};
+
 export function ImportsScreen(): ReactElement {
-  const upload = useFileUpload();
-  const [isGuideOpen, setGuideOpen] = useState(false);
+  const upload = useFileUpload(uploadQuestionFile, ({ id }) =>
+    router.push(`/editor/imports/${id}`),
+  );
   const importsQuery = useInfiniteQuery({
     ...getImportListQueryOptions(),
     refetchInterval: ({ state }) =>
@@ -35,23 +52,8 @@ export function ImportsScreen(): ReactElement {
 
   const header = (
     <>
-      <UploadCard upload={upload} />
-      <View style={styles.actions}>
-        <Button
-          variant="secondary"
-          icon={Download}
-          label="Template"
-          onPress={() => saveFile(saveQuestionTemplate)}
-          style={styles.action}
-        />
-        <Button
-          variant="secondary"
-          icon={BookOpen}
-          label="File guide"
-          onPress={() => setGuideOpen(true)}
-          style={styles.action}
-        />
-      </View>
+      <UploadCard title="Fill the bank from a spreadsheet" upload={upload} />
+      <FileHelp columnGroups={COLUMN_GROUPS} saveTemplate={saveQuestionTemplate} />
       <SectionHeader title="Recent imports" />
     </>
   );
@@ -76,12 +78,6 @@ export function ImportsScreen(): ReactElement {
           />
         }
       />
-      <FileGuideDrawer isOpen={isGuideOpen} onClose={() => setGuideOpen(false)} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1 },
-});

@@ -20,7 +20,9 @@ import { Text } from '@/components/ui/Text';
 import { formatCount, formatNumber } from '@/lib/format';
 
 import { ColumnSummary } from './ColumnSummary';
+import { EmbeddedImagesBanner } from './EmbeddedImagesBanner';
 import { NewTopicList } from './NewTopicList';
+import { columnLabels } from './rejectionWording';
 
 type Props = {
   questionImport: QuestionImport;
@@ -87,14 +89,11 @@ export function PreviewSummary({ questionImport, options, onChangeOptions }: Pro
                 message="A row stays a draft when it has no explanation or is marked as one."
               />
             )}
-            {preview.hasEmbeddedImages && (
-              <Banner
-                tone="warning"
-                title="Pictures in the sheet are left out"
-                message="To keep them, put them in a ZIP with the sheet and name them in the image column."
-              />
-            )}
-            <ColumnSummary preview={preview} />
+            {preview.hasEmbeddedImages && <EmbeddedImagesBanner />}
+            <ColumnSummary
+              labels={preview.recognizedColumns.map(({ column }) => columnLabels[column])}
+              ignoredColumns={preview.ignoredColumns}
+            />
             {preview.newTopicCount > 0 && <NewTopicList preview={preview} />}
           </>
         )}

@@ -1,23 +1,20 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import {
   getRejectionListQueryOptions,
   saveRejectedRows,
   type QuestionImport,
 } from '@/api/questionImports';
-import type { Schemas } from '@/api/types';
-import { Badge } from '@/components/ui/Badge';
-import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Text } from '@/components/ui/Text';
 import { formatCount } from '@/lib/format';
-import { radii, spacing, useTheme } from '@/theme';
 
+import { RejectionCard } from './RejectionCard';
 import { columnLabels, describeRejection } from './rejectionWording';
 import { saveFile } from './saveFile';
 
@@ -47,7 +44,13 @@ export function RejectionList({ questionImport, header }: Props): ReactElement {
         </>
       }
       getKey={({ rowNumber }) => String(rowNumber)}
-      renderItem={(rejection) => <RejectionCard rejection={rejection} />}
+      renderItem={(rejection) => (
+        <RejectionCard
+          rowNumber={rejection.rowNumber}
+          columnLabel={rejection.column && columnLabels[rejection.column]}
+          wording={describeRejection(rejection)}
+        />
+      )}
       skeleton={<SkeletonList rowCount={3} rowHeight={120} />}
       empty={
         <EmptyState
@@ -63,37 +66,3 @@ export function RejectionList({ questionImport, header }: Props): ReactElement {
     />
   );
 }
-
-function RejectionCard({ rejection }: { rejection: Schemas['RowRejection'] }): ReactElement {
-  const { colors } = useTheme();
-  const { cause, remedy, excerpt } = describeRejection(rejection);
-  return (
-    <Card style={styles.card}>
-      <View style={styles.location}>
-        <Badge label={`Row ${rejection.rowNumber}`} tone="error" />
-        {rejection.column && (
-          <Text variant="label" color="textMuted">
-            {columnLabels[rejection.column]}
-          </Text>
-        )}
-      </View>
-      <Text variant="row">{cause}</Text>
-      {excerpt ? (
-        <View style={[styles.excerpt, { backgroundColor: colors.surface }]}>
-          <Text variant="meta" selectable>
-            {excerpt}
-          </Text>
-        </View>
-      ) : null}
-      <Text variant="meta" color="textSecondary">
-        {remedy}
-      </Text>
-    </Card>
-  );
-}
-
-const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
-  location: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  excerpt: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radii.tile },
-});

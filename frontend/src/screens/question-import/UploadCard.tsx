@@ -15,15 +15,13 @@ import type { FileUpload } from './useFileUpload';
 type Props = { upload: FileUpload };
 
 /** Chooses a file, and shows its upload and any refusal. */
-export function UploadCard({ upload }: Props): ReactElement {
+export function UploadCard({ title, upload }: Props & { title: string }): ReactElement {
   if (upload.isUploading) return <UploadProgress upload={upload} />;
-  const { error } = upload;
-  const isRefused = error instanceof ApiError && error.status >= 400 && error.status < 500;
   return (
     <>
       <HeroCard>
         <Text variant="heroTitle" color="onHero">
-          Fill the bank from a spreadsheet
+          {title}
         </Text>
         <Text color="onHeroMuted">
           CSV, Excel, or a ZIP with images. You see a preview before anything is added.
@@ -36,19 +34,26 @@ export function UploadCard({ upload }: Props): ReactElement {
           style={styles.button}
         />
       </HeroCard>
-      {error ? (
-        <Banner
-          tone="error"
-          title={`Couldn’t ${isRefused ? 'read' : 'send'} ${upload.fileName}`}
-          message={describeUploadError(error)}
-          action={isRefused ? undefined : { label: 'Retry', onPress: upload.retryUpload }}
-        />
-      ) : null}
+      <UploadFailure upload={upload} />
     </>
   );
 }
 
-function UploadProgress({ upload }: Props): ReactElement {
+export function UploadFailure({ upload }: Props): ReactElement | null {
+  const { error } = upload;
+  if (!error) return null;
+  const isRefused = error instanceof ApiError && error.status >= 400 && error.status < 500;
+  return (
+    <Banner
+      tone="error"
+      title={`Couldn’t ${isRefused ? 'read' : 'send'} ${upload.fileName}`}
+      message={describeUploadError(error)}
+      action={isRefused ? undefined : { label: 'Retry', onPress: upload.retryUpload }}
+    />
+  );
+}
+
+export function UploadProgress({ upload }: Props): ReactElement {
   const { colors } = useTheme();
   const isSent = upload.progress >= 1;
   return (

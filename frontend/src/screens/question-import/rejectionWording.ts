@@ -3,6 +3,8 @@ import type { Schemas } from '@/api/types';
 type Column = Schemas['QuestionColumn'];
 type Rejection = Schemas['RowRejection'];
 type Wording = { cause: string; remedy: string };
+/** `excerpt` is the offending text, or empty. */
+export type RejectionWording = Wording & { excerpt: string };
 
 export const columnLabels: Record<Column, string> = {
   question: 'Question',
@@ -121,13 +123,7 @@ const REMEDY_BY_COLUMN: Partial<Record<Column, string>> = {
   answer: 'Use up to 10 ranges, and numbers of up to 9 digits before the point.',
 };
 
-/** `excerpt` is the offending text, or empty. */
-export function describeRejection({
-  code,
-  column,
-  value,
-  detail,
-}: Rejection): Wording & { excerpt: string } {
+export function describeRejection({ code, column, value, detail }: Rejection): RejectionWording {
   const wording = { ...WORDING_BY_CODE[code], excerpt: value };
   if (code === 'answerDiffersInFile') {
     return {

@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { uploadQuestionFile } from '@/api/questionImports';
+import type { UploadControls } from '@/api/documents';
 import { playHaptic } from '@/lib/haptics';
 import { logger } from '@/lib/logger';
 import { showToast } from '@/lib/toast';
@@ -19,16 +18,20 @@ export type FileUpload = {
   progress: number;
   error: unknown;
   pickFile: () => Promise<void>;
+  startUpload: (document: PickedDocument) => void;
   retryUpload: () => void;
   cancelUpload: () => void;
 };
 
-/** Picks and uploads a question file, then opens its preview. */
-export function useFileUpload(): FileUpload {
+/** Picks a file, sends it with `sendFile`, and passes the response to `onSent`. */
+export function useFileUpload<Result>(
+  sendFile: (document: PickedDocument, controls: UploadControls) => Promise<Result>,
+  onSent: (result: Result, document: PickedDocument) => void,
+): FileUpload {
   const [progress, setProgress] = useState(0);
   const upload = useMutation({
     mutationFn: ({ document, controller }: Upload) =>
-      uploadQuestionFile(document, { signal: controller.signal, onProgress: setProgress }),
+      sendFile(document, { signal: controller.signal, onProgress: setProgress }),
   });
 
   function startUpload(document: PickedDocument): void {
@@ -36,7 +39,7 @@ export function useFileUpload(): FileUpload {
     upload.mutate(
       { document, controller: new AbortController() },
       {
-        onSuccess: ({ id }) => router.push(`/editor/imports/${id}`),
+        onSuccess: (result) => onSent(result, document),
         onError: () => playHaptic('error'),
       },
     );
@@ -58,6 +61,7 @@ export function useFileUpload(): FileUpload {
     progress,
     error: upload.error,
     pickFile,
+    startUpload,
     retryUpload: () => upload.variables && startUpload(upload.variables.document),
     cancelUpload: () => {
       upload.variables?.controller.abort();

@@ -1,9 +1,8 @@
 import { fetchPaper } from '@/api/attemptSync';
 import type { Schemas } from '@/api/types';
+import { downloadFigure, getFigurePath } from '@/lib/downloadFigure';
 import { logger } from '@/lib/logger';
 import { getServices } from '@/services';
-
-const IMAGE_TIMEOUT_MS = 60_000;
 
 function getDirectory(attemptId: string): string {
   return `attempts/${attemptId}`;
@@ -12,10 +11,6 @@ function getDirectory(attemptId: string): string {
 /** The name carries the version of the file's format. */
 function getPaperPath(attemptId: string): string {
   return `${getDirectory(attemptId)}/paper.v1.json`;
-}
-
-function getImagePath(attemptId: string, imageUrl: string): string {
-  return `${getDirectory(attemptId)}/${imageUrl.replace(/[^\w-]/g, '_')}`;
 }
 
 async function readStoredPaper(attemptId: string): Promise<Schemas['Paper'] | null> {
@@ -45,20 +40,12 @@ export function storePaper(attemptId: string, paper: Schemas['Paper']): Promise<
 
 /** Resolves to the URI of an image's file, or to null when it is not downloaded. */
 export function getImageUri(attemptId: string, imageUrl: string): Promise<string | null> {
-  return getServices().fileStorage.getUri(getImagePath(attemptId, imageUrl));
+  return getServices().fileStorage.getUri(getFigurePath(getDirectory(attemptId), imageUrl));
 }
 
 /** `imageUrl` is relative to the API server. */
-export async function downloadImage(attemptId: string, imageUrl: string): Promise<void> {
-  const { apiUrl, fileStorage } = getServices();
-  const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), IMAGE_TIMEOUT_MS);
-  try {
-    const path = getImagePath(attemptId, imageUrl);
-    await fileStorage.download(apiUrl + imageUrl, path, controller.signal);
-  } finally {
-    clearTimeout(timer);
-  }
+export function downloadImage(attemptId: string, imageUrl: string): Promise<void> {
+  return downloadFigure(getDirectory(attemptId), imageUrl);
 }
 
 export function deletePaperFiles(attemptId: string): Promise<void> {

@@ -1,0 +1,1 @@
+export { NcertScreen as default } from '@/screens/ncert/NcertScreen';

@@ -1,0 +1,1 @@
+export { SavedSolutionsScreen as default } from '@/screens/ncert/SavedSolutionsScreen';

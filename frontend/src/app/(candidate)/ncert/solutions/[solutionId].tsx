@@ -1,0 +1,1 @@
+export { NcertSolutionScreen as default } from '@/screens/ncert/NcertSolutionScreen';

@@ -1,0 +1,1 @@
+export { EditSolutionScreen as default } from '@/screens/ncert-editor/EditSolutionScreen';

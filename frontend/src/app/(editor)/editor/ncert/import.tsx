@@ -1,0 +1,1 @@
+export { NcertImportScreen as default } from '@/screens/ncert-editor/NcertImportScreen';

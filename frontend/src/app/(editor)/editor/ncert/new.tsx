@@ -1,0 +1,1 @@
+export { NewSolutionScreen as default } from '@/screens/ncert-editor/NewSolutionScreen';
