@@ -227,6 +227,24 @@ CREATE TABLE "mentor_links" (
 	CONSTRAINT "mentor_links_pair_unique" UNIQUE("mentor_id","student_id")
 );
 --> statement-breakpoint
+CREATE TABLE "ncert_solutions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"class_level" "class_level" NOT NULL,
+	"subject" "subject" NOT NULL,
+	"chapter" text NOT NULL,
+	"exercise" text NOT NULL,
+	"question_no" text NOT NULL,
+	"chapter_key" text collate "C" NOT NULL,
+	"exercise_key" text collate "C" NOT NULL,
+	"question_key" text collate "C" NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"excerpt" text NOT NULL,
+	"search_text" text NOT NULL,
+	"body" text NOT NULL,
+	"image_url" text,
+	"document" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notification_preferences" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"friends" boolean NOT NULL,
@@ -674,6 +692,8 @@ CREATE UNIQUE INDEX "friendships_pair_unique" ON "friendships" USING btree (leas
 CREATE INDEX "friendships_sender_index" ON "friendships" USING btree ("sender_id");--> statement-breakpoint
 CREATE INDEX "friendships_recipient_index" ON "friendships" USING btree ("recipient_id");--> statement-breakpoint
 CREATE INDEX "mentor_links_student_index" ON "mentor_links" USING btree ("student_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "ncert_solutions_location_unique" ON "ncert_solutions" USING btree ("class_level","subject","chapter_key","exercise_key","question_key");--> statement-breakpoint
+CREATE INDEX "ncert_solutions_search_index" ON "ncert_solutions" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "notifications_inbox_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_actor_id_index" ON "notifications" USING btree ("actor_id");--> statement-breakpoint
 CREATE INDEX "purchases_user_index" ON "purchases" USING btree ("user_id","series_id");--> statement-breakpoint

@@ -75,6 +75,7 @@ describe('NCERT import', () => {
   it.each([
     ['dateCell', 'exercise', ['02-Jan', '2', 'Text']],
     ['numberCell', 'exercise', ['1.1', '2', 'Text']],
+    ['numberCell', 'exercise', ['1.10E+00', '2', 'Text']],
     ['missingValue', 'solution', ['1.9', '2', '']],
     ['invalidRichText', 'solution', ['1.9', '2', String.raw`$\frac{1$`]],
     ['limitExceeded', 'solution', ['1.9', '2', 'x'.repeat(20_001)]],

@@ -9,8 +9,10 @@ import { NcertRowError } from './ncert-row-error.js';
 type Row = TableRow<NcertColumn>;
 type NumberingColumn = 'exercise' | 'question_no';
 
-const CLASS_PATTERN = /^(?:class|std\.?)?\s*(?:(xi|11)|xii|12)(?:th|\.0+)?$/i;
+const CLASS_PATTERN = /^(?:class|std\.?)?\s*(?:(xi|11)|xii|12)(?:th|\.0*)?$/i;
 const ONE_DECIMAL_PATTERN = /^(\d+)\.([1-9])$/;
+/** A decimal comma or an exponent. */
+const FORMATTED_NUMBER_PATTERN = /^(?:\d+,\d+|[\d.]+e[+-]?\d+)$/i;
 /** The app adds these words itself. */
 const PREFIX_PATTERNS: Record<NumberingColumn, RegExp> = {
   exercise: /^(?:exercise|ex)\.?\s*(?=\d)/i,
@@ -66,13 +68,13 @@ export class NcertRowParser {
    * file only by the sequence 1.9, 1.1.
    */
   private parseNumbering(row: Row, column: NumberingColumn, scope: string[]): string {
-    const { text = '', isNumber } = row.cells[column] ?? {};
+    const text = row.cells[column]?.text.normalize('NFKC') ?? '';
+    const isNumber = row.cells[column]?.isNumber;
     const scopeKey = JSON.stringify(scope);
     const [, major, minor] = ONE_DECIMAL_PATTERN.exec(isNumber ? String(Number(text)) : text) ?? [];
     const isAfterNinth =
       this.lastLabelsByScope.get(scopeKey) === `${major}.${Number(minor) * 10 - 1}`;
-    const hasDecimalComma = /^\d+,\d+$/.test(text);
-    if ((minor && (isNumber || isAfterNinth)) || hasDecimalComma) {
+    if ((minor && (isNumber || isAfterNinth)) || FORMATTED_NUMBER_PATTERN.test(text)) {
       const detail = `${column} was saved as a number, which drops a trailing zero; format the column as Text and type it again`;
       throw new NcertRowError('numberCell', column, detail, text);
     }
