@@ -10,6 +10,7 @@ export const NEW_DRAFT_ID = 'new';
 /** Every draft store is listed here, so that account deletion cannot miss one. */
 const STORAGE_KEYS = [
   'kasoti.doubtDrafts',
+  'kasoti.ncertDrafts',
   'kasoti.replyDrafts',
   'kasoti.seriesDrafts',
   'kasoti.testDrafts',

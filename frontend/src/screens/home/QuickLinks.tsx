@@ -42,7 +42,7 @@ export function QuickLinks(props: Props): ReactElement {
           style={styles.link}
           onPress={() => router.navigate(href)}
         >
-          <IconDisc icon={icon} tone={tone} size={52} />
+          <IconDisc icon={icon} tone={tone} size={48} />
           <Text variant="label">{label}</Text>
         </PressableScale>
       ))}

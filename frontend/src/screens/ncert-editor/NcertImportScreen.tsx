@@ -21,7 +21,7 @@ import { NcertImportReport } from './NcertImportReport';
 
 type Preview = { report: NcertReport; document: PickedDocument };
 
-const HEADER = <ScreenHeader title="Import NCERT solutions" />;
+const HEADER = <ScreenHeader title="NCERT import" />;
 
 export function NcertImportScreen(): ReactElement {
   const [preview, setPreview] = useState<Preview>();

@@ -4,6 +4,7 @@ import { FieldRow } from '@/components/builder/FieldRow';
 import { subjectLabels } from '@/components/questions/questionWording';
 import { RichTextInput } from '@/components/rich-text-input/RichTextInput';
 import { PickerField } from '@/components/ui/PickerField';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
 import { toSelectOptions } from '@/lib/labels';
 import { ncertClassLabels } from '@/screens/ncert/ncertWording';
@@ -19,22 +20,18 @@ type Props = {
 export function SolutionFields({ values, errors, onChange }: Props): ReactElement {
   return (
     <>
-      <FieldRow>
-        <PickerField
-          label="Class"
-          placeholder="Choose"
-          options={toSelectOptions(ncertClassLabels)}
-          value={values.classLevel}
-          onChange={(classLevel) => onChange({ classLevel })}
-        />
-        <PickerField
-          label="Subject"
-          placeholder="Choose"
-          options={toSelectOptions(subjectLabels)}
-          value={values.subject}
-          onChange={(subject) => onChange({ subject })}
-        />
-      </FieldRow>
+      <SegmentedControl
+        options={toSelectOptions(ncertClassLabels)}
+        value={values.classLevel}
+        onChange={(classLevel) => onChange({ classLevel })}
+      />
+      <PickerField
+        label="Subject"
+        placeholder="Choose"
+        options={toSelectOptions(subjectLabels)}
+        value={values.subject}
+        onChange={(subject) => onChange({ subject })}
+      />
       <TextField
         label="Chapter"
         hint="Start with its number, like 4. Laws of Motion"

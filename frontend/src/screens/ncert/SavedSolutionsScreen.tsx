@@ -52,7 +52,7 @@ export function SavedSolutionsScreen(): ReactElement {
           )}
           ListHeaderComponent={
             <Text variant="meta" color="textMuted" style={styles.note}>
-              Up to {MAX_SAVED_COUNT} solutions that you opened last work without a connection.
+              Read these without a connection. The latest {MAX_SAVED_COUNT} are kept.
             </Text>
           }
           maintainVisibleContentPosition={{ disabled: true }}
