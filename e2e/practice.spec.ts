@@ -1,6 +1,14 @@
 import { expect, type Page, test } from '@playwright/test';
 
-import { chooseOption, pressButton, startShortTest, submitTest } from './support/player';
+import { createAccount, signIn } from './support/accounts';
+import { sitShortTest } from './support/attempts';
+import {
+  chooseOption,
+  createShortTest,
+  pressButton,
+  startShortTest,
+  submitTest,
+} from './support/player';
 
 const QUESTION_COUNT = 10;
 
@@ -29,4 +37,22 @@ test('practising a weak topic clears its flag', async ({ page }) => {
 
   await expect(page.getByText(/^None so far/)).toBeVisible();
   await expect(weakTopic).toBeHidden();
+});
+
+test('custom practice that is submitted offline shows its exact score', async ({
+  page,
+  context,
+}) => {
+  const student = await createAccount();
+  await sitShortTest(student, await createShortTest(QUESTION_COUNT), 0);
+  await signIn(page, student);
+  await page.goto('/');
+  await pressButton(page, 'Custom practice');
+  await pressButton(page, 'Start 10 questions · 24 min');
+  await expect(page.getByRole('heading', { name: 'Question 1' })).toBeVisible();
+  await context.setOffline(true);
+
+  await answerAndSubmit(page, 7);
+
+  await expect(page.getByText('Provisional: 25 of 40')).toBeVisible();
 });

@@ -143,6 +143,18 @@ describe('the choice of questions', () => {
     expect(questionIds).toEqual([first.questionIds[1]]);
   });
 
+  it('takes only bookmarks for the source bookmarked', async () => {
+    const topic = await createOpenTopic(app, 3);
+    const first = await startPractice(topic);
+    await sitTest(topic.student, first, [WRONG, RIGHT]);
+    const path = `/revision/cards/${first.questionIds[1]}`;
+    await topic.student.patch(path, { isBookmarked: true }).expect(200);
+
+    const { questionIds } = await startPractice(topic, { source: 'bookmarked' });
+
+    expect(questionIds).toEqual([first.questionIds[1]]);
+  });
+
   it('takes the topics of related questions', async () => {
     const topic = await createOpenTopic(app, 2);
     await createOpenTopic(app, 1);

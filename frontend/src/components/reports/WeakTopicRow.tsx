@@ -1,6 +1,6 @@
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { BarRow } from '@/components/charts/BarRow';
@@ -14,8 +14,13 @@ import { MistakesDrawer } from './MistakesDrawer';
 
 type Props = { topic: Schemas['TopicMastery']; isReadOnly?: boolean };
 
+/** Below this width the name needs the space of the cover. */
+const MIN_COVER_WINDOW_WIDTH = 360;
+
 export function WeakTopicRow({ topic, isReadOnly = false }: Props): ReactElement {
   const [isDrawerOpen, setIsDrawerOpen] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
+  const hasCover = isReadOnly || width >= MIN_COVER_WINDOW_WIDTH * fontScale;
   return (
     <>
       <View style={styles.row}>
@@ -26,7 +31,7 @@ export function WeakTopicRow({ topic, isReadOnly = false }: Props): ReactElement
             share={topic.mastery}
             tone="error"
             badgeText="weak topic"
-            leading={<SubjectCover subject={topic.subject} size={40} />}
+            leading={hasCover && <SubjectCover subject={topic.subject} size={40} />}
             onPress={isReadOnly ? undefined : () => setIsDrawerOpen(true)}
           />
         </View>

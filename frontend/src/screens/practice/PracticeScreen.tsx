@@ -10,14 +10,17 @@ import { getVisibleData } from '@/components/ui/queryState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { SkeletonList } from '@/components/ui/SkeletonList';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { examLabels, toSelectOptions } from '@/lib/labels';
 import { useCurrentUser } from '@/store/authStore';
+import { radii } from '@/theme';
 
 import { createDraft, type PracticeDraft } from './practiceDraft';
 import { PracticeFields } from './PracticeFields';
 import { PracticeFooter } from './PracticeFooter';
 import { RecentPractice } from './RecentPractice';
+
+const FIELD_COUNT = 5;
 
 export function PracticeScreen(): ReactElement {
   const { targetExam } = useCurrentUser();
@@ -57,7 +60,7 @@ export function PracticeScreen(): ReactElement {
       }
       onRefresh={query.refetch}
     >
-      <QueryView query={query} skeleton={<SkeletonList rowCount={5} rowHeight={72} />}>
+      <QueryView query={query} skeleton={<FormSkeleton />}>
         {(overview) => (
           <>
             {overview.groups.length > 0 ? (
@@ -70,6 +73,16 @@ export function PracticeScreen(): ReactElement {
         )}
       </QueryView>
     </Screen>
+  );
+}
+
+function FormSkeleton(): ReactElement {
+  return (
+    <>
+      {Array.from({ length: FIELD_COUNT }, (_, index) => (
+        <Skeleton key={index} height={72} radius={radii.input} />
+      ))}
+    </>
   );
 }
 

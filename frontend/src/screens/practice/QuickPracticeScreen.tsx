@@ -6,7 +6,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Text } from '@/components/ui/Text';
 import { radii } from '@/theme';
 
@@ -41,7 +40,9 @@ export function QuickPracticeScreen(): ReactElement {
             Picking your questions…
           </Text>
           <Skeleton height={120} radius={radii.card} />
-          <SkeletonList rowCount={4} rowHeight={56} />
+          {['A', 'B', 'C', 'D'].map((option) => (
+            <Skeleton key={option} height={52} radius={radii.input} />
+          ))}
         </>
       )}
     </Screen>
@@ -54,7 +55,7 @@ function StartFailure({ error, onRetry }: { error: unknown; onRetry: () => void 
       <EmptyState
         illustration="search"
         title="No questions to practise here yet"
-        message="The remaining ones are in tests you haven’t submitted. Other chapters may have some."
+        message="Questions open up as you submit the tests they are in. Other chapters may have some now."
         action={{ label: 'Choose chapters', onPress: () => router.replace('/practice') }}
       />
     );

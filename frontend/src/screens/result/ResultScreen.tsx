@@ -71,13 +71,16 @@ function ShareButton({ attempt: { testTitle, result } }: AttemptProps): ReactEle
 
 function ResultActions({ attempt }: AttemptProps): ReactElement {
   const { role } = useCurrentUser();
+  // Practice changes the topic figures and no score trend.
+  const isPractice = attempt.result?.unrankedReason === 'practice';
+  const params = { exam: attempt.exam, ...(isPractice && { tab: 'topics' }) };
   return (
     <View style={styles.actions}>
       {role === 'student' && (
         <Button
           variant="secondary"
           label="Reports"
-          onPress={() => router.dismissTo({ pathname: '/reports', params: { exam: attempt.exam } })}
+          onPress={() => router.dismissTo({ pathname: '/reports', params })}
           style={styles.action}
         />
       )}

@@ -2,8 +2,10 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { fakeApi } from '@test/fakeApi';
 import { serveAttempt } from '@test/fakeAttemptApi';
 import { buildHome, buildLastScore } from '@test/fixtures/home';
-import { buildTopicMastery } from '@test/fixtures/reports';
+import { buildKnowledgeReport, buildTopicMastery } from '@test/fixtures/reports';
 import { buildResult, buildSubmittedAttempt } from '@test/fixtures/results';
+import { buildAttemptStrategy } from '@test/fixtures/strategy';
+import { buildUser } from '@test/fixtures/users';
 import { renderApp } from '@test/renderApp';
 
 import type { Schemas } from '@/api/types';
@@ -152,6 +154,37 @@ describe('one-tap practice', () => {
     await press('button', 'Practise Torque');
 
     expect(await screen.findByRole('button', { name: 'Choose chapters' })).toBeOnTheScreen();
+  });
+
+  it('practises the topic that is selected in the knowledge graph', async () => {
+    servePractice();
+    fakeApi.on('get', '/reports/knowledge', () => buildKnowledgeReport());
+    await renderApp({ url: '/reports?tab=knowledge' });
+
+    await press('button', 'Practise');
+
+    await findPlayer();
+    expect(listPracticeBodies()).toMatchObject([{ topicIds: [buildTopicMastery().id] }]);
+  });
+
+  it('practises the topics behind "Do this next"', async () => {
+    servePractice();
+    fakeApi.on('get', '/reports/attempts/{id}/strategy', () => buildAttemptStrategy());
+    await renderApp({ url: '/attempts/attempt-1/report' });
+
+    await press('button', 'Practise these topics');
+
+    await findPlayer();
+    expect(listPracticeBodies()).toMatchObject([{ relatedQuestionIds: ['question-2'] }]);
+  });
+
+  it('is not offered to a mentor under "Do this next"', async () => {
+    fakeApi.on('get', '/reports/attempts/{id}/strategy', () => buildAttemptStrategy());
+    const user = buildUser({ role: 'mentor' });
+    await renderApp({ url: '/attempts/attempt-1/report?studentId=student-1', user });
+    await screen.findByText('Do this next');
+
+    expect(screen.queryByText('Practise these topics')).toBeNull();
   });
 
   it('retries with the same test id', async () => {

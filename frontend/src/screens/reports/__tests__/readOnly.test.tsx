@@ -29,6 +29,18 @@ describe("a mentor's view of the reports", () => {
     expect(screen.queryByText('Review mistakes')).not.toBeOnTheScreen();
   });
 
+  it.each([
+    ['Topics', TopicsTab],
+    ['Knowledge', KnowledgeTab],
+  ])('offers no practice in %s', async (_name, Tab) => {
+    fakeApi.on('get', '/reports/topics', () => buildTopicReport());
+    fakeApi.on('get', '/reports/knowledge', () => buildKnowledgeReport());
+    renderWithProviders(<Tab {...MENTOR_PROPS} />);
+    await screen.findByText('Torque');
+
+    expect(screen.queryByRole('button', { name: /practi[cs]e/i })).not.toBeOnTheScreen();
+  });
+
   it('explains a refusal', async () => {
     fakeApi.fail('get', '/reports/topics', { status: 403, code: 'notLinked' });
     renderWithProviders(<TopicsTab {...MENTOR_PROPS} />);

@@ -13,7 +13,7 @@ export const QUADRANTS: Record<KnowledgeTopic['quadrant'], { label: string; advi
   needsTime: { label: 'Needs time', advice: 'Comparatively little practice. More should lift it.' },
   changeApproach: {
     label: 'Change approach',
-    advice: 'Practice alone isn’t helping. Go back to the theory and the solutions.',
+    advice: 'Practice alone isn’t helping. Read the theory and the solutions first.',
   },
 };
 

@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { Button } from '@/components/ui/Button';
@@ -13,6 +13,7 @@ import { openSolutions } from '@/lib/attemptNavigation';
 import { formatCount, formatDate } from '@/lib/format';
 import { openQuickPractice } from '@/lib/practiceNavigation';
 import { useAuthStore } from '@/store/authStore';
+import { spacing } from '@/theme';
 
 import { actionWording, describeAction, formatStake } from './actionWording';
 
@@ -59,6 +60,7 @@ export function NextActions({ actions, subtitle }: Props): ReactElement {
           icon={Play}
           variant="secondary"
           size="small"
+          style={styles.practiceButton}
           onPress={() => openQuickPractice({ relatedQuestionIds })}
         />
       )}
@@ -122,3 +124,7 @@ function TestPicker({ action, isOpen, onClose }: TestPickerProps): ReactElement 
     </Drawer>
   );
 }
+
+const styles = StyleSheet.create({
+  practiceButton: { marginTop: spacing.sm },
+});
