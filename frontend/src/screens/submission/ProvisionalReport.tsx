@@ -34,7 +34,7 @@ export function ProvisionalReport({ title, summary, notice }: Props): ReactEleme
         </Text>
         <Text variant="meta" color="onHeroMuted">
           {summary.isExact
-            ? 'Your rank and solutions need a connection.'
+            ? 'Your full result and solutions need a connection.'
             : 'Marking needs a connection. This is your score if every answer is right.'}
         </Text>
       </HeroCard>
