@@ -6,9 +6,7 @@ import { boundedInteger, boundedText, idSchema } from '../common/validation/fiel
 import { glyphTableSchema, richDocumentSchema } from '../rich-text/rich-text.schemas.js';
 import { parseImageUrl } from '../uploads/image-url.js';
 
-export const ncertClassSchema = z
-  .enum(['XI', 'XII'], 'must be XI or XII')
-  .meta({ id: 'NcertClass' });
+const ncertClassSchema = z.enum(['XI', 'XII'], 'must be XI or XII').meta({ id: 'NcertClass' });
 export type NcertClass = z.infer<typeof ncertClassSchema>;
 
 const bookShape = { classLevel: ncertClassSchema, subject: subjectSchema };

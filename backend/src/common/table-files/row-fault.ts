@@ -10,7 +10,7 @@ const DAMAGE_DETAILS: Record<CellDamage, string> = {
   unclosedQuote: 'a quotation mark is not closed, so the cell has absorbed the following rows',
 };
 
-export interface RowFault<Column extends string> {
+interface RowFault<Column extends string> {
   code: CellDamage | 'unreadableText' | 'extraCells';
   column: Column | null;
   detail: string;
