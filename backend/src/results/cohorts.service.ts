@@ -10,7 +10,8 @@ const MIN_COHORT_SIZE = 10;
 /** Below this size one student can move a figure or cross a threshold, so reads do not lag. */
 const LARGE_COHORT_SIZE = 100;
 const SWEEP_INTERVAL_MS = 15 * SECOND_MS;
-const FOLD_BATCH_SIZE = 1000;
+/** A fold rewrites most time bins of its test, so a larger batch costs less per attempt. */
+const FOLD_BATCH_SIZE = 3000;
 
 /** Statistics over the ranked attempts of a test, by question and by section. */
 @Injectable()
