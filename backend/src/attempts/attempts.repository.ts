@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, getTableColumns, gt, isNull, lte, type SQL, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, isNull, lte, type SQL, sql } from 'drizzle-orm';
 
 import { tests } from '../catalog/catalog.tables.js';
 import { isAnyOf } from '../common/database/any-of.js';
@@ -41,12 +41,21 @@ const insertAttempt = new PreparedSelection<NewAttempt, typeof attemptColumns>(
     returning ${selection}`,
 );
 
-const lockOwned = new PreparedSelection<{ id: string; userId: string }, typeof versionedColumns>(
+const selectOwned = prepareVersionedSelection<{ id: string; userId: string }>(
+  'select_owned_attempt',
+  sql`where ${isOwned}`,
+);
+
+const lockOwned = prepareVersionedSelection<{ id: string; userId: string }>(
   'lock_owned_attempt',
-  versionedColumns,
-  (selection) => sql`
-    select ${selection} from attempts join tests on ${hasTest}
-    where ${isOwned} for no key update of attempts`,
+  sql`where ${isOwned} for no key update of attempts`,
+);
+
+const selectLatest = prepareVersionedSelection<{ userId: string; testId: string }>(
+  'select_latest_attempt',
+  sql`
+    where user_id = ${sql.placeholder('userId')} and test_id = ${sql.placeholder('testId')}
+    order by attempt_number desc limit 1`,
 );
 
 const updateSubmission = new PreparedStatement<Submission & { id: string }>(
@@ -63,38 +72,15 @@ const updateSubmission = new PreparedStatement<Submission & { id: string }>(
 
 @Injectable()
 export class AttemptsRepository {
-  private readonly findOwnedQuery;
-  private readonly findLatestQuery;
-
-  constructor(private readonly database: Database) {
-    this.findOwnedQuery = database
-      .select(versionedColumns)
-      .from(attempts)
-      .innerJoin(tests, hasTest)
-      .where(isOwned)
-      .prepare('find_owned_attempt');
-    this.findLatestQuery = database
-      .select(versionedColumns)
-      .from(attempts)
-      .innerJoin(tests, hasTest)
-      .where(
-        and(
-          eq(attempts.userId, sql.placeholder('userId')),
-          eq(attempts.testId, sql.placeholder('testId')),
-        ),
-      )
-      .orderBy(desc(attempts.attemptNumber))
-      .limit(1)
-      .prepare('find_latest_attempt');
-  }
+  constructor(private readonly database: Database) {}
 
   async findOwned(userId: string, id: string): Promise<VersionedAttempt | undefined> {
-    const [row] = await this.findOwnedQuery.execute({ userId, id });
+    const [row] = await selectOwned.execute(this.database, { userId, id });
     return row;
   }
 
   async findLatest(userId: string, testId: string): Promise<VersionedAttempt | undefined> {
-    const [row] = await this.findLatestQuery.execute({ userId, testId });
+    const [row] = await selectLatest.execute(this.database, { userId, testId });
     return row;
   }
 
@@ -194,4 +180,15 @@ export class AttemptsRepository {
       .orderBy(attempts.id)
       .for('no key update', { of: attempts });
   }
+}
+
+function prepareVersionedSelection<Values extends object>(
+  name: string,
+  clauses: SQL,
+): PreparedSelection<Values, typeof versionedColumns> {
+  return new PreparedSelection(
+    name,
+    versionedColumns,
+    (selection) => sql`select ${selection} from attempts join tests on ${hasTest} ${clauses}`,
+  );
 }
