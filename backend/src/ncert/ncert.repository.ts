@@ -100,7 +100,7 @@ export class NcertRepository {
   ): Promise<NcertRow | undefined> {
     const [updated] = await this.database
       .update(ncertSolutions)
-      .set({ ...row, version: version + 1 })
+      .set({ ...row, version: sql`${ncertSolutions.version} + 1` })
       .where(and(eq(id, solutionId), eq(ncertSolutions.version, version)))
       .returning();
     return updated;
