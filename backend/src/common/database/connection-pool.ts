@@ -15,6 +15,9 @@ export class ConnectionPool extends Pool implements OnApplicationShutdown {
       max: config.databasePoolSize,
       connectionTimeoutMillis: 10 * SECOND_MS,
       idleTimeoutMillis: 300 * SECOND_MS,
+      // JIT compilation adds hundreds of milliseconds to report queries that run in tens.
+      // oxlint-disable-next-line typescript/no-misused-promises -- pg-pool awaits it; its type says void.
+      onConnect: (client) => client.query('set jit = off'),
     });
     // Without both listeners, a PostgreSQL restart ends the process with an unhandled error.
     const logError = (error: Error): void => this.logger.warn(`Connection lost: ${error.message}`);
