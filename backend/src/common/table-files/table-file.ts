@@ -1,8 +1,9 @@
 import { createReadStream, createWriteStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { join } from 'node:path';
+import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
-import { pipeline } from 'node:stream/promises';
+import { finished, pipeline } from 'node:stream/promises';
 
 import { Attachments } from './attachments.js';
 import type { SheetRecord } from './cells.js';
@@ -43,7 +44,7 @@ type TableConsumer<Column extends string, Result> = (table: Table<Column>) => Pr
 
 /**
  * Streams a CSV file, an XLSX file or a ZIP archive of one to `consume`; the content decides which.
- * Throws TableFileError, also while `rows` is read, for a fault of the whole file.
+ * Throws TableFileError for a fault of the whole file.
  */
 export async function readTableFile<Column extends string, Result>(
   path: string,
@@ -151,7 +152,7 @@ async function openXlsxTable<Column extends string>(
   }
   assertSingleTable(candidates.filter(isComplete).map(({ name }) => name));
   const hasEmbeddedImages = archive.listPaths().some((path) => path.startsWith('xl/media/'));
-  return { ...openBestCandidate(candidates, false), hasEmbeddedImages };
+  return { ...(await openBestCandidate(candidates, false)), hasEmbeddedImages };
 }
 
 /** One sheet of a workbook, or a CSV file under one delimiter. */
@@ -164,10 +165,10 @@ function isComplete<Column extends string>({ header }: Candidate<Column>): boole
   return header.missingColumns.length === 0;
 }
 
-function openBestCandidate<Column extends string>(
+async function openBestCandidate<Column extends string>(
   candidates: Candidate<Column>[],
   isDelimited: boolean,
-): Table<Column> {
+): Promise<Table<Column>> {
   const [best] = candidates.toSorted(
     (left, right) => left.header.missingColumns.length - right.header.missingColumns.length,
   );
@@ -175,7 +176,11 @@ function openBestCandidate<Column extends string>(
     throw new TableFileError('tableNotFound', 'workbook has no visible sheet');
   }
   assertUsableHeader(best.header);
-  return { header: best.header, rows: readTableRows(best.readRecords(), best.header, isDelimited) };
+  const readRows = (): Table<Column>['rows'] =>
+    readTableRows(best.readRecords(), best.header, isDelimited);
+  // A first pass refuses a file with too many rows before the consumer spends far longer on them.
+  await finished(Readable.from(readRows()).resume());
+  return { header: best.header, rows: readRows() };
 }
 
 function assertSingleTable(names: string[]): void {
