@@ -369,6 +369,12 @@ CREATE TABLE "question_reports" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "question_counts" (
+	"topic_id" uuid PRIMARY KEY NOT NULL,
+	"question_count" integer NOT NULL,
+	"published_count" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "questions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"ordinal" bigint GENERATED ALWAYS AS IDENTITY (sequence name "questions_ordinal_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -654,6 +660,7 @@ ALTER TABLE "key_flags" ADD CONSTRAINT "key_flags_question_id_questions_id_fk" F
 ALTER TABLE "key_flags" ADD CONSTRAINT "key_flags_test_id_key_analyses_test_id_fk" FOREIGN KEY ("test_id") REFERENCES "public"."key_analyses"("test_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "question_reports" ADD CONSTRAINT "question_reports_question_id_questions_id_fk" FOREIGN KEY ("question_id") REFERENCES "public"."questions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "question_reports" ADD CONSTRAINT "question_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "question_counts" ADD CONSTRAINT "question_counts_topic_id_topics_id_fk" FOREIGN KEY ("topic_id") REFERENCES "public"."topics"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "questions" ADD CONSTRAINT "questions_topic_id_topics_id_fk" FOREIGN KEY ("topic_id") REFERENCES "public"."topics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "regrades" ADD CONSTRAINT "regrades_question_id_questions_id_fk" FOREIGN KEY ("question_id") REFERENCES "public"."questions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "score_changes" ADD CONSTRAINT "score_changes_attempt_id_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."attempts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -709,6 +716,7 @@ CREATE INDEX "question_reports_user_index" ON "question_reports" USING btree ("u
 CREATE INDEX "questions_ordinal_index" ON "questions" USING btree ("ordinal","topic_id","status","type","difficulty","source_year","is_open_for_practice","id");--> statement-breakpoint
 CREATE INDEX "questions_topic_index" ON "questions" USING btree ("topic_id","status","type","is_open_for_practice","difficulty","id");--> statement-breakpoint
 CREATE INDEX "questions_incomplete_index" ON "questions" USING btree ("ordinal") WHERE cardinality("questions"."missing_fields") > 0;--> statement-breakpoint
+CREATE INDEX "questions_practice_index" ON "questions" USING btree ("topic_id","difficulty","id") WHERE "questions"."is_open_for_practice" and "questions"."status" = 'published';--> statement-breakpoint
 CREATE INDEX "questions_regraded_index" ON "questions" USING btree ("id") WHERE "questions"."grading_override" is not null;--> statement-breakpoint
 CREATE INDEX "questions_content_hash_index" ON "questions" USING btree ("content_hash");--> statement-breakpoint
 CREATE INDEX "questions_import_index" ON "questions" USING btree ("import_id","import_row_number");--> statement-breakpoint

@@ -13,9 +13,11 @@ export class OverviewRepository {
     const { rows } = await this.database.execute<ContentCounts>(sql`
       select * from
         (select count(*)::int as "topicCount" from topics) as topic_counts,
-        (select count(*)::int as "questionCount",
-            (count(*) filter (where status = 'draft'))::int as "draftQuestionCount"
-          from questions) as question_counts,
+        (select sum(question_count)::int as "questionCount",
+            sum(question_count - published_count)::int as "draftQuestionCount"
+          from (select question_count, published_count from question_counts
+            union all -- A question without a topic is always a draft.
+            select count(*), 0 from questions where topic_id is null) as parts) as question_totals,
         (select count(*)::int as "incompleteQuestionCount"
           from questions where cardinality(missing_fields) > 0) as incomplete_counts,
         (select count(*)::int as "seriesCount",

@@ -147,24 +147,25 @@ export class QuestionBankRepository {
     return this.database.$count(matches.as('matches'));
   }
 
-  /** Changes up to `limit` selected questions that still need the action, and returns their count. */
+  /** Changes up to `limit` selected questions that still need the action, and returns the topic id of each. */
   async applyBulkAction(
     executor: Executor,
     bulkAction: BulkAction,
     limit: number,
     updatedAt: Date,
-  ): Promise<number> {
+  ): Promise<(string | null)[]> {
     const { isPending, changes } = BULK_UPDATES[bulkAction.action];
     const batch = executor
       .select({ id: questions.id })
       .from(questions)
       .where(and(matchesSelection(bulkAction), isPending))
       .limit(limit);
-    const { rowCount } = await executor
+    const rows = await executor
       .update(questions)
       .set({ ...changes, updatedAt, version: sql`${questions.version} + 1` })
-      .where(inArray(questions.id, batch));
-    return rowCount ?? 0;
+      .where(inArray(questions.id, batch))
+      .returning({ topicId: questions.topicId });
+    return rows.map((row) => row.topicId);
   }
 
   /** In the order of the file, with the question that each skipped duplicate repeats. */

@@ -13,6 +13,7 @@ import type {
   QuestionFilter,
   QuestionQuery,
 } from './question-bank.schemas.js';
+import { QuestionCountsRepository } from './question-counts.repository.js';
 import type { Question } from './questions.schemas.js';
 
 const MAX_COUNT = 10_000;
@@ -24,6 +25,7 @@ const BULK_BATCH_SIZE = 2000;
 export class QuestionBankService {
   constructor(
     private readonly repository: QuestionBankRepository,
+    private readonly countsRepository: QuestionCountsRepository,
     private readonly contentLock: ContentLock,
     private readonly database: Database,
     private readonly clock: Clock,
@@ -65,9 +67,13 @@ export class QuestionBankService {
   }
 
   async applyBulkAction(bulkAction: BulkAction): Promise<BulkActionResult> {
-    const changedCount = await this.contentLock.runInTransaction((transaction) =>
-      this.repository.applyBulkAction(transaction, bulkAction, BULK_BATCH_SIZE, this.clock.now()),
-    );
+    const changedCount = await this.contentLock.runInTransaction(async (transaction) => {
+      const topicIds = await this.repository.applyBulkAction(transaction, bulkAction, BULK_BATCH_SIZE, this.clock.now());
+      if (bulkAction.action === 'publish') {
+        await this.countsRepository.recountQuestions(transaction, topicIds);
+      }
+      return topicIds.length;
+    });
     const blocked =
       bulkAction.action === 'publish'
         ? await this.repository.listIncomplete(bulkAction, MAX_LISTED_BLOCKED_COUNT)

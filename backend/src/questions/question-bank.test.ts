@@ -32,6 +32,15 @@ describe('GET /editor/questions', () => {
     expect(await listIds({ search: 'damped PENDULUM' })).toEqual([question.id]);
   });
 
+  it('matches a two-letter search at the start of a word only', async () => {
+    const first = await createQuestion(editor, { text: 'Zr is a metal' });
+    const bracketed = await createQuestion(editor, { text: 'Zirconium (Zr)' });
+    const later = await createQuestion(editor, { text: 'The oxide of Zr' });
+    await createQuestion(editor, { text: 'Ezra weighs a block' });
+
+    expect(await listIds({ search: 'zr' })).toEqual([later.id, bracketed.id, first.id]);
+  });
+
   it('takes % in a search literally', async () => {
     const question = await createQuestion(editor, { text: 'A yield of 50%' });
 

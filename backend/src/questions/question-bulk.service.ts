@@ -5,6 +5,7 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
 import type { Transaction } from '../common/database/database.js';
 import { listMissingFields, toContentColumns } from './question-content.js';
+import { QuestionCountsRepository } from './question-counts.repository.js';
 import { QuestionTypesetter, type TypesetQuestion } from './question-typesetter.js';
 import { QuestionsRepository } from './questions.repository.js';
 import type { QuestionDocuments, QuestionInput } from './questions.schemas.js';
@@ -27,6 +28,7 @@ export interface BulkInsertResult {
 export class QuestionBulkService {
   constructor(
     private readonly repository: QuestionsRepository,
+    private readonly countsRepository: QuestionCountsRepository,
     private readonly typesetter: QuestionTypesetter,
     private readonly clock: Clock,
   ) {}
@@ -71,6 +73,8 @@ export class QuestionBulkService {
       return { id: row.id, isDuplicate: false };
     });
     await this.repository.insertQuestions(transaction, newRows);
+    const topicIds = newRows.map(({ topicId }) => topicId ?? null);
+    await this.countsRepository.recountQuestions(transaction, topicIds);
     return results;
   }
 }

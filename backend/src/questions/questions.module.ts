@@ -6,6 +6,7 @@ import { QuestionBankRepository } from './question-bank.repository.js';
 import { QuestionBankService } from './question-bank.service.js';
 import { QuestionBulkService } from './question-bulk.service.js';
 import { QuestionChangeNotifier } from './question-change-notifier.js';
+import { QuestionCountsRepository } from './question-counts.repository.js';
 import { QuestionKeysService } from './question-keys.service.js';
 import { QuestionTypesetter } from './question-typesetter.js';
 import { QuestionUsageRepository } from './question-usage.repository.js';
@@ -32,6 +33,7 @@ const exportedProviders = [
   providers: [
     ...exportedProviders,
     QuestionBankRepository,
+    QuestionCountsRepository,
     QuestionsRepository,
     QuestionTypesetter,
     QuestionUsageRepository,

@@ -19,6 +19,7 @@ import { QuestionChangeNotifier } from './question-change-notifier.js';
 import { type ContentColumns, listDocuments, toContentColumns } from './question-content.js';
 import { assertFitsTests, assertPublishable, findAttemptConflict } from './question-edit-rules.js';
 import { QuestionTypesetter } from './question-typesetter.js';
+import { QuestionCountsRepository } from './question-counts.repository.js';
 import { QuestionUsageRepository } from './question-usage.repository.js';
 import { QuestionsRepository } from './questions.repository.js';
 import type {
@@ -40,6 +41,7 @@ export class QuestionsService {
     private readonly typesetter: QuestionTypesetter,
     private readonly richTextService: RichTextService,
     private readonly changeNotifier: QuestionChangeNotifier,
+    private readonly countsRepository: QuestionCountsRepository,
     private readonly contentLock: ContentLock,
     private readonly database: Database,
     private readonly clock: Clock,
@@ -54,6 +56,7 @@ export class QuestionsService {
       await this.repository.insertQuestions(transaction, [
         { ...columns, id, createdAt: now, updatedAt: now },
       ]);
+      await this.countsRepository.recountQuestions(transaction, [input.topicId]);
     });
     return this.getQuestion(id);
   }
@@ -98,13 +101,14 @@ export class QuestionsService {
       const newTopicId =
         input.topicId !== null && input.topicId !== row.topicId ? input.topicId : undefined;
       await this.changeNotifier.notifyListeners(transaction, { questionIds: [id], newTopicId });
+      await this.countsRepository.recountQuestions(transaction, [row.topicId, input.topicId]);
     });
     return this.getQuestion(id);
   }
 
   async deleteQuestion(id: string): Promise<void> {
     await this.contentLock.runInTransaction(async (transaction) => {
-      await this.lockQuestion(transaction, id);
+      const { topicId } = await this.lockQuestion(transaction, id);
       const usage = await this.usageRepository.getUsage(transaction, id);
       if (usage.isInAnyTest) {
         throw new ApiError(
@@ -114,6 +118,7 @@ export class QuestionsService {
         );
       }
       await this.repository.deleteQuestion(transaction, id);
+      await this.countsRepository.recountQuestions(transaction, [topicId]);
     });
   }
 

@@ -109,6 +109,9 @@ export const questions = pgTable(
     index('questions_incomplete_index')
       .on(table.ordinal)
       .where(sql`cardinality(${table.missingFields}) > 0`),
+    index('questions_practice_index')
+      .on(table.topicId, table.difficulty, table.id)
+      .where(sql`${table.isOpenForPractice} and ${table.status} = 'published'`),
     index('questions_regraded_index')
       .on(table.id)
       .where(sql`${table.gradingOverride} is not null`),
@@ -121,6 +124,15 @@ export const questions = pgTable(
     ),
   ],
 );
+
+/** Written by `recountQuestions`. A topic that never had a question may have no row. */
+export const questionCounts = pgTable('question_counts', {
+  topicId: uuid()
+    .primaryKey()
+    .references(() => topics.id, { onDelete: 'cascade' }),
+  questionCount: integer().notNull(),
+  publishedCount: integer().notNull(),
+});
 
 export type QuestionRow = typeof questions.$inferSelect;
 export type NewQuestionRow = typeof questions.$inferInsert;

@@ -1,11 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import { and, arrayContains, eq, ilike, type SQL, sql } from 'drizzle-orm';
+import { and, arrayContains, eq, getTableColumns, ilike, type SQL, sql } from 'drizzle-orm';
 
 import { isAnyOf } from '../common/database/any-of.js';
 import { Database, type Executor } from '../common/database/database.js';
 import { toContainsPattern } from '../common/database/like-pattern.js';
 import type { Exam, Subject } from '../common/enums.js';
-import { questions, topics } from './questions.tables.js';
+import { questionCounts, questions, topics } from './questions.tables.js';
 import type {
   ChapterSummary,
   Topic,
@@ -25,6 +25,11 @@ export type TopicSortKey = [Subject, string, string];
 
 const lowerChapter = sql`lower(${topics.chapter})`;
 const lowerName = sql`lower(${topics.name})`;
+
+const summedCounts = {
+  questionCount: sql<number>`coalesce(sum(${questionCounts.questionCount}), 0)::int`,
+  publishedCount: sql<number>`coalesce(sum(${questionCounts.publishedCount}), 0)::int`,
+};
 
 /** Returns undefined when `filter` admits every topic. */
 export function matchesTopicFilter({ exam, subject, chapters = [] }: TopicFilter): SQL | undefined {
@@ -91,9 +96,10 @@ export class TopicsRepository {
   }
 
   async listTopics(query: TopicQuery, after?: TopicSortKey): Promise<TopicSummary[]> {
-    const rows = await this.database
-      .select({ topic: topics, ...this.countQuestions(sql`= ${topics}.id`) })
+    return this.database
+      .select({ ...getTableColumns(topics), ...summedCounts })
       .from(topics)
+      .leftJoin(questionCounts, eq(questionCounts.topicId, topics.id))
       .where(
         and(
           matchesTopicQuery(query),
@@ -101,19 +107,20 @@ export class TopicsRepository {
             sql`(${topics.subject}, ${lowerChapter}, ${lowerName}) > (${after[0]}, lower(${after[1]}), lower(${after[2]}))`,
         ),
       )
+      .groupBy(topics.id)
       .orderBy(topics.subject, lowerChapter, lowerName)
       .limit(query.limit + 1);
-    return rows.map(({ topic, ...counts }) => ({ ...topic, ...counts }));
   }
 
   async listChapters(query: TopicQuery, after?: TopicSortKey): Promise<ChapterSummary[]> {
-    const chapters = this.database
+    return this.database
       .select({
         subject: topics.subject,
-        chapter: sql<string>`min(${topics.chapter})`.as('chapter'),
-        topicIds: sql`array_agg(${topics.id})`.as('topic_ids'),
+        chapter: sql<string>`min(${topics.chapter})`,
+        ...summedCounts,
       })
       .from(topics)
+      .leftJoin(questionCounts, eq(questionCounts.topicId, topics.id))
       .where(
         and(
           matchesTopicQuery(query),
@@ -122,29 +129,7 @@ export class TopicsRepository {
       )
       .groupBy(topics.subject, lowerChapter)
       .orderBy(topics.subject, lowerChapter)
-      .limit(query.limit + 1)
-      .as('chapters');
-    return this.database
-      .select({
-        subject: chapters.subject,
-        chapter: chapters.chapter,
-        ...this.countQuestions(sql`= any(${chapters.topicIds})`),
-      })
-      .from(chapters)
-      .orderBy(chapters.subject, sql`lower(${chapters.chapter})`);
-  }
-
-  private countQuestions(
-    topicIdComparison: SQL,
-  ): Record<'questionCount' | 'publishedCount', SQL<number>> {
-    const isInTopic = sql`${questions.topicId} ${topicIdComparison}`;
-    return {
-      questionCount: this.database.$count(questions, isInTopic),
-      publishedCount: this.database.$count(
-        questions,
-        and(isInTopic, eq(questions.status, 'published')),
-      ),
-    };
+      .limit(query.limit + 1);
   }
 }
 

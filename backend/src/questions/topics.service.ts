@@ -9,6 +9,7 @@ import { decodeCursor, type Page, toPage } from '../common/pagination.js';
 import { boundedText } from '../common/validation/field-schemas.js';
 import { ContentLock } from './content-lock.js';
 import { QuestionChangeNotifier } from './question-change-notifier.js';
+import { QuestionCountsRepository } from './question-counts.repository.js';
 import { QUESTION_TOPIC_CONSTRAINT } from './questions.tables.js';
 import { TopicsRepository } from './topics.repository.js';
 import type {
@@ -25,6 +26,7 @@ const sortKeySchema = z.tuple([subjectSchema, boundedText(1, 200), boundedText(0
 export class TopicsService {
   constructor(
     private readonly repository: TopicsRepository,
+    private readonly countsRepository: QuestionCountsRepository,
     private readonly contentLock: ContentLock,
     private readonly changeNotifier: QuestionChangeNotifier,
   ) {}
@@ -95,6 +97,7 @@ export class TopicsService {
       await this.repository.deleteTopic(transaction, id);
       const exams = [...new Set([...target.exams, ...source.exams])];
       await this.repository.updateTopic(transaction, targetTopicId, { exams });
+      await this.countsRepository.recountQuestions(transaction, [targetTopicId]);
       return { ...target, exams };
     });
   }
