@@ -10,16 +10,17 @@ import { addMs } from '../common/durations.js';
  */
 export function isReservedFor(userId: string, questionId: Column | SQL, now: Date): SQL {
   const graceStart = addMs(now, -RANKED_GRACE_MS).toISOString();
-  // The test ids are listed once per statement, and leave out every student's practice tests.
+  // `offset 0` keeps this an index lookup per question, whose cost is independent of the catalogue.
   return sql`exists (
     select from test_questions as reserved
-    where reserved.question_id = ${questionId} and reserved.test_id = any(array(
-      select id from tests where series_id is not null and published
-      union
-      select test_id from attempts join tests on tests.id = test_id
-      where user_id = ${userId} and series_id is not null and status <> 'abandoned'
-      except
-      select test_id from attempts
-      where user_id = ${userId} and status = 'submitted'
-        and (submission_kind <> 'server' or ends_at < ${graceStart} or key_served_at is not null))))`;
+    where reserved.question_id = ${questionId}
+      and reserved.test_id not in (
+        select test_id from attempts
+        where user_id = ${userId} and status = 'submitted'
+          and (submission_kind <> 'server' or ends_at < ${graceStart} or key_served_at is not null))
+      and (
+        select series_id is not null and (published or id in (
+          select test_id from attempts where user_id = ${userId} and status <> 'abandoned'))
+        from tests where id = reserved.test_id)
+    offset 0)`;
 }

@@ -9,21 +9,13 @@ import { questions, topics } from '../questions/questions.tables.js';
 import { matchesTopicFilter } from '../questions/topics.repository.js';
 import type { PracticeFilter, PracticeSource, QuestionGroup } from './practice.schemas.js';
 
-/** Conditions on the rows of `selectPool`, joined with `card` by `fromPool`. */
-const SOURCE_CONDITIONS: Record<PracticeSource, SQL> = {
-  any: sql`true`,
-  unseen: sql`not pool.is_seen`,
-  wrong: sql`card.mistake_count > 0`,
-  bookmarked: sql`card.is_bookmarked`,
-};
-
 /** Reads the questions that a student may practise. */
 @Injectable()
 export class PracticePoolRepository {
   constructor(private readonly database: Database) {}
 
   async listGroups(userId: string, exam: Exam, now: Date): Promise<QuestionGroup[]> {
-    const { unseen, wrong, bookmarked } = SOURCE_CONDITIONS;
+    const { unseen, wrong, bookmarked } = buildSourceConditions(userId);
     const { rows } = await this.database.execute<QuestionGroup>(sql`
       select subject, min(chapter) as chapter, difficulty, json_build_object(
         'any', sum(total), 'unseen', sum(unseen), 'wrong', sum(wrong), 'bookmarked', sum(bookmarked)
@@ -36,7 +28,8 @@ export class PracticePoolRepository {
         ${fromPool(userId, { exam }, now)}
         group by topic_id, difficulty
       ) as topic_counts
-      join topics on topics.id = topic_id
+      -- The planner underestimates the pool, and would join by comparing every pair of rows.
+      cross join lateral (select subject, chapter from topics where id = topic_id offset 0) as topic
       group by subject, lower(chapter), difficulty
       order by subject, lower(chapter), difficulty`);
     return rows;
@@ -52,11 +45,12 @@ export class PracticePoolRepository {
     limit: number,
     now: Date,
   ): Promise<string[]> {
+    const isUnfixed = hasCard(userId, sql`due_at is not null`);
     const { rows } = await this.database.execute<{ id: string }>(sql`
       select pool.id ${fromPool(userId, filter, now)}
-      where ${SOURCE_CONDITIONS[filter.source ?? 'any']}
+      where ${buildSourceConditions(userId)[filter.source ?? 'any']}
       order by
-        row_number() over (partition by topic_id order by is_seen, card.due_at is null, random()),
+        row_number() over (partition by topic_id order by is_seen, not ${isUnfixed}, random()),
         is_seen, random()
       limit ${limit}`);
     return rows.map(({ id }) => id);
@@ -77,8 +71,23 @@ export class PracticePoolRepository {
 }
 
 function fromPool(userId: string, filter: PracticeFilter, now: Date): SQL {
-  return sql`from (${selectPool(userId, filter, now)}) as pool
-    left join revision_cards as card on card.user_id = ${userId} and card.question_id = pool.id`;
+  return sql`from (${selectPool(userId, filter, now)}) as pool`;
+}
+
+/** Conditions on the rows of `fromPool`. */
+function buildSourceConditions(userId: string): Record<PracticeSource, SQL> {
+  return {
+    any: sql`true`,
+    unseen: sql`not pool.is_seen`,
+    wrong: hasCard(userId, sql`mistake_count > 0`),
+    bookmarked: hasCard(userId, sql`is_bookmarked`),
+  };
+}
+
+/** PostgreSQL hashes this subquery once, whereas a join looks up a card for each question. */
+function hasCard(userId: string, condition: SQL): SQL {
+  return sql`(pool.id in (
+    select question_id from revision_cards where user_id = ${userId} and ${condition}))`;
 }
 
 /**

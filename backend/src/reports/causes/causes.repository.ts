@@ -1,10 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { and, count, desc, eq, isNull, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
-import { testQuestions, testSections } from '../../catalog/catalog.tables.js';
 import { Database } from '../../common/database/database.js';
-import { attemptResults, gradedResponses } from '../../results/results.tables.js';
-import { revisionCards } from '../../revision/revision.tables.js';
 import { matchesReportScope, type ReportScope } from '../report-scope.js';
 import type { CauseTotal } from './causes.schemas.js';
 
@@ -12,34 +9,32 @@ import type { CauseTotal } from './causes.schemas.js';
 export class CausesRepository {
   constructor(private readonly database: Database) {}
 
-  listTotals(scope: ReportScope): Promise<CauseTotal[]> {
-    const { cause } = revisionCards;
-    const { questionId } = gradedResponses;
-    const { testId } = attemptResults;
-    const marksLost = sql`sum(${testSections.marksCorrect} - ${gradedResponses.marks})`.mapWith(
-      Number,
-    );
-    return this.database
-      .select({ cause, answerCount: count(), marksLost })
-      .from(attemptResults)
-      .innerJoin(gradedResponses, eq(gradedResponses.attemptId, attemptResults.attemptId))
-      .innerJoin(
-        testQuestions,
-        and(eq(testQuestions.testId, testId), eq(testQuestions.questionId, questionId)),
+  /**
+   * The lateral subquery reads each attempt by its key; a plain join can scan every user's
+   * responses. The causes form one object, which spares an index lookup per mistake.
+   */
+  async listTotals(scope: ReportScope): Promise<CauseTotal[]> {
+    const { rows } = await this.database.execute<CauseTotal>(sql`
+      with tagged as materialized (
+        select jsonb_object_agg(question_id, cause) as causes from revision_cards
+        where user_id = ${scope.userId} and cause is not null
       )
-      .innerJoin(
-        testSections,
-        and(
-          eq(testSections.testId, testId),
-          eq(testSections.position, testQuestions.sectionPosition),
-        ),
-      )
-      .leftJoin(
-        revisionCards,
-        and(eq(revisionCards.userId, scope.userId), eq(revisionCards.questionId, questionId)),
-      )
-      .where(and(matchesReportScope(scope), eq(gradedResponses.outcome, 'wrong')))
-      .groupBy(cause)
-      .orderBy(isNull(cause), desc(marksLost), cause);
+      select cause, sum(answer_count)::int as "answerCount",
+        sum(answer_count * marks_correct - marks)::float8 as "marksLost"
+      from attempt_results
+      cross join lateral (
+        select section_position, count(*) as answer_count, sum(marks) as marks,
+          ((select causes from tagged) ->> question_id::text)::mistake_cause as cause
+        from graded_responses join test_questions using (question_id)
+        where attempt_id = attempt_results.attempt_id and outcome = 'wrong'
+          and test_id = attempt_results.test_id
+        group by section_position, cause
+      ) as mistakes
+      join test_sections as section
+        on (section.test_id, section.position) = (attempt_results.test_id, section_position)
+      where ${matchesReportScope(scope)}
+      group by cause
+      order by cause is null, "marksLost" desc, cause`);
+    return rows;
   }
 }

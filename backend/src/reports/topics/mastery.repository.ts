@@ -23,17 +23,18 @@ export class MasteryRepository {
     return this.listTopics(userId);
   }
 
-  listWeakTopics(userId: string): Promise<TopicMastery[]> {
-    return this.listTopics(userId, isWeak);
+  listWeakTopics(userId: string, limit?: number): Promise<TopicMastery[]> {
+    return this.listTopics(userId, isWeak, limit);
   }
 
-  private listTopics(userId: string, condition?: SQL): Promise<TopicMastery[]> {
+  private listTopics(userId: string, condition?: SQL, limit?: number): Promise<TopicMastery[]> {
     const { id, name, chapter, subject } = topics;
-    return this.database
+    const query = this.database
       .select({ id, name, chapter, subject, mastery, isWeak, answeredCount: attempted, timeSec })
       .from(topicStats)
       .innerJoin(topics, eq(id, topicStats.topicId))
       .where(and(eq(topicStats.userId, userId), gt(attempted, 0), condition))
       .orderBy(mastery, desc(attempted), name);
+    return limit === undefined ? query : query.limit(limit);
   }
 }

@@ -65,8 +65,8 @@ export class TopicReportsService {
     return { attemptCount, ...buildKnowledgeGraph(topics.filter(({ id }) => answeredIds.has(id))) };
   }
 
-  async listWeakestTopics(userId: string, limit: number): Promise<TopicMastery[]> {
-    return (await this.masteryRepository.listWeakTopics(userId)).slice(0, limit);
+  listWeakestTopics(userId: string, limit: number): Promise<TopicMastery[]> {
+    return this.masteryRepository.listWeakTopics(userId, limit);
   }
 
   async getMistakes(userId: string, topicId: string): Promise<TopicMistakes> {
