@@ -68,7 +68,12 @@ export class QuestionBankService {
 
   async applyBulkAction(bulkAction: BulkAction): Promise<BulkActionResult> {
     const changedCount = await this.contentLock.runInTransaction(async (transaction) => {
-      const topicIds = await this.repository.applyBulkAction(transaction, bulkAction, BULK_BATCH_SIZE, this.clock.now());
+      const topicIds = await this.repository.applyBulkAction(
+        transaction,
+        bulkAction,
+        BULK_BATCH_SIZE,
+        this.clock.now(),
+      );
       if (bulkAction.action === 'publish') {
         await this.countsRepository.recountQuestions(transaction, topicIds);
       }

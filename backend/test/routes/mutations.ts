@@ -3,11 +3,7 @@ import fc from 'fast-check';
 import { encodeMultipart, MULTIPART_TYPE } from '../multipart.js';
 import { type JsonSchema, listVariants, type Operation } from './openapi-operations.js';
 import type { RouteInput } from './route-case.js';
-import {
-  RAW_JSON_BY_PLACEHOLDER,
-  type RawBody,
-  type RouteRequest,
-} from './route-client.js';
+import { RAW_JSON_BY_PLACEHOLDER, type RawBody, type RouteRequest } from './route-client.js';
 
 const SEED = 20_270_113;
 const UNKNOWN_ID = '3f0c1f0e-7d58-4c57-9d5e-0b6f4a1c2d3e';
@@ -56,13 +52,15 @@ export function listMutatedRequests(
   input: RouteInput,
   realIds: string[],
 ): RouteRequest[] {
-  const parameterChanges = (operation.parameters ?? []).flatMap(({ name, in: location, schema }) => {
-    const key = location === 'path' ? 'params' : 'query';
-    const values = mutateValue(schema, input[key]?.[name], realIds);
-    return [...values, ['a', 'b'], ...(name === 'cursor' ? CURSORS : [])].map((value) => ({
-      [key]: { ...input[key], [name]: value },
-    }));
-  });
+  const parameterChanges = (operation.parameters ?? []).flatMap(
+    ({ name, in: location, schema }) => {
+      const key = location === 'path' ? 'params' : 'query';
+      const values = mutateValue(schema, input[key]?.[name], realIds);
+      return [...values, ['a', 'b'], ...(name === 'cursor' ? CURSORS : [])].map((value) => ({
+        [key]: { ...input[key], [name]: value },
+      }));
+    },
+  );
   const bodySchema = operation.requestBody?.content['application/json']?.schema;
   const bodies = bodySchema
     ? [...mutateValue(bodySchema, input.body, realIds), ...RANDOM_BODIES]

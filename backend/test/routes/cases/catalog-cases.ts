@@ -1,4 +1,11 @@
-import { buildTestInput, createQuestion, createSeries, createTest, importQuestions, createTopic } from '../../content-factories.js';
+import {
+  buildTestInput,
+  createQuestion,
+  createSeries,
+  createTest,
+  importQuestions,
+  createTopic,
+} from '../../content-factories.js';
 import {
   allowEditor,
   allowStudentsAndEditor,
@@ -65,7 +72,9 @@ export const CATALOG_CASES: RouteCases = {
   'POST /editor/test-builder/split-import': [
     allowEditor(200),
     async ({ app, editor }) => {
-      const { importId } = await importQuestions(app, [{ topicId: (await createTopic(editor)).id }]);
+      const { importId } = await importQuestions(app, [
+        { topicId: (await createTopic(editor)).id },
+      ]);
       return { body: { exam: 'jeeMain', importId } };
     },
   ],
