@@ -7,12 +7,13 @@ import { getSeriesQueryOptions } from '@/api/series';
 import type { Schemas } from '@/api/types';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { QueryFallback } from '@/components/ui/QueryFallback';
 import { getVisibleData } from '@/components/ui/queryState';
-import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonList } from '@/components/ui/SkeletonList';
+import { StaleDataBanner } from '@/components/ui/StaleDataBanner';
 import { formatPrice } from '@/lib/format';
 import { radii } from '@/theme';
 
@@ -54,24 +55,33 @@ export function SeriesDetailScreen(): ReactElement {
           )
         )
       }
+      isScrollable={!visibleSeries}
+      isPadded={!visibleSeries}
       onRefresh={query.refetch}
     >
-      <QueryView query={query} skeleton={<SeriesDetailSkeleton />}>
-        {(series) => (
-          <>
-            <SeriesOverview series={series} />
-            {series.isLocked && (
-              <Banner
-                tone="warning"
-                icon={Lock}
-                title="This is a paid series"
-                message={`One payment of ${formatPrice(series.priceInr)} unlocks every test.`}
-              />
-            )}
-            <SeriesTestList tests={series.tests} onOpenTest={openTest} />
-          </>
-        )}
-      </QueryView>
+      {visibleSeries ? (
+        <SeriesTestList
+          tests={visibleSeries.tests}
+          header={
+            <>
+              {query.error ? <StaleDataBanner query={query} /> : null}
+              <SeriesOverview series={visibleSeries} />
+              {visibleSeries.isLocked && (
+                <Banner
+                  tone="warning"
+                  icon={Lock}
+                  title="This is a paid series"
+                  message={`One payment of ${formatPrice(visibleSeries.priceInr)} unlocks every test.`}
+                />
+              )}
+            </>
+          }
+          onOpenTest={openTest}
+          onRefresh={query.refetch}
+        />
+      ) : (
+        <QueryFallback query={query} skeleton={<SeriesDetailSkeleton />} />
+      )}
     </Screen>
   );
 }
