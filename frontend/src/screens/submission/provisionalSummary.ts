@@ -23,9 +23,12 @@ export interface ProvisionalSummary {
   sections: { name: string; answeredCount: number; questionCount: number; timeSec: number }[];
 }
 
-/** Adds in hundredths, the precision of marks, so that no rounding error accumulates. */
+/** A section's marks have two decimal places, and partial marks have four. */
+const UNITS_PER_MARK = 10_000;
+
+/** Adds integers, so that no rounding error accumulates. */
 function sumMarks(marks: number[]): number {
-  return marks.reduce((sum, value) => sum + Math.round(value * 100), 0) / 100;
+  return marks.reduce((sum, value) => sum + Math.round(value * UNITS_PER_MARK), 0) / UNITS_PER_MARK;
 }
 
 /** Lists the answered questions that count: the earliest ones when the section has a limit. */
@@ -47,20 +50,24 @@ function lookUpMarks(table: Schemas['ResponseMarks'], value: AnswerValue): numbe
   return match?.marks ?? table.otherMarks;
 }
 
-function computeScore({ sections }: Schemas['Paper'], progress: AttemptProgress): number {
-  const { answers, responseMarks } = progress;
-  if (!responseMarks) {
-    return sumMarks(
-      sections.map((section) => listCountedIds(section, answers).length * section.marksCorrect),
-    );
-  }
-  const countedIds = new Set(sections.flatMap((section) => listCountedIds(section, answers)));
-  return sumMarks(
-    responseMarks.map((table) => {
-      const answer = countedIds.has(table.questionId) ? answers[table.questionId] : undefined;
-      return lookUpMarks(table, normalizeValue(answer?.value ?? null));
-    }),
+/** A dropped question earns its `skippedMarks` only while the section is below its limit. */
+function listSectionMarks(
+  section: Schemas['PaperSection'],
+  { answers, responseMarks }: AttemptProgress,
+): number[] {
+  const countedIds = listCountedIds(section, answers);
+  if (!responseMarks) return countedIds.map(() => section.marksCorrect);
+
+  const tables = responseMarks.filter(({ questionId }) =>
+    section.questions.some(({ id }) => id === questionId),
   );
+  const answered = tables.filter(({ questionId }) => countedIds.includes(questionId));
+  const dropped = tables.filter(
+    ({ questionId, skippedMarks }) => skippedMarks > 0 && !isAnswered(answers[questionId]),
+  );
+  return [...answered, ...dropped]
+    .slice(0, section.maxAnsweredCount ?? undefined)
+    .map((table) => lookUpMarks(table, normalizeValue(answers[table.questionId]?.value ?? null)));
 }
 
 function sumTimeSec(questions: { id: string }[], visits: Schemas['Visit'][]): number {
@@ -79,7 +86,7 @@ export function summarizeAttempt(
   const { tabs, questions } = createPaperLayout(paper);
   const answeredCount = countAnswered(questions, answers);
   return {
-    score: computeScore(paper, progress),
+    score: sumMarks(paper.sections.flatMap((section) => listSectionMarks(section, progress))),
     isExact: responseMarks !== null,
     maxScore: paper.maxScore,
     answeredCount,

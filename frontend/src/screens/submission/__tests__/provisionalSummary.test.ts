@@ -64,6 +64,26 @@ describe('on a retake', () => {
 
     expect(summarizeAttempt(buildPaper([{ maxAnsweredCount: 1 }]), progress).score).toBe(1);
   });
+
+  it.each([
+    ['within the limit', { q1: [0, 1] }, 8],
+    ['when answers fill the limit', { q1: [0, 1], q2: [0] }, 5],
+    ['when its answer is past the limit', { q1: [0, 1], q2: [0], q3: [0] }, 5],
+  ])('scores a dropped optional question as the server does %s', (_name, values, expectedScore) => {
+    const dropped = buildMarks('q3', { skippedMarks: 4, choices: [], otherMarks: 4 });
+    const responseMarks = [buildMarks('q1'), buildMarks('q2'), dropped];
+    const paper = buildPaper([{ maxAnsweredCount: 2 }]);
+
+    expect(summarizeAttempt(paper, buildProgress(values, { responseMarks })).score).toBe(expectedScore);
+  });
+
+  it('adds partial marks of three decimals without rounding each', () => {
+    const choices = [{ options: [0], marks: 0.625 }];
+    const responseMarks = [buildMarks('q1', { choices }), buildMarks('q2', { choices })];
+    const progress = buildProgress({ q1: [0], q2: [0] }, { responseMarks });
+
+    expect(summarizeAttempt(buildPaper(), progress).score).toBe(1.25);
+  });
 });
 
 it('adds the visits of each section', () => {
