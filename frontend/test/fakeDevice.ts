@@ -9,6 +9,7 @@ export function setUpFakeDevice(): void {
   beforeEach(() => {
     jest.useFakeTimers();
     monotonicOffsetMs = 0;
+    AppState.currentState = 'active';
     jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
       appStateListeners.add(listener);
       return { remove: () => appStateListeners.delete(listener) };
@@ -43,6 +44,7 @@ export const fakeDevice = {
   },
 
   async setAppState(state: AppStateStatus): Promise<void> {
+    AppState.currentState = state;
     act(() => appStateListeners.forEach((listener) => listener(state)));
     await fakeDevice.advanceTime(0);
   },

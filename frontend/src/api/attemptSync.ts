@@ -5,6 +5,8 @@ import type { Schemas } from './types';
 /** About 50 kB, which a weak connection may not upload within the standard timeout. */
 const LARGE_BATCH_ITEM_COUNT = 500;
 const LARGE_BATCH_TIMEOUT_MS = 120_000;
+/** A formula-heavy paper is about 60 kB compressed, and the timer runs until it arrives. */
+const PAPER_TIMEOUT_MS = 60_000;
 
 function getPathOptions(id: string): { params: { path: { id: string } } } {
   return { params: { path: { id } } };
@@ -27,7 +29,8 @@ export function fetchAttempt(id: string): Promise<Schemas['Attempt']> {
 }
 
 export function fetchPaper(id: string): Promise<Schemas['Paper']> {
-  return readData(apiClient.GET('/attempts/{id}/paper', getPathOptions(id)));
+  const options = { ...getPathOptions(id), fetch: createApiFetch(PAPER_TIMEOUT_MS) };
+  return readData(apiClient.GET('/attempts/{id}/paper', options));
 }
 
 export function saveAnswers(

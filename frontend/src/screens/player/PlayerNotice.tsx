@@ -8,17 +8,21 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { formatCount } from '@/lib/format';
 import { useAttemptStore } from '@/store/attempts/attemptStore';
+import {
+  retryPaperDownload,
+  usePaperDownload,
+  type PaperDownload,
+} from '@/store/attempts/paperDownloads';
 import { layout, spacing } from '@/theme';
 
-import type { PaperFiles } from './usePaperFiles';
+type Props = { attemptId: string; imageCount: number };
 
-type Props = { attemptId: string; files: PaperFiles };
-
-function renderFilesNotice(files: PaperFiles): ReactNode {
-  const storedCount = Object.keys(files.imageUris).length;
-  const progressText = `${storedCount} of ${formatCount(files.imageCount, 'image')}`;
-  const retry = { label: 'Retry', onPress: files.retry };
-  if (files.hasPaperWriteFailed) {
+function renderFilesNotice({ attemptId, imageCount }: Props, download: PaperDownload): ReactNode {
+  const storedCount = Object.keys(download.imageUris).length;
+  const progressText = `${storedCount} of ${formatCount(imageCount, 'image')}`;
+  const retry = { label: 'Retry', onPress: () => retryPaperDownload(attemptId) };
+  const hasFailed = download.failureCount > 0;
+  if (hasFailed && download.step === 'paper') {
     return (
       <Banner
         tone="error"
@@ -28,8 +32,8 @@ function renderFilesNotice(files: PaperFiles): ReactNode {
       />
     );
   }
-  if (storedCount >= files.imageCount) return null;
-  if (files.hasDownloadFailed) {
+  if (storedCount >= imageCount) return null;
+  if (hasFailed) {
     return <Banner tone="warning" icon={CloudOff} title={`${progressText} saved`} action={retry} />;
   }
   return (
@@ -37,18 +41,20 @@ function renderFilesNotice(files: PaperFiles): ReactNode {
       <Text variant="caption" color="textMuted">
         Saving for offline use: {progressText}
       </Text>
-      <ProgressBar progress={storedCount / files.imageCount} label="Image download" />
+      <ProgressBar progress={storedCount / imageCount} label="Image download" />
     </>
   );
 }
 
 /** The most urgent storage notice. It sits below the question, so it never moves an option. */
-export function PlayerNotice({ attemptId, files }: Props): ReactElement | null {
+export function PlayerNotice(props: Props): ReactElement | null {
+  const { attemptId } = props;
+  const download = usePaperDownload(attemptId, (state) => state);
   const hasWriteFailed = useAttemptStore((state) => state.writeFailures[attemptId]);
   const notice = hasWriteFailed ? (
     <WriteFailureBanner attemptId={attemptId} />
   ) : (
-    renderFilesNotice(files)
+    renderFilesNotice(props, download)
   );
   return notice ? <View style={styles.notice}>{notice}</View> : null;
 }

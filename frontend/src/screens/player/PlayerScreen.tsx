@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { Redirect, Stack, useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { NOT_PERSISTED } from '@/api/queryClient';
@@ -15,7 +15,6 @@ export function PlayerScreen(): ReactElement {
   const { attemptId } = useLocalSearchParams<{ attemptId: string }>();
   return (
     <AttemptStorageGate title="Test">
-      <Stack.Screen options={{ gestureEnabled: false }} />
       <AttemptPlayer key={attemptId} attemptId={attemptId} />
     </AttemptStorageGate>
   );

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Drawer } from '@/components/ui/Drawer';
@@ -10,17 +10,17 @@ import type { PlayerQuestion } from '@/components/attempt/paperLayout';
 import { openQuestion, type Player } from './playerActions';
 import { PlayerFooter } from './PlayerFooter';
 import { PlayerHeader } from './PlayerHeader';
+import { PlayerNotice } from './PlayerNotice';
 import { QuestionPaper } from './QuestionPaper';
 import { QuestionView } from './QuestionView';
 import { SectionTabs } from './SectionTabs';
 import { SubmitDrawer } from './SubmitDrawer';
 import { useAndroidBack } from './useAndroidBack';
 import { useCurrentQuestion } from './useCurrentQuestion';
+import { useSwipeBackLock } from './useSwipeBackLock';
 import { useVisitTracking } from './useVisitTracking';
 
-type Props = { player: Player; notice: ReactNode };
-
-export function PlayerView({ player, notice }: Props): ReactElement | null {
+export function PlayerView({ player }: { player: Player }): ReactElement | null {
   const { attemptId, layout } = player;
   const [openDrawer, setOpenDrawer] = useState<'palette' | 'submit' | 'exit' | null>(null);
   const [isPaperShown, setIsPaperShown] = useState(false);
@@ -31,6 +31,7 @@ export function PlayerView({ player, notice }: Props): ReactElement | null {
 
   useVisitTracking(player, isPaperShown ? undefined : question);
   useAndroidBack(goBack);
+  useSwipeBackLock();
 
   function showQuestion(selected: PlayerQuestion): void {
     openQuestion(player, selected);
@@ -71,7 +72,7 @@ export function PlayerView({ player, notice }: Props): ReactElement | null {
       ) : (
         <QuestionView player={player} question={question} />
       )}
-      {notice}
+      <PlayerNotice attemptId={attemptId} imageCount={layout.paper.imageUrls.length} />
       <Drawer
         isOpen={openDrawer === 'palette'}
         onClose={closeDrawer}

@@ -1,36 +1,33 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useCallback, useEffect, useMemo, type ReactElement } from 'react';
 
+import type { Schemas } from '@/api/types';
 import { ImageSourceContext } from '@/components/rich-text/ImageSourceContext';
 import { usePaper } from '@/store/attempts/attemptHooks';
 import { updateAttempt } from '@/store/attempts/attemptStore';
-import type { LoadedPaper } from '@/store/attempts/paperFiles';
+import { usePaperDownload } from '@/store/attempts/paperDownloads';
 
 import { createPaperLayout } from '@/components/attempt/paperLayout';
 import { PlayerFallback } from './PlayerFallback';
-import { PlayerNotice } from './PlayerNotice';
 import { PlayerView } from './PlayerView';
-import { usePaperFiles } from './usePaperFiles';
 
 /** Opens the player as soon as the paper arrives. Its images download in the background. */
 export function RunningAttempt({ attemptId }: { attemptId: string }): ReactElement {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const query = usePaper(attemptId);
   if (!query.data) return <PlayerFallback query={query} />;
-  return <PaperPlayer attemptId={attemptId} loadedPaper={query.data} />;
+  return <PaperPlayer attemptId={attemptId} paper={query.data.paper} />;
 }
 
-type Props = { attemptId: string; loadedPaper: LoadedPaper };
+type Props = { attemptId: string; paper: Schemas['Paper'] };
 
-function PaperPlayer({ attemptId, loadedPaper }: Props): ReactElement {
-  const { paper } = loadedPaper;
+function PaperPlayer({ attemptId, paper }: Props): ReactElement {
   // Effects depend on the identity of the player and of its questions.
   const player = useMemo(
     () => ({ attemptId, layout: createPaperLayout(paper) }),
     [attemptId, paper],
   );
-  const files = usePaperFiles(attemptId, loadedPaper);
-  const { imageUris } = files;
+  const imageUris = usePaperDownload(attemptId, (download) => download.imageUris);
   const getImageUri = useCallback((url: string) => imageUris[url], [imageUris]);
 
   const questionCount = player.layout.questions.length;
@@ -40,7 +37,7 @@ function PaperPlayer({ attemptId, loadedPaper }: Props): ReactElement {
 
   return (
     <ImageSourceContext value={getImageUri}>
-      <PlayerView player={player} notice={<PlayerNotice attemptId={attemptId} files={files} />} />
+      <PlayerView player={player} />
     </ImageSourceContext>
   );
 }

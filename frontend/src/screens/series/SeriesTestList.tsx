@@ -56,7 +56,12 @@ export function SeriesTestList({ tests, header, onOpenTest, onRefresh }: Props):
             <View style={styles.controls}>
               <SectionHeader title="Tests" />
               {hasSeveralLevels && (
-                <ChipRow options={levelOptions} value={level} onChange={setChosenLevel} isInsideGutter />
+                <ChipRow
+                  options={levelOptions}
+                  value={level}
+                  onChange={setChosenLevel}
+                  isInsideGutter
+                />
               )}
             </View>
           )}

@@ -19,6 +19,11 @@ import { summarizeAttempt } from './provisionalSummary';
 
 type Props = { attemptId: string };
 
+const QUEUE_MESSAGE =
+  'Your answers are sent once you are online. A first attempt stays ranked if that is within 15 minutes of the timer’s end.';
+const UNCONFIRMED_CLOCK_MESSAGE =
+  'Time is up by this phone’s clock. If the clock was changed, connect now to get your time back.';
+
 async function retrySubmission(attemptId: string): Promise<void> {
   await syncAttempt(attemptId);
   if (useAttemptStore.getState().syncFailureCounts[attemptId]) {
@@ -59,6 +64,7 @@ function ProvisionalResult({ attemptId }: Props): ReactElement {
     responseMarks,
   }));
   const hasWriteFailed = useAttemptStore((state) => state.writeFailures[attemptId]);
+  const isClockUnconfirmed = useAttempt(attemptId, ({ submittedAtMs }) => submittedAtMs === null);
   const notice = hasWriteFailed ? (
     <WriteFailureBanner attemptId={attemptId} />
   ) : (
@@ -66,7 +72,7 @@ function ProvisionalResult({ attemptId }: Props): ReactElement {
       tone="warning"
       icon={CloudOff}
       title="Saved on this phone"
-      message="Your answers are sent once you are online. A first attempt stays ranked if that is within 15 minutes of the timer’s end."
+      message={isClockUnconfirmed ? `${UNCONFIRMED_CLOCK_MESSAGE} ${QUEUE_MESSAGE}` : QUEUE_MESSAGE}
     />
   );
   if (!paper || !progress) return notice;

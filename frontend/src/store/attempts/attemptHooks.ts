@@ -1,13 +1,12 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
 
-import { NOT_PERSISTED } from '@/api/queryClient';
 import { useAuthStore } from '@/store/authStore';
 import { useConnectivityStore } from '@/store/connectivityStore';
 
 import { useAttemptStore } from './attemptStore';
 import { listUnsentChanges, type LocalAttempt } from './localAttempt';
-import { loadPaper, type LoadedPaper } from './paperFiles';
+import { getPaperQueryOptions, type LoadedPaper } from './paperFiles';
 
 /**
  * Selects from the signed-in user's attempts. The store changes every second while one runs, and
@@ -53,10 +52,5 @@ export function useIsSyncStalled(attemptId: string): boolean {
 }
 
 export function usePaper(attemptId: string): UseQueryResult<LoadedPaper, unknown> {
-  return useQuery({
-    ...NOT_PERSISTED,
-    queryKey: ['paper', attemptId],
-    queryFn: () => loadPaper(attemptId),
-    staleTime: Infinity,
-  });
+  return useQuery(getPaperQueryOptions(attemptId));
 }

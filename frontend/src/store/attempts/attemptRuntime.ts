@@ -4,7 +4,8 @@ import { useAuthStore } from '@/store/authStore';
 import { subscribeToReconnect } from '@/store/connectivityStore';
 
 import { loadAttempts, tickAttempt, updateAttempt, useAttemptStore } from './attemptStore';
-import { endVisit, getStage, type LocalAttempt } from './localAttempt';
+import { getStage, resumeAttempt, suspendAttempt, type LocalAttempt } from './localAttempt';
+import { downloadPaperFiles, stopPaperDownloads } from './paperDownloads';
 import { scheduleSave, stopSyncQueue, syncAllAttempts, syncAttempt } from './syncQueue';
 
 const SECOND_MS = 1000;
@@ -38,13 +39,10 @@ function startTicker(): () => void {
   };
 }
 
-function suspendAttempt(attempt: LocalAttempt): LocalAttempt {
-  return { ...endVisit(attempt, 'suspend'), clock: { ...attempt.clock, mode: 'suspended' } };
-}
-
-function resumeAttempt(attempt: LocalAttempt): LocalAttempt {
-  if (attempt.clock.mode !== 'suspended') return attempt;
-  return { ...attempt, clock: { ...attempt.clock, mode: 'estimated' } };
+/** Sends the queues and fetches missing files at once, without waiting for a retry timer. */
+function resumeTransfers(): void {
+  syncAllAttempts();
+  for (const { id } of listRunningAttempts()) void downloadPaperFiles(id);
 }
 
 /** Syncs on the way to the background too, since the system may end the process there. */
@@ -53,7 +51,7 @@ function handleAppStateChange(state: AppStateStatus): void {
   for (const attemptId of Object.keys(useAttemptStore.getState().attempts)) {
     updateAttempt(attemptId, state === 'active' ? resumeAttempt : suspendAttempt);
   }
-  syncAllAttempts();
+  resumeTransfers();
 }
 
 /** A submission, or an attempt just read from storage, is synced at once; a change is debounced. */
@@ -65,25 +63,32 @@ function scheduleSync(attempt: LocalAttempt, previous: LocalAttempt | undefined)
   }
 }
 
+/** An attempt starts to run when it is created or loaded, or when a correction gives time back. */
+function scheduleDownload(attempt: LocalAttempt, previous: LocalAttempt | undefined): void {
+  if (!previous || getStage(previous) !== getStage(attempt)) void downloadPaperFiles(attempt.id);
+}
+
 /**
- * Loads the stored attempts, runs their clocks and keeps them in sync with the server, whatever
- * screen is open. The returned function stops all of that and forgets the state in memory.
+ * Loads the stored attempts, runs their clocks, stores their papers and keeps them in sync with the
+ * server, on any screen. The returned function stops all of that and forgets the state in memory.
  */
 export function startAttemptRuntime(): () => void {
   const appStateSubscription = AppState.addEventListener('change', handleAppStateChange);
   const stopFunctions = [
     () => appStateSubscription.remove(),
     startTicker(),
-    subscribeToReconnect(syncAllAttempts),
+    subscribeToReconnect(resumeTransfers),
     useAuthStore.subscribe(({ session }, previous) => {
-      if (session?.token !== previous.session?.token) syncAllAttempts();
+      if (session?.token !== previous.session?.token) resumeTransfers();
     }),
     useAttemptStore.subscribe(({ attempts }, previous) => {
       for (const attempt of Object.values(attempts)) {
         scheduleSync(attempt, previous.attempts[attempt.id]);
+        scheduleDownload(attempt, previous.attempts[attempt.id]);
       }
     }),
     stopSyncQueue,
+    stopPaperDownloads,
   ];
   void loadAttempts();
 

@@ -16,7 +16,7 @@ import {
   toServerReading,
   type Timed,
 } from './examClock';
-import { enforceDeadline, getStage, type LocalAttempt } from './localAttempt';
+import { enforceDeadline, getStage, suspendAttempt, type LocalAttempt } from './localAttempt';
 import { mergeAnswers } from './mergeAnswers';
 import { deletePaperFiles } from './paperFiles';
 
@@ -42,6 +42,10 @@ export async function loadAttempts(): Promise<void> {
   try {
     const { attempts, hasUnreadableData } = await readAttempts();
     useAttemptStore.setState({ loadStatus: 'ready', attempts });
+    // The app can reach the background before its attempts are loaded.
+    if (AppState.currentState === 'background') {
+      for (const attemptId of Object.keys(attempts)) updateAttempt(attemptId, suspendAttempt);
+    }
     if (hasUnreadableData) {
       showToast('Some answers saved on this phone could not be read. Check your test.', 'error');
     }

@@ -1,6 +1,9 @@
 /** The longest time between two stored checkpoints of a running clock. */
 export const CHECKPOINT_INTERVAL_MS = 5000;
 
+/** Over a round trip, the two device clocks differ by more only after sleep or a clock change. */
+const MAX_CLOCK_SKEW_MS = 1000;
+
 export interface DeviceTime {
   /** Runs during device sleep and across restarts, but the user or the network can move it. */
   wallMs: number;
@@ -77,9 +80,15 @@ export function restoreClock(checkpoint: ClockCheckpoint, now: DeviceTime): Exam
   return { ...now, elapsedMs: checkpoint.elapsedMs + intervalMs, mode: 'estimated' };
 }
 
+function isUninterrupted({ sentAt, receivedAt }: RoundTrip): boolean {
+  const monotonicIntervalMs = receivedAt.monotonicMs - sentAt.monotonicMs;
+  return Math.abs(receivedAt.wallMs - sentAt.wallMs - monotonicIntervalMs) <= MAX_CLOCK_SKEW_MS;
+}
+
 /**
  * The true elapsed time is between the server's reading and that reading plus the round trip.
  * A clock within those bounds is kept, so that varying latency does not make the timer jump.
+ * A round trip that spans sleep or a clock change has no reliable length, and confirms nothing.
  */
 export function correctClock(clock: ExamClock, reading: ServerReading): ExamClock {
   const current = advanceClock(clock, reading.receivedAt);
@@ -87,6 +96,6 @@ export function correctClock(clock: ExamClock, reading: ServerReading): ExamCloc
   return {
     ...current,
     elapsedMs: Math.min(Math.max(current.elapsedMs, reading.elapsedMs), upperBoundMs),
-    mode: clock.mode === 'suspended' ? 'suspended' : 'confirmed',
+    mode: clock.mode === 'estimated' && isUninterrupted(reading) ? 'confirmed' : clock.mode,
   };
 }

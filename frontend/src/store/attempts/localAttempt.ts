@@ -117,6 +117,7 @@ export function appendChange(attempt: LocalAttempt, change: AnswerChange): Local
 /**
  * Records the student's change. Its stamp exceeds that of the field's previous change, so it wins
  * the server's merge also after the clock was set back or another device's clock ran ahead.
+ * Other fields do not raise it: a stamp from a later phase would be refused in the current one.
  */
 export function recordChange(
   attempt: LocalAttempt,
@@ -151,6 +152,15 @@ export function endVisit(
   if (visits.length >= MAX_VISIT_COUNT) return { ...attempt, openVisit: null };
   const visit = { ...openVisit, endMs: Math.max(endMs, openVisit.startMs), exitAction };
   return { ...attempt, openVisit: null, visits: [...visits, visit] };
+}
+
+export function suspendAttempt(attempt: LocalAttempt): LocalAttempt {
+  return { ...endVisit(attempt, 'suspend'), clock: { ...attempt.clock, mode: 'suspended' } };
+}
+
+export function resumeAttempt(attempt: LocalAttempt): LocalAttempt {
+  if (attempt.clock.mode !== 'suspended') return attempt;
+  return { ...attempt, clock: { ...attempt.clock, mode: 'estimated' } };
 }
 
 export function queueSubmission(attempt: LocalAttempt): LocalAttempt {

@@ -1,4 +1,7 @@
+import type { FetchQueryOptions } from '@tanstack/react-query';
+
 import { fetchPaper } from '@/api/attemptSync';
+import { NOT_PERSISTED } from '@/api/queryClient';
 import type { Schemas } from '@/api/types';
 import { downloadFigure, getFigurePath } from '@/lib/downloadFigure';
 import { logger } from '@/lib/logger';
@@ -32,6 +35,15 @@ export interface LoadedPaper {
 export async function loadPaper(attemptId: string): Promise<LoadedPaper> {
   const storedPaper = await readStoredPaper(attemptId);
   return { paper: storedPaper ?? (await fetchPaper(attemptId)), isStored: storedPaper !== null };
+}
+
+export function getPaperQueryOptions(attemptId: string): FetchQueryOptions<LoadedPaper> {
+  return {
+    ...NOT_PERSISTED,
+    queryKey: ['paper', attemptId],
+    queryFn: () => loadPaper(attemptId),
+    staleTime: Infinity,
+  };
 }
 
 export function storePaper(attemptId: string, paper: Schemas['Paper']): Promise<void> {

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { BackHandler, Platform } from 'react-native';
+import { ScreenStackItem } from 'react-native-screens';
 
 import { queryClient } from '@/api/queryClient';
 import { getServices } from '@/services';
@@ -32,6 +34,14 @@ async function killApp(): Promise<void> {
 
 function findResult(): Promise<unknown> {
   return screen.findByRole('button', { name: 'Solutions' });
+}
+
+/** The `gestureEnabled` of each native screen around `element`, innermost first. */
+function listSwipeBackFlags(element = screen.getByRole('timer')): (boolean | undefined)[] {
+  const { parent } = element;
+  if (!parent) return [];
+  const flags = parent.type === ScreenStackItem ? [parent.props.gestureEnabled] : [];
+  return [...flags, ...listSwipeBackFlags(parent)];
 }
 
 setUpFakeDevice();
@@ -109,6 +119,14 @@ describe('a 3-minute test', () => {
     expect(await findResult()).toBeOnTheScreen();
   });
 
+  it('case 7: stopped offline by a moved clock says how to get the time back', async () => {
+    await openPlayer();
+    fakeApi.setOffline(true);
+    await fakeDevice.suspendApp(() => fakeDevice.moveWallClock(60 * MINUTE_MS));
+
+    expect(await screen.findByText(/connect now to get your time back/)).toBeOnTheScreen();
+  });
+
   it('is submitted at zero after the student left the player', async () => {
     const server = await openPlayer();
     await pressButton('Leave test');
@@ -132,6 +150,25 @@ describe('a 3-minute test', () => {
 });
 
 describe('leaving', () => {
+  it('turns off the iOS swipe back in every stack around the player', async () => {
+    await renderApp();
+    serveAttempt();
+    act(() => router.push(PLAYER_URL));
+    await screen.findByRole('timer');
+
+    expect(listSwipeBackFlags().slice(0, 2)).toEqual([false, false]);
+  });
+
+  it('turns the iOS swipe back on again for the result', async () => {
+    await openPlayer();
+    await submitTest();
+    await findResult();
+
+    // The stack always turns the native gesture off on Android, whose back button it handles.
+    const flags = listSwipeBackFlags(screen.getByRole('button', { name: 'Solutions' }));
+    expect(flags.includes(false)).toBe(Platform.OS === 'android');
+  });
+
   it('intercepts the back button on Android only, and asks first', async () => {
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     await openPlayer();

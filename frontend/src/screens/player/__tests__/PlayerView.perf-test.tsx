@@ -40,7 +40,7 @@ function tickOneSecond(): void {
 }
 
 function measurePlayer(scenario: () => void): Promise<unknown> {
-  return measureRenders(<PlayerView player={player} notice={null} />, {
+  return measureRenders(<PlayerView player={player} />, {
     wrapper: AppProviders,
     beforeEach: startNewAttempt,
     scenario: async () => scenario(),

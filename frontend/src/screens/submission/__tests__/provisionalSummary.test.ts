@@ -74,7 +74,9 @@ describe('on a retake', () => {
     const responseMarks = [buildMarks('q1'), buildMarks('q2'), dropped];
     const paper = buildPaper([{ maxAnsweredCount: 2 }]);
 
-    expect(summarizeAttempt(paper, buildProgress(values, { responseMarks })).score).toBe(expectedScore);
+    expect(summarizeAttempt(paper, buildProgress(values, { responseMarks })).score).toBe(
+      expectedScore,
+    );
   });
 
   it('adds partial marks of three decimals without rounding each', () => {

@@ -122,3 +122,33 @@ it('case 7: an answer changed after a correction outranks the one stamped by the
   const stampsMs = getLocalAttempt().changes.map(({ changedAtMs }) => changedAtMs);
   expect(stampsMs).toEqual([HOUR_MS, HOUR_MS + 1]);
 });
+
+it('case 7: a response that was in flight while the clock moved does not submit the attempt', async () => {
+  const server = await beginAttempt(30);
+  const receipt = { serverTime: server.getAttempt().serverTime, rejected: [] };
+  let deliverReceipt = (): void => undefined;
+  fakeApi.on(
+    'put',
+    '/attempts/{id}/answers',
+    () => new Promise((resolve) => (deliverReceipt = () => resolve(receipt))),
+  );
+  answerQuestion('q1', [0]);
+  await fakeDevice.suspendApp(() => fakeDevice.moveWallClock(HOUR_MS));
+  deliverReceipt();
+  await fakeDevice.advanceTime(0);
+
+  expect(fakeApi.getRequests('post', '/attempts/{id}/submit')).toEqual([]);
+  expect(getRemainingMin()).toBe(30);
+});
+
+it('case 6: sleep is counted when the phone was locked while the app was launching', async () => {
+  await beginAttempt(30);
+  await killRuntime();
+  fakeDevice.sleep(MINUTE_MS);
+  await fakeDevice.setAppState('background');
+  await launchRuntime();
+  fakeDevice.sleep(10 * MINUTE_MS);
+  await fakeDevice.setAppState('active');
+
+  expect(getRemainingMin()).toBe(19);
+});
