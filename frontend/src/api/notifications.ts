@@ -18,7 +18,13 @@ export const notificationPreferencesQueryOptions = api.queryOptions(
 /** Leaves the cached inbox as it is, so that its new rows stay marked while it is on screen. */
 export async function markNotificationsRead(until: string): Promise<void> {
   await apiClient.POST('/notifications/read', { body: { until } });
-  await invalidatePaths('/notifications/unread-count');
+  // A new notification also means that the screen it opens has changed.
+  await invalidatePaths(
+    '/notifications/unread-count',
+    '/friends',
+    '/mentors',
+    '/doubts/{id}/replies',
+  );
 }
 
 export async function saveNotificationPreferences(

@@ -103,4 +103,8 @@ export const gradients = {
   chemistry: ['#BF3F7F', '#7C1F50'],
   mathematics: ['#BF570F', '#803505'],
   biology: ['#268446', '#14522B'],
+  teal: ['#0E7F8A', '#08474F'],
+  violet: ['#8446C9', '#4A2080'],
+  crimson: ['#C23B45', '#771C29'],
+  slate: ['#52627F', '#262F45'],
 } as const;

@@ -6,6 +6,9 @@ export const fontAssets = { Fraunces_600SemiBold };
 
 const serifFamily: keyof typeof fontAssets = 'Fraunces_600SemiBold';
 
+/** The largest font scale of large type, pinned bars and fixed columns. Body text reaches 2. */
+export const LIMITED_FONT_SCALE = 1.4;
+
 export const typography = {
   display: { fontFamily: serifFamily, fontSize: 40, lineHeight: 48 },
   score: { fontFamily: serifFamily, fontSize: 34, lineHeight: 40 },

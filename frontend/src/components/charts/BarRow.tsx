@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { layout, spacing, type Tone } from '@/theme';
 
 import { ShareBar } from './ShareBar';
@@ -20,6 +21,8 @@ type Props = {
   badgeText?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Moves the value beside the bar, which leaves the whole line to a long title. */
+  isValueBesideBar?: boolean;
   isExpanded?: boolean;
   onPress?: () => void;
 };
@@ -28,22 +31,34 @@ type Props = {
 export function BarRow(props: Props): ReactElement {
   const { title, valueText, share, tone, detail, badge, badgeText, isExpanded, onPress } = props;
   const label = [`${title}: ${valueText}`, detail, badgeText].filter(Boolean).join(', ');
+  const isLargeText = useIsLargeText();
+  const lineStyle = isLargeText ? styles.stack : styles.line;
+  const textStyle = !isLargeText && styles.grow;
+  const isValueBesideBar = props.isValueBesideBar && !isLargeText;
+  const value = (
+    <Text variant="label" color="textSecondary" isTabular>
+      {valueText}
+    </Text>
+  );
   const content = (
     <>
-      {props.leading}
+      {!isLargeText && props.leading}
       <View style={styles.body}>
-        <View style={styles.line}>
-          <Text variant="row" style={styles.grow}>
+        <View style={lineStyle}>
+          <Text variant="row" style={textStyle}>
             {title}
           </Text>
-          <Text variant="label" color="textSecondary" isTabular>
-            {valueText}
-          </Text>
+          {!isValueBesideBar && value}
         </View>
-        <ShareBar share={share} tone={tone} />
+        <View style={styles.line}>
+          <View style={styles.grow}>
+            <ShareBar share={share} tone={tone} />
+          </View>
+          {isValueBesideBar && value}
+        </View>
         {detail ? (
-          <View style={styles.line}>
-            <Text variant="caption" color="textMuted" style={styles.grow}>
+          <View style={lineStyle}>
+            <Text variant="caption" color="textMuted" style={textStyle}>
               {detail}
             </Text>
             {badge}
@@ -82,5 +97,6 @@ const styles = StyleSheet.create({
   },
   body: { flex: 1, gap: 6 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stack: { gap: 2 },
   grow: { flex: 1 },
 });

@@ -5,6 +5,7 @@ import { getCoverArt } from '@/components/illustrations/coverArt';
 import { Motif } from '@/components/illustrations/Motif';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { examLabels, kindLabels, type Exam, type Kind, type Subject } from '@/lib/labels';
 import { spacing } from '@/theme';
 
@@ -17,6 +18,7 @@ type Props = {
 /** The cover of a test or a series. */
 export function Cover({ item, subject = null, caption }: Props): ReactElement {
   const { gradient, motif } = getCoverArt(subject, item.kind);
+  const isLargeText = useIsLargeText();
   return (
     <HeroCard gradient={gradient} style={styles.cover}>
       <View style={styles.heading}>
@@ -32,7 +34,7 @@ export function Cover({ item, subject = null, caption }: Props): ReactElement {
           </Text>
         ) : null}
       </View>
-      <Motif name={motif} size={84} />
+      {!isLargeText && <Motif name={motif} size={84} />}
     </HeroCard>
   );
 }

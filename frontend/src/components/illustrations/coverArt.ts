@@ -12,15 +12,15 @@ const subjectArt: Record<Subject, CoverArt> = {
   Biology: { gradient: gradients.biology, motif: 'helix' },
 };
 
-const kindMotifs: Record<Kind, MotifName> = {
-  chapter: 'answerSheet',
-  subject: 'answerSheet',
-  combination: 'overlap',
-  mock: 'stopwatch',
-  previousYear: 'calendar',
+const kindArt: Record<Kind, CoverArt> = {
+  chapter: { gradient: gradients.teal, motif: 'answerSheet' },
+  subject: { gradient: gradients.violet, motif: 'answerSheet' },
+  combination: { gradient: gradients.crimson, motif: 'overlap' },
+  mock: { gradient: gradients.hero, motif: 'stopwatch' },
+  previousYear: { gradient: gradients.slate, motif: 'calendar' },
 };
 
 /** Returns the art of `subject`, or of `kind` when `subject` is null (several subjects). */
 export function getCoverArt(subject: Subject | null, kind: Kind = 'chapter'): CoverArt {
-  return subject ? subjectArt[subject] : { gradient: gradients.hero, motif: kindMotifs[kind] };
+  return subject ? subjectArt[subject] : kindArt[kind];
 }

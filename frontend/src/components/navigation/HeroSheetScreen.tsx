@@ -31,7 +31,12 @@ export function HeroSheetScreen({
     <View style={[styles.screen, { backgroundColor: colors.background, paddingTop: insets.top }]}>
       <HeroStatusBar />
       {/* The band stays behind the status bar while the sheet scrolls over it. */}
-      <View style={[styles.band, { height: insets.top + heroHeight + radii.drawer }]}>
+      <View
+        style={[
+          styles.band,
+          { backgroundColor: colors.heroInk, height: insets.top + heroHeight + radii.drawer },
+        ]}
+      >
         <GradientFill />
       </View>
       <KeyboardAwareScrollView

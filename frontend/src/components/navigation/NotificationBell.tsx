@@ -1,11 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
-import { router, useFocusEffect } from 'expo-router';
+import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
-import { type ReactElement, useCallback } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { unreadCountQueryOptions } from '@/api/notifications';
 import { IconButton } from '@/components/ui/IconButton';
+import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { radii, useTheme } from '@/theme';
 
 /** Opens the inbox. It belongs in the header of each role's first tab. */
@@ -13,9 +14,7 @@ export function NotificationBell(): ReactElement {
   const { colors } = useTheme();
   const { data, refetch } = useQuery(unreadCountQueryOptions);
   const unreadCount = data?.unreadCount ?? 0;
-
-  // A tab stays mounted, so it has to refetch when the user returns to it.
-  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+  useRefetchOnFocus(refetch);
 
   return (
     <View>

@@ -21,7 +21,6 @@ const OUTCOME_WORDING: Record<Outcome, string> = {
   shareFailed: 'Couldn’t share. Copy it instead.',
 };
 
-/** Reports outcomes inline, because a toast is drawn behind an open drawer. */
 export function CodeCard({ label, code, hint, shareMessage }: Props): ReactElement {
   const [outcome, setOutcome] = useState<Outcome>();
 
@@ -51,13 +50,15 @@ export function CodeCard({ label, code, hint, shareMessage }: Props): ReactEleme
             {code}
           </Text>
         </View>
-        <IconButton
-          variant="plain"
-          icon={outcome === 'copied' ? Check : Copy}
-          label="Copy code"
-          onPress={copyCode}
-        />
-        <IconButton variant="primary" icon={Share2} label="Share code" onPress={shareCode} />
+        <View style={styles.actions}>
+          <IconButton
+            variant="plain"
+            icon={outcome === 'copied' ? Check : Copy}
+            label="Copy code"
+            onPress={copyCode}
+          />
+          <IconButton variant="primary" icon={Share2} label="Share code" onPress={shareCode} />
+        </View>
       </View>
       <Text variant="meta" color="textSecondary">
         {hint}
@@ -75,5 +76,6 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
   code: { flexGrow: 1, gap: 2 },
+  actions: { flexDirection: 'row', gap: spacing.xs },
   characters: { letterSpacing: 3 },
 });

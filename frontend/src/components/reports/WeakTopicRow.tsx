@@ -30,6 +30,7 @@ export function WeakTopicRow({ topic, isReadOnly = false }: Props): ReactElement
             valueText={formatMastery(topic.mastery)}
             share={topic.mastery}
             tone="error"
+            isValueBesideBar
             badgeText="weak topic"
             leading={hasCover && <SubjectCover subject={topic.subject} size={40} />}
             onPress={isReadOnly ? undefined : () => setIsDrawerOpen(true)}

@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { radii, spacing, type Tone } from '@/theme';
 
 import type { Action } from './action';
@@ -32,10 +33,20 @@ export function Banner({
   onPress,
 }: Props): ReactElement {
   const isError = tone === 'error';
+  const isLargeText = useIsLargeText();
   return (
-    <Card tone={tone} onPress={onPress} style={styles.banner}>
+    <Card
+      tone={tone}
+      onPress={onPress}
+      style={[styles.banner, isLargeText && action && styles.stacked]}
+    >
       <Icon icon={icon ?? (isError ? CircleAlert : Info)} size={22} tone={tone} />
-      <View accessible role={isError ? 'alert' : undefined} aria-live="polite" style={styles.text}>
+      <View
+        accessible
+        role={isError ? 'alert' : undefined}
+        aria-live="polite"
+        style={[styles.text, isLargeText && styles.wideText]}
+      >
         <Text variant="row">{title}</Text>
         {message ? (
           <Text variant="meta" color="textSecondary">
@@ -56,5 +67,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radii.input,
   },
-  text: { flex: 1, gap: 2 },
+  stacked: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 0, gap: 2 },
+  wideText: { flexBasis: '80%' },
 });

@@ -9,6 +9,7 @@ import { layout, radii, spacing, useTheme } from '@/theme';
 
 import type { Action } from './action';
 import { SectionHeader } from './SectionHeader';
+import { ModalToastHost } from './ToastHost';
 import { useDrawerMotion } from './useDrawerMotion';
 import { useDrawerPresence } from './useDrawerPresence';
 
@@ -28,7 +29,13 @@ export function Drawer(props: Props): ReactElement | null {
   const isPresented = useDrawerPresence(props.isOpen);
   if (!isPresented) return null;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={props.onClose}>
+    <Modal
+      aria-label={props.title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={props.onClose}
+    >
       <DrawerPanel {...props} />
     </Modal>
   );
@@ -87,6 +94,7 @@ function DrawerPanel({
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
+      {isOpen && <ModalToastHost />}
     </GestureHandlerRootView>
   );
 }

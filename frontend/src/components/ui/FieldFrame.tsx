@@ -29,8 +29,8 @@ export function FieldFrame({
   const message = error ?? hint;
   return (
     <View style={styles.frame}>
-      <View style={styles.line}>
-        <Text variant="label" style={styles.text}>
+      <View style={styles.labelLine}>
+        <Text variant="label" style={styles.label}>
           {label}
         </Text>
         {labelAction && <TextLink {...labelAction} />}
@@ -71,6 +71,8 @@ export function getFieldBoxStyle(
 
 const styles = StyleSheet.create({
   frame: { gap: 6 },
+  labelLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  label: { flexGrow: 1, flexShrink: 1 },
   line: { flexDirection: 'row', gap: spacing.md },
   text: { flex: 1 },
   box: {

@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing, type Tone } from '@/theme';
 
 import { Icon, type IconComponent } from './Icon';
@@ -36,10 +37,15 @@ export function ListRow({
   isDestructive = false,
   accessibilityLabel,
 }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
+  const iconDisc = icon && !isLargeText && (
+    <IconDisc icon={icon} tone={isDestructive ? 'error' : tone} size={40} />
+  );
+  const rowStyle = [styles.row, isLargeText && styles.wrappingRow];
   const content = (
     <>
-      {icon ? <IconDisc icon={icon} tone={isDestructive ? 'error' : tone} size={40} /> : leading}
-      <View style={styles.text}>
+      {icon ? iconDisc : leading}
+      <View style={[styles.text, isLargeText && styles.wideText]}>
         <Text variant="row" color={isDestructive ? 'error' : 'text'}>
           {title}
         </Text>
@@ -48,8 +54,13 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {value && isLargeText ? (
+          <Text variant="meta" color="textMuted">
+            {value}
+          </Text>
+        ) : null}
       </View>
-      {value ? (
+      {value && !isLargeText ? (
         <Text variant="meta" color="textMuted" align="right" style={styles.value}>
           {value}
         </Text>
@@ -58,9 +69,9 @@ export function ListRow({
     </>
   );
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
-    <PressableScale aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.row}>
+    <PressableScale aria-label={accessibilityLabel} onPress={() => onPress()} style={rowStyle}>
       {content}
     </PressableScale>
   );
@@ -74,6 +85,9 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingVertical: spacing.sm,
   },
-  text: { flex: 1, gap: 2 },
+  // A trailing element too wide for the rest of the line moves below the text.
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: spacing.xs },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 0, gap: 2 },
+  wideText: { flexBasis: '62%' },
   value: { maxWidth: '40%' },
 });

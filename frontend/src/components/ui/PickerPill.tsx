@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { layout, radii, spacing, useTheme } from '@/theme';
+import { layout, LIMITED_FONT_SCALE, radii, spacing, useTheme } from '@/theme';
 
 import { Icon } from './Icon';
 import { PickerDrawer } from './PickerDrawer';
@@ -25,7 +25,12 @@ export function PickerPill<Value extends string>(props: Props<Value>): ReactElem
         onPress={() => setIsOpen(true)}
         style={[styles.pill, { backgroundColor: colors.card }]}
       >
-        <Text variant="label" numberOfLines={1} style={styles.label}>
+        <Text
+          variant="label"
+          numberOfLines={1}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          style={styles.label}
+        >
           {selectedLabel ?? props.title}
         </Text>
         <Icon icon={ChevronDown} size={16} />

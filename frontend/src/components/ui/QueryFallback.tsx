@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getErrorMessage, isOfflineError } from '@/api/errors';
+import { getErrorMessage, hasErrorCode, isOfflineError } from '@/api/errors';
 import { navigateBack } from '@/lib/navigateBack';
 import { spacing } from '@/theme';
 
@@ -26,6 +26,17 @@ export function QueryFallback({ query: { error, refetch }, skeleton }: Props): R
         illustration={isForbidden ? 'locked' : 'search'}
         title={isForbidden ? 'You can’t open this' : 'Not available'}
         message={getErrorMessage(error)}
+        action={{ label: 'Go back', onPress: navigateBack }}
+      />
+    );
+  }
+  // A read has no form: its request is invalid only when a link holds a malformed parameter.
+  if (hasErrorCode(error, 'validationFailed')) {
+    return (
+      <EmptyState
+        illustration="search"
+        title="Not available"
+        message="The link may be old or mistyped."
         action={{ label: 'Go back', onPress: navigateBack }}
       />
     );

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { navigateBack } from '@/lib/navigateBack';
-import { layout, spacing } from '@/theme';
+import { layout, LIMITED_FONT_SCALE, spacing } from '@/theme';
 
 import type { IconComponent } from './Icon';
 import { IconButton } from './IconButton';
@@ -28,7 +28,14 @@ export function ScreenHeader({
   return (
     <View style={styles.header}>
       <IconButton icon={backIcon} label={backLabel} onPress={onBack} />
-      <Text role="heading" variant="header" align="center" numberOfLines={2} style={styles.title}>
+      <Text
+        role="heading"
+        variant="header"
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </Text>
       <View style={styles.trailing}>{trailing}</View>

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { layout, radii, spacing, useTheme } from '@/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { layout, LIMITED_FONT_SCALE, radii, spacing, useTheme } from '@/theme';
 
 import { PressableScale } from './PressableScale';
 import type { SelectProps } from './selectOption';
@@ -13,6 +14,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SelectProps<Value>): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
     <View role="radiogroup" style={[styles.track, { backgroundColor: colors.card }]}>
       {options.map((option) => {
@@ -24,9 +26,18 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             haptic
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && { backgroundColor: colors.accent }]}
+            style={[
+              styles.segment,
+              isLargeText && styles.contentWidth,
+              isSelected && { backgroundColor: colors.accent },
+            ]}
           >
-            <Text variant="label" color={isSelected ? 'onAccent' : 'textSecondary'} align="center">
+            <Text
+              variant="label"
+              color={isSelected ? 'onAccent' : 'textSecondary'}
+              align="center"
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            >
               {option.label}
             </Text>
           </PressableScale>
@@ -38,8 +49,11 @@ export function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', padding: 2, borderRadius: radii.full },
+  contentWidth: { flexBasis: 'auto' },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     justifyContent: 'center',
     minHeight: layout.touchTarget,
     padding: spacing.xs,

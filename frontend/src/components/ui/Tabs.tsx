@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { layout, spacing, useTheme } from '@/theme';
+import { layout, LIMITED_FONT_SCALE, spacing, useTheme } from '@/theme';
 
 import { PressableScale } from './PressableScale';
 import { SelectionScroller } from './SelectionScroller';
@@ -34,7 +34,11 @@ export function Tabs<Value extends string>({
               style={styles.tab}
             >
               <View style={[styles.label, isSelected && { borderColor: colors.accentText }]}>
-                <Text variant="row" color={isSelected ? 'text' : 'textMuted'}>
+                <Text
+                  variant="row"
+                  color={isSelected ? 'text' : 'textMuted'}
+                  maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+                >
                   {option.label}
                 </Text>
               </View>
@@ -48,9 +52,9 @@ export function Tabs<Value extends string>({
 
 const styles = StyleSheet.create({
   bar: { borderBottomWidth: 1 },
-  content: { flexGrow: 1, paddingHorizontal: spacing.md },
+  content: { flexGrow: 1, paddingHorizontal: spacing.sm },
   option: { flexGrow: 1 },
-  tab: { alignItems: 'center', paddingHorizontal: spacing.xs },
+  tab: { alignItems: 'center', paddingHorizontal: 1 },
   label: {
     justifyContent: 'center',
     minHeight: layout.touchTarget,

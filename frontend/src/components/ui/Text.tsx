@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
-import { typography, useTheme, type ColorName, type TextVariant, type Tone } from '@/theme';
+import {
+  LIMITED_FONT_SCALE,
+  typography,
+  useTheme,
+  type ColorName,
+  type TextVariant,
+  type Tone,
+} from '@/theme';
 
 type Props = TextProps & {
   variant?: TextVariant;
@@ -29,7 +36,7 @@ export function Text({
   return (
     <NativeText
       // Large type scales less than body text, as it does in the system's own type ramp.
-      maxFontSizeMultiplier={font.fontSize >= LARGE_FONT_SIZE ? 1.4 : 2}
+      maxFontSizeMultiplier={font.fontSize >= LARGE_FONT_SIZE ? LIMITED_FONT_SCALE : 2}
       {...textProps}
       style={[
         font,

@@ -5,6 +5,7 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 
 import { dismissToast, useToastStore } from '@/lib/toast';
 import { durations, layout, radii, spacing, useTheme } from '@/theme';
@@ -15,11 +16,16 @@ import { Text } from './Text';
 const VISIBLE_MS = 4000;
 const toneIcons = { success: CircleCheck, error: CircleAlert, info: Info };
 
-/** Shows the toast of `showToast`, at the top, clear of the keyboard and pinned buttons. */
+const useModalHostStore = create(() => ({ hostCount: 0 }));
+
+function changeModalHostCount(delta: number): void {
+  useModalHostStore.setState(({ hostCount }) => ({ hostCount: hostCount + delta }));
+}
+
+/** Announces and times the toast of `showToast`, and draws it unless a modal does. */
 export function ToastHost(): ReactElement | null {
-  const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
+  const hasModalHost = useModalHostStore((state) => state.hostCount > 0);
 
   useEffect(() => {
     if (!toast) return;
@@ -27,6 +33,24 @@ export function ToastHost(): ReactElement | null {
     const timer = setTimeout(dismissToast, VISIBLE_MS);
     return () => clearTimeout(timer);
   }, [toast]);
+
+  return hasModalHost ? null : <ToastView />;
+}
+
+/** Draws the toast inside a modal, whose native window covers `ToastHost`. */
+export function ModalToastHost(): ReactElement {
+  useEffect(() => {
+    changeModalHostCount(1);
+    return () => changeModalHostCount(-1);
+  }, []);
+  return <ToastView />;
+}
+
+/** At the top of the window, clear of the keyboard and pinned buttons. */
+function ToastView(): ReactElement | null {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const toast = useToastStore((state) => state.toast);
 
   if (!toast) return null;
   return (

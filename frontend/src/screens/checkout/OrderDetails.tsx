@@ -23,7 +23,7 @@ export function OrderDetails({ series }: { series: Schemas['SeriesSummary'] }): 
       <Card>
         <SeriesSummaryRow series={series} />
         <View accessible style={[styles.total, { backgroundColor: colors.surface }]}>
-          <View>
+          <View style={styles.totalLabel}>
             <Text variant="row">Total</Text>
             <Text variant="meta" color="textMuted">
               Pay once, no renewal
@@ -63,6 +63,7 @@ export function OrderDetails({ series }: { series: Schemas['SeriesSummary'] }): 
 }
 
 const styles = StyleSheet.create({
+  totalLabel: { flexShrink: 1 },
   total: {
     flexDirection: 'row',
     flexWrap: 'wrap',

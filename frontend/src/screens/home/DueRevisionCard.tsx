@@ -36,7 +36,7 @@ export function DueRevisionCard({ dueCount }: { dueCount: number }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, gap: spacing.xs },
+  card: { flexGrow: 1, gap: spacing.xs },
   link: {
     flexDirection: 'row',
     alignItems: 'center',

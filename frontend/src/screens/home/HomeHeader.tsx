@@ -6,9 +6,10 @@ import { NotificationBell } from '@/components/navigation/NotificationBell';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useNow } from '@/hooks/useNow';
 import { useCurrentUser } from '@/store/authStore';
-import { layout, spacing } from '@/theme';
+import { layout, LIMITED_FONT_SCALE, spacing } from '@/theme';
 
 import { getGreeting } from './greeting';
 
@@ -21,19 +22,36 @@ export function HomeHeader({ streakDayCount }: { streakDayCount: number }): Reac
   const now = useNow(GREETING_INTERVAL_MS);
   const { width, fontScale } = useWindowDimensions();
   const hasAvatar = streakDayCount === 0 || width / fontScale >= MIN_FULL_WIDTH;
+  const isLargeText = useIsLargeText();
+  const streakLabel = `${streakDayCount}-day streak`;
   return (
     <View style={styles.header}>
-      {hasAvatar && <Avatar name={displayName} size={44} />}
+      {hasAvatar && !isLargeText && <Avatar name={displayName} size={44} />}
       <View style={styles.text}>
-        <Text variant="caption" color="textMuted" numberOfLines={1}>
+        <Text
+          variant="caption"
+          color="textMuted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        >
           {getGreeting(new Date(now).getHours())}
         </Text>
-        <Text variant="header" role="heading" numberOfLines={1}>
+        <Text
+          variant="header"
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        >
           {displayName}
         </Text>
       </View>
       {streakDayCount > 0 && (
-        <Badge label={`${streakDayCount}-day streak`} tone="warning" icon={Flame} />
+        <Badge
+          label={isLargeText ? String(streakDayCount) : streakLabel}
+          accessibilityLabel={streakLabel}
+          tone="warning"
+          icon={Flame}
+        />
       )}
       <NotificationBell />
     </View>

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { router, useFocusEffect } from 'expo-router';
-import { type ReactElement, useCallback } from 'react';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { homeQueryOptions } from '@/api/home';
@@ -9,6 +9,8 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonList } from '@/components/ui/SkeletonList';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { PracticeActions } from '@/screens/practice/PracticeActions';
 import { useCurrentUser } from '@/store/authStore';
 import { radii, spacing } from '@/theme';
@@ -50,13 +52,9 @@ function FirstTestPrompt(): ReactElement {
 export function HomeScreen(): ReactElement {
   const homeQuery = useQuery(homeQueryOptions);
   const { refetch } = homeQuery;
-
-  // A tab stays mounted, so it has to refetch when the student returns from a test.
-  useFocusEffect(
-    useCallback(() => {
-      void refetch({ cancelRefetch: false });
-    }, [refetch]),
-  );
+  const isLargeText = useIsLargeText();
+  const tileStyle = !isLargeText && styles.halfWidth;
+  useRefetchOnFocus(refetch);
 
   return (
     <Screen
@@ -69,9 +67,13 @@ export function HomeScreen(): ReactElement {
         {({ runningAttempts, lastScore, dueMistakeCount, weakTopics, exams }) => (
           <>
             {lastScore && (
-              <View style={styles.tiles}>
-                <LastScoreCard lastScore={lastScore} />
-                <DueRevisionCard dueCount={dueMistakeCount} />
+              <View style={[styles.tiles, isLargeText && styles.stackedTiles]}>
+                <View style={tileStyle}>
+                  <LastScoreCard lastScore={lastScore} />
+                </View>
+                <View style={tileStyle}>
+                  <DueRevisionCard dueCount={dueMistakeCount} />
+                </View>
               </View>
             )}
             {!lastScore && runningAttempts.length === 0 && <FirstTestPrompt />}
@@ -88,4 +90,6 @@ export function HomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', gap: spacing.md },
+  halfWidth: { flex: 1 },
+  stackedTiles: { flexDirection: 'column' },
 });

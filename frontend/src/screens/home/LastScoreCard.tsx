@@ -36,6 +36,6 @@ export function LastScoreCard({ lastScore }: { lastScore: LastScore }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, gap: spacing.xs },
+  card: { flexGrow: 1, gap: spacing.xs },
   trend: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: spacing.xs },
 });

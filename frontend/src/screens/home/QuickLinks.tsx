@@ -26,8 +26,8 @@ function listQuickLinks({ lastScore }: Props): QuickLink[] {
   return [
     { label: 'Series', href: '/series', icon: Layers, tone: 'accent' },
     { label: 'Reports', href: '/reports', icon: ChartNoAxesColumn, tone: 'physics' },
-    { label: 'Doubts', href: '/doubts', icon: MessagesSquare, tone: 'chemistry' },
     { label: 'Ranks', href: ranksHref, icon: Trophy, tone: 'warning' },
+    { label: 'Doubts', href: '/doubts', icon: MessagesSquare, tone: 'chemistry' },
     { label: 'NCERT', href: '/ncert', icon: BookOpen, tone: 'success' },
   ];
 }
@@ -51,6 +51,6 @@ export function QuickLinks(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, columnGap: spacing.xs },
   link: { flexGrow: 1, alignItems: 'center', gap: spacing.sm },
 });

@@ -32,7 +32,7 @@ export function EmptyStandings({ filter, onAddFriend }: Props): ReactElement {
   const { exam, week } = filter;
   const findTest = {
     label: 'Find a test',
-    onPress: () => router.navigate({ pathname: '/series', params: { exam } }),
+    onPress: () => router.dismissTo({ pathname: '/series', params: { exam } }),
   };
   return (
     <EmptyState

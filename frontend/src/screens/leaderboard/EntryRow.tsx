@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { formatCount, formatNumber } from '@/lib/format';
 import { radii, spacing, useTheme } from '@/theme';
 
@@ -12,6 +13,7 @@ type Props = { entry: Entry; isWeekly: boolean; isPinned?: boolean };
 
 export function EntryRow({ entry, isWeekly, isPinned = false }: Props): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { isOwn } = entry;
   return (
     <View
@@ -27,7 +29,9 @@ export function EntryRow({ entry, isWeekly, isPinned = false }: Props): ReactEle
       >
         {formatNumber(entry.rank)}
       </Text>
-      <Avatar name={entry.displayName} size={40} tone={isOwn ? 'accent' : undefined} />
+      {!isLargeText && (
+        <Avatar name={entry.displayName} size={40} tone={isOwn ? 'accent' : undefined} />
+      )}
       <View style={styles.name}>
         <Text variant="row" numberOfLines={1}>
           {getEntryName(entry)}

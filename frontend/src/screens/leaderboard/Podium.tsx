@@ -6,7 +6,7 @@ import { GradientFill } from '@/components/ui/GradientFill';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { formatNumber } from '@/lib/format';
-import { radii, spacing, useTheme } from '@/theme';
+import { LIMITED_FONT_SCALE, radii, spacing, useTheme } from '@/theme';
 
 import { describeEntry, type Entry, getEntryName } from './standings';
 
@@ -48,7 +48,8 @@ function PodiumStep({ entry }: { entry: Entry }): ReactElement {
           variant="row"
           color={entry.isOwn ? 'accentText' : 'text'}
           align="center"
-          numberOfLines={2}
+          numberOfLines={1}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           style={styles.name}
         >
           {getEntryName(entry)}

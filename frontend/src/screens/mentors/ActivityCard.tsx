@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getActivityQueryOptions } from '@/api/students';
 import type { Schemas } from '@/api/types';
@@ -14,20 +14,25 @@ import { StatGrid } from '@/components/ui/StatGrid';
 import { StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
 import { formatCount, formatDuration, formatNumber } from '@/lib/format';
-import { radii, spacing, useTheme } from '@/theme';
+import { layout, radii, spacing } from '@/theme';
 
 import { addMonths, formatMonth, getMonth } from './activityCalendar';
 import { MonthGrid } from './MonthGrid';
 
 type Props = { studentId: string; today: string };
 
+const GRID_PADDING = 6;
+/** Below this width, seven touch targets fit only if the card also covers the gutters. */
+const MIN_INSET_WINDOW_WIDTH = 7 * layout.touchTarget + 2 * (GRID_PADDING + layout.gutter);
+
 export function ActivityCard({ studentId, today }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { width } = useWindowDimensions();
+  const isFullBleed = width < MIN_INSET_WINDOW_WIDTH;
   const [month, setMonth] = useState(getMonth(today));
   const query = useQuery(getActivityQueryOptions(studentId, month));
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isFullBleed && styles.fullBleed]}>
       <View style={styles.navigation}>
         <IconButton
           variant="plain"
@@ -49,7 +54,7 @@ export function ActivityCard({ studentId, today }: Props): ReactElement {
       <QueryView query={query} skeleton={<Skeleton height={390} radius={radii.tile} />}>
         {({ days }) => (
           <>
-            <View style={[styles.calendar, { backgroundColor: colors.surface }]}>
+            <View style={styles.calendar}>
               <MonthGrid month={month} today={today} days={days} />
             </View>
             {days.length > 0 && <MonthTotals days={days} />}
@@ -79,5 +84,6 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.md, paddingTop: spacing.sm },
   navigation: { flexDirection: 'row', alignItems: 'center' },
   month: { flex: 1 },
-  calendar: { borderRadius: radii.tile },
+  fullBleed: { marginHorizontal: -layout.gutter },
+  calendar: { marginHorizontal: GRID_PADDING - spacing.md },
 });

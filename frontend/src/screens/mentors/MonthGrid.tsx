@@ -5,7 +5,7 @@ import type { Schemas } from '@/api/types';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { formatCount, formatDuration } from '@/lib/format';
-import { layout, radii, spacing, useTheme } from '@/theme';
+import { layout, LIMITED_FONT_SCALE, radii, spacing, useTheme } from '@/theme';
 
 import { formatDay, listWeeks } from './activityCalendar';
 
@@ -13,8 +13,6 @@ type DailyActivity = Schemas['DailyActivity'];
 
 const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
 const MAX_DOT_COUNT = 3;
-/** Seven columns share the card's width, so they cannot follow the largest font scales. */
-const MAX_FONT_SCALE = 1.4;
 
 function describeDay({ date, attemptCount, timeUsedSec }: DailyActivity): string {
   return `${formatDay(date)}: ${formatCount(attemptCount, 'test')}, ${formatDuration(timeUsedSec)}`;
@@ -40,7 +38,14 @@ export function MonthGrid({ month, today, days }: Props): ReactElement {
     <View style={styles.grid}>
       <View aria-hidden style={styles.week}>
         {WEEKDAY_INITIALS.map((initial, index) => (
-          <Text key={index} variant="caption" color="textMuted" align="center" style={styles.cell}>
+          <Text
+            key={index}
+            variant="caption"
+            color="textMuted"
+            align="center"
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            style={styles.cell}
+          >
             {initial}
           </Text>
         ))}
@@ -65,7 +70,7 @@ function InactiveDay({ date, isToday }: { date: string; isToday: boolean }): Rea
   const { colors } = useTheme();
   return (
     <View aria-hidden style={[styles.day, isToday && { borderColor: colors.inputBorder }]}>
-      <Text variant="meta" color="textMuted" isTabular maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text variant="meta" color="textMuted" isTabular maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
         {Number(date.slice(-2))}
       </Text>
     </View>
@@ -80,13 +85,18 @@ function ActiveDay({ day, isSelected, onPress }: ActiveDayProps): ReactElement {
   return (
     <PressableScale
       aria-label={describeDay(day)}
-      aria-selected={isSelected}
+      accessibilityState={{ selected: isSelected }}
       haptic
-      hitSlop={spacing.xs}
       onPress={onPress}
-      style={[styles.day, { backgroundColor: isSelected ? colors.accent : colors.accentTint }]}
+      style={[
+        styles.day,
+        {
+          backgroundColor: isSelected ? colors.accent : colors.accentTint,
+          borderColor: colors.card,
+        },
+      ]}
     >
-      <Text variant="label" color={color} isTabular maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text variant="label" color={color} isTabular maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
         {Number(day.date.slice(-2))}
       </Text>
       <View style={styles.dots}>
@@ -99,18 +109,19 @@ function ActiveDay({ day, isSelected, onPress }: ActiveDayProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: spacing.xs, padding: spacing.sm },
-  week: { flexDirection: 'row', gap: spacing.xs },
+  grid: { gap: spacing.xs, paddingVertical: spacing.sm },
+  week: { flexDirection: 'row' },
   cell: { flex: 1 },
   day: {
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: layout.touchTarget,
-    borderWidth: 1,
+    // The border is the visible gap between days, so that the whole cell is the touch target.
+    borderWidth: 2,
     borderColor: 'transparent',
     borderRadius: radii.tile,
   },
   dots: { position: 'absolute', bottom: 5, flexDirection: 'row', gap: 2 },
   dot: { width: 4, height: 4, borderRadius: radii.full },
-  selection: { paddingVertical: spacing.sm },
+  selection: { padding: spacing.sm },
 });

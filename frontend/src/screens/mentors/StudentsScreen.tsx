@@ -12,6 +12,7 @@ import { PageTitle } from '@/components/ui/PageTitle';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useNow } from '@/hooks/useNow';
+import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { showToast } from '@/lib/toast';
 import { layout, radii, spacing } from '@/theme';
 
@@ -27,6 +28,7 @@ async function redeemInvite(code: string): Promise<void> {
 export function StudentsScreen(): ReactElement {
   const query = useInfiniteQuery(studentsQueryOptions);
   const now = useNow(MINUTE_MS);
+  useRefetchOnFocus(query.refetch);
 
   const header = (
     <>

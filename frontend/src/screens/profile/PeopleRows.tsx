@@ -11,7 +11,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { formatCount } from '@/lib/format';
 
 function describeFriendships({ friendCount, receivedCount }: Schemas['FriendshipPage']): string {
-  const friends = formatCount(friendCount, 'friend');
+  const friends = friendCount > 0 ? formatCount(friendCount, 'friend') : 'None yet';
   return receivedCount > 0 ? `${friends} · ${formatCount(receivedCount, 'request')}` : friends;
 }
 

@@ -8,13 +8,16 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
 import { APP_VERSION } from '@/config/env';
 import { useCurrentUser } from '@/store/authStore';
-import { layout, spacing } from '@/theme';
+import { layout, LIMITED_FONT_SCALE, spacing } from '@/theme';
 
 import { AccountRows } from './AccountRows';
 import { PeopleRows } from './PeopleRows';
 import { PreferenceRows } from './PreferenceRows';
 import { ProfileDetailRows } from './ProfileDetailRows';
 import { SupportRows } from './SupportRows';
+
+/** A longer name is set smaller, so that its words stay whole beside the avatar. */
+const MAX_SHORT_NAME_LENGTH = 20;
 
 function ProfileHero(): ReactElement {
   const { displayName, email } = useCurrentUser();
@@ -23,7 +26,13 @@ function ProfileHero(): ReactElement {
       <Motif name="atom" size={150} opacity={0.2} style={styles.motif} />
       <Avatar name={displayName} size={64} />
       <View style={styles.identity}>
-        <Text variant="heroTitle" color="onHero" role="heading" numberOfLines={2}>
+        <Text
+          variant={displayName.length > MAX_SHORT_NAME_LENGTH ? 'header' : 'heroTitle'}
+          color="onHero"
+          role="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        >
           {displayName}
         </Text>
         <Text variant="meta" color="onHeroMuted" numberOfLines={1}>

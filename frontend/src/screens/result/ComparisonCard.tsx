@@ -8,7 +8,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { formatCount, formatDuration, formatNumber, formatPercent } from '@/lib/format';
 import { subjectTones, toSelectOptions } from '@/lib/labels';
-import { radii, spacing, useTheme, type Tone } from '@/theme';
+import { LIMITED_FONT_SCALE, radii, spacing, useTheme, type Tone } from '@/theme';
 
 type Comparison = NonNullable<Schemas['ResultInsights']['comparison']>;
 type Section = Schemas['SectionResult'];
@@ -84,7 +84,12 @@ function SectionBars({ section, average, topper, measure }: SectionBarsProps): R
             aria-label={`${section.name}, ${label}: ${value}`}
             style={styles.row}
           >
-            <Text variant="caption" color="textSecondary" style={styles.label}>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+              style={styles.label}
+            >
               {label}
             </Text>
             <View style={styles.bar}>
@@ -94,6 +99,7 @@ function SectionBars({ section, average, topper, measure }: SectionBarsProps): R
               variant="label"
               align="right"
               isTabular
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
               style={measure === 'timeSec' ? styles.duration : styles.value}
             >
               {value}
@@ -108,8 +114,8 @@ function SectionBars({ section, average, topper, measure }: SectionBarsProps): R
 const styles = StyleSheet.create({
   section: { gap: 6, padding: spacing.md, borderRadius: radii.tile },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  label: { flex: 3.2 },
-  bar: { flex: 7.5 },
-  value: { flex: 2.5 },
+  label: { flex: 4 },
+  bar: { flex: 6.5 },
+  value: { flex: 3 },
   duration: { flex: 4.5 },
 });

@@ -8,6 +8,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { formatCount } from '@/lib/format';
 import { examLabels, kindLabels } from '@/lib/labels';
 import { radii, spacing } from '@/theme';
@@ -26,12 +27,15 @@ function useCoverSize(): number {
 
 export function SeriesCard({ series, isExamShown }: Props): ReactElement {
   const coverSize = useCoverSize();
+  const isLargeText = useIsLargeText();
   const facts = [kindLabels[series.kind], formatCount(series.testCount, 'test')];
   if (isExamShown) facts.unshift(examLabels[series.exam]);
   return (
     <Card onPress={() => router.navigate(`/series/${series.id}`)}>
       <View style={styles.summary}>
-        <SubjectCover subject={series.mainSubject} kind={series.kind} size={coverSize} />
+        {!isLargeText && (
+          <SubjectCover subject={series.mainSubject} kind={series.kind} size={coverSize} />
+        )}
         <View style={styles.details}>
           <Text variant="header" numberOfLines={3}>
             {series.title}

@@ -44,7 +44,7 @@ export function JumpGrid({ entries, currentIndex, onSelect }: Props): ReactEleme
             <PressableScale
               key={question.id}
               aria-label={`Question ${question.number}, ${outcomeLabels[response.outcome]}`}
-              aria-selected={isCurrent}
+              accessibilityState={{ selected: isCurrent }}
               haptic
               onPress={() => onSelect(question.id)}
               style={[

@@ -1,14 +1,16 @@
 import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Drawer } from '@/components/ui/Drawer';
 import { IconButton } from '@/components/ui/IconButton';
-import { spacing } from '@/theme';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { layout, LIMITED_FONT_SCALE, radii, spacing, useTheme } from '@/theme';
 
 import { JumpGrid } from './JumpGrid';
 import type { SolutionBrowser } from './useSolutionBrowser';
@@ -16,6 +18,8 @@ import type { SolutionBrowser } from './useSolutionBrowser';
 /** Previous, next, Ask a doubt, and a drawer that jumps to any question of the current filter. */
 export function SolutionPager({ browser }: { browser: SolutionBrowser }): ReactElement {
   const { entries, currentIndex, selectQuestion } = browser;
+  const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const [isDrawerOpen, setIsDrawerOpen] = useState(false);
   const previousId = entries[currentIndex - 1]?.question.id;
   const nextId = entries[currentIndex + 1]?.question.id;
@@ -43,15 +47,20 @@ export function SolutionPager({ browser }: { browser: SolutionBrowser }): ReactE
           isDisabled={!previousId}
           onPress={() => previousId && selectQuestion(previousId)}
         />
-        <IconButton
-          icon={LayoutGrid}
-          label={`${position}. Jump to a question`}
+        <PressableScale
+          aria-label={`${position}. Jump to a question`}
           onPress={() => setIsDrawerOpen(true)}
-        />
+          style={[styles.position, { backgroundColor: colors.card }]}
+        >
+          <Text variant="label" isTabular maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+            {position}
+          </Text>
+        </PressableScale>
         <Button
           variant="secondary"
           size="small"
-          label="Ask a doubt"
+          label={isLargeText ? 'Ask' : 'Ask a doubt'}
+          accessibilityLabel="Ask a doubt"
           onPress={openDoubtForm}
           style={styles.ask}
         />
@@ -75,6 +84,12 @@ export function SolutionPager({ browser }: { browser: SolutionBrowser }): ReactE
 }
 
 const styles = StyleSheet.create({
-  pager: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  ask: { flex: 1 },
+  pager: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  position: {
+    justifyContent: 'center',
+    minHeight: layout.touchTarget,
+    paddingHorizontal: 10,
+    borderRadius: radii.full,
+  },
+  ask: { flex: 1, paddingHorizontal: spacing.xs },
 });

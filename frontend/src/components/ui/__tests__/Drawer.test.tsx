@@ -1,8 +1,12 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
+import { Modal } from 'react-native';
+
+import { showToast } from '@/lib/toast';
 
 import { Drawer } from '../Drawer';
 import { Text } from '../Text';
+import { ToastHost } from '../ToastHost';
 
 function TwoDrawers({
   openTitle,
@@ -39,6 +43,18 @@ describe('Drawer', () => {
     render(<TwoDrawers openTitle="Palette" onClose={onClose} />);
     fireEvent(screen.getByText('Palette content'), 'requestClose');
     expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  it('draws a toast inside its modal, and only there', () => {
+    render(
+      <>
+        <TwoDrawers openTitle="Palette" />
+        <ToastHost />
+      </>,
+    );
+    act(() => showToast('Saved'));
+    expect(screen.getAllByText('Saved')).toHaveLength(1);
+    expect(within(screen.UNSAFE_getByType(Modal)).getByText('Saved')).toBeOnTheScreen();
   });
 
   it('opens only after a closing drawer has left the screen', () => {

@@ -8,6 +8,7 @@ import { pressButton } from '@test/playerDriver';
 import { renderApp } from '@test/renderApp';
 import { router } from 'expo-router';
 
+import { queryClient } from '@/api/queryClient';
 import type { Schemas } from '@/api/types';
 
 const mentor = buildUser({ role: 'mentor' });
@@ -55,6 +56,18 @@ describe('Students', () => {
     await renderApp({ user: mentor });
 
     expect(await screen.findByText('K7M2QX')).toBeOnTheScreen();
+  });
+
+  it('lists a student who linked while another tab was open', async () => {
+    serveStudents();
+    await renderApp({ user: mentor });
+    await screen.findByText('No students yet');
+    act(() => router.navigate('/profile'));
+    serveStudents(buildStudent());
+
+    act(() => router.navigate('/students'));
+
+    expect(await screen.findByRole('button', { name: /Kavya/ })).toBeOnTheScreen();
   });
 
   it('lists a student whose invite code is entered', async () => {
@@ -136,6 +149,7 @@ describe("a mentor's stored copy of a student", () => {
 
   it('is erased at foreground when the list no longer has the student', async () => {
     act(() => router.back());
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
     serveStudents();
 
     act(() => {

@@ -8,6 +8,7 @@ import { WeakBadge } from '@/components/reports/WeakBadge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { formatCount } from '@/lib/format';
 import { openQuickPractice } from '@/lib/practiceNavigation';
 import { spacing } from '@/theme';
@@ -18,10 +19,11 @@ type Props = { topic: Schemas['KnowledgeTopic']; isReadOnly: boolean };
 
 export function SelectedTopicCard({ topic, isReadOnly }: Props): ReactElement {
   const { label, advice } = QUADRANTS[topic.quadrant];
+  const isLargeText = useIsLargeText();
   return (
     <Card>
-      <View style={styles.header}>
-        <SubjectCover subject={topic.subject} size={44} />
+      <View style={isLargeText ? styles.stackedHeader : styles.header}>
+        {!isLargeText && <SubjectCover subject={topic.subject} size={44} />}
         <View style={styles.text}>
           <Text role="heading" variant="row">
             {topic.name}
@@ -59,7 +61,8 @@ export function SelectedTopicCard({ topic, isReadOnly }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1, gap: 2 },
+  stackedHeader: { gap: spacing.xs },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1 },
 });

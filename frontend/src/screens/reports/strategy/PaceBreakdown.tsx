@@ -49,8 +49,8 @@ export function PaceBreakdown({ classes, onOpenClass }: Props): ReactElement {
         ))}
       </View>
       <Text variant="caption" color="textMuted">
-        Par is the median time of the students who got the question right, once there are 30. Until
-        then it is the paper’s time per question.
+        The usual time is what a typical student takes to get the question right. Until 30 students
+        have, it is the paper’s time per question.
       </Text>
     </Card>
   );

@@ -94,7 +94,7 @@ function VisitDetail(props: VisitDetailProps): ReactElement | null {
           Open from {formatClock(visit.startMs / 1000)} to {formatClock(visit.endMs / 1000)}
         </Text>
         <Text variant="meta" color="textSecondary">
-          {formatClock(timeSec)} in all · par {formatClock(referenceTimeSec)} ({source})
+          {formatClock(timeSec)} in all · usually {formatClock(referenceTimeSec)} ({source})
         </Text>
       </View>
       <View style={styles.line}>

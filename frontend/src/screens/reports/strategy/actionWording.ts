@@ -55,7 +55,7 @@ export const actionWording: Record<Action['kind'], ActionWording> = {
     title: 'Find a faster method',
     icon: Gauge,
     tone: 'info',
-    describe: (count) => `${formatCount(count, 'right answer')} ran well over par`,
+    describe: (count) => `${formatCount(count, 'right answer')} took too long`,
   },
   seeEveryQuestion: {
     title: 'Look at every question',

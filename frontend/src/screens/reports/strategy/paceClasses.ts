@@ -9,13 +9,13 @@ export const paceClasses: Record<Schemas['PaceClass'], PaceClassFacts> = {
   onPace: { label: 'On pace', hint: 'Right, in good time', outcome: 'correct', tone: 'success' },
   slowButRight: {
     label: 'Slow but right',
-    hint: 'Over 1½ times par',
+    hint: 'Well over the usual time',
     outcome: 'correct',
     tone: 'info',
   },
   rushed: {
     label: 'Rushed',
-    hint: 'Wrong in under half of par',
+    hint: 'Wrong in half the usual time',
     outcome: 'wrong',
     tone: 'warning',
   },
@@ -27,13 +27,13 @@ export const paceClasses: Record<Schemas['PaceClass'], PaceClassFacts> = {
   },
   stuckThenSkipped: {
     label: 'Stuck, then skipped',
-    hint: 'Left after more than par',
+    hint: 'Left after the usual time',
     outcome: 'skipped',
     tone: 'accent',
   },
   skippedQuickly: {
     label: 'Skipped quickly',
-    hint: 'Left within par',
+    hint: 'Left before the usual time',
     outcome: 'skipped',
     tone: 'neutral',
   },
