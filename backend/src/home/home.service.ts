@@ -28,7 +28,7 @@ export class HomeService {
     const [lastScore, exams, weakTopics, submissionTimes, dueMistakeCount] = await Promise.all([
       this.findLastScore(userId),
       this.repository.countTestsByExam(userId),
-      this.topicReportsService.listWeakestTopics(userId, WEAK_TOPIC_COUNT),
+      this.topicReportsService.listWeakestTopics([userId], WEAK_TOPIC_COUNT),
       this.repository.listSubmissionTimes(userId),
       this.notebookService.countDueCards(userId),
     ]);

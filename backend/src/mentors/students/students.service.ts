@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 
+import { getFirstRow } from '../../common/database/first-row.js';
 import type { AuthUser } from '../../common/http/access.js';
 import { decodeCursor, type PageQuery, toPage } from '../../common/pagination.js';
 import { TopicReportsService } from '../../reports/topics/topic-reports.service.js';
@@ -22,11 +23,7 @@ export class StudentsService {
     const after = decodeCursor(query.cursor, linkedUserSortKeySchema);
     const rows = await this.repository.listStudents(mentorId, query.limit + 1, after);
     const page = toPage(rows, query.limit, ({ displayName, id }) => [displayName, id]);
-    // In sequence, so that one request holds one pooled connection at a time.
-    const items: StudentSummary[] = [];
-    for (const row of page.items) {
-      items.push(await this.buildSummary(row));
-    }
+    const items = await this.buildSummaries(page.items);
     return { ...page, items, linkedIds: await this.repository.listStudentIds(mentorId) };
   }
 
@@ -35,7 +32,7 @@ export class StudentsService {
     if (!row) {
       throw new NotLinkedError(studentId);
     }
-    return this.buildSummary(row);
+    return getFirstRow(await this.buildSummaries([row]));
   }
 
   async getActivity(mentor: AuthUser, studentId: string, month: string): Promise<Activity> {
@@ -43,12 +40,14 @@ export class StudentsService {
     return { days: await this.repository.listDailyActivity(linkedId, month) };
   }
 
-  private async buildSummary(row: StudentRow): Promise<StudentSummary> {
-    return {
+  private async buildSummaries(rows: StudentRow[]): Promise<StudentSummary[]> {
+    const studentIds = rows.map(({ id }) => id);
+    const weakTopics = await this.topicReportsService.listWeakestTopics(studentIds, WEAK_TOPIC_COUNT);
+    return rows.map((row) => ({
       ...row,
       linkedAt: row.linkedAt.toISOString(),
       lastActiveAt: row.lastActiveAt?.toISOString() ?? null,
-      weakTopics: await this.topicReportsService.listWeakestTopics(row.id, WEAK_TOPIC_COUNT),
-    };
+      weakTopics: weakTopics.filter(({ userId }) => userId === row.id),
+    }));
   }
 }

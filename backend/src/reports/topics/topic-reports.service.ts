@@ -5,11 +5,10 @@ import { difficultySchema } from '../../common/enums.js';
 import type { ReportScope } from '../report-scope.js';
 import { buildAccuracyTree, getCoverage, sumAccuracy } from './accuracy-tree.js';
 import { buildKnowledgeGraph } from './knowledge-graph.js';
-import { MasteryRepository } from './mastery.repository.js';
+import { MasteryRepository, type UserTopicMastery } from './mastery.repository.js';
 import { TopicReportsRepository } from './topic-reports.repository.js';
 import type {
   KnowledgeReport,
-  TopicMastery,
   TopicMistakes,
   TopicReport,
 } from './topic-reports.schemas.js';
@@ -65,8 +64,8 @@ export class TopicReportsService {
     return { attemptCount, ...buildKnowledgeGraph(topics.filter(({ id }) => answeredIds.has(id))) };
   }
 
-  listWeakestTopics(userId: string, limit: number): Promise<TopicMastery[]> {
-    return this.masteryRepository.listWeakTopics(userId, limit);
+  listWeakestTopics(userIds: string[], limit: number): Promise<UserTopicMastery[]> {
+    return this.masteryRepository.listWeakestTopics(userIds, limit);
   }
 
   async getMistakes(userId: string, topicId: string): Promise<TopicMistakes> {
