@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, isNotNull, like, lt, not, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, lt, not, type SQL, sql } from 'drizzle-orm';
 
 import { Database, type Executor } from '../common/database/database.js';
-import { toContainsPattern } from '../common/database/like-pattern.js';
+import { matchesSearch } from '../common/database/like-pattern.js';
 import type { ImageRow } from '../uploads/uploads.repository.js';
 import { uploads } from '../uploads/uploads.tables.js';
 import { users } from '../users/users.tables.js';
@@ -136,12 +136,11 @@ function matchesQuery(
   viewer: Viewer,
   { subject, filter, search, questionId }: ThreadQuery,
 ): SQL | undefined {
-  const searchWords = search?.toLowerCase().match(/\S+/g) ?? [];
   return and(
     subject && eq(doubtThreads.subject, subject),
     questionId === undefined ? undefined : eq(doubtThreads.questionId, questionId),
     filter === 'unanswered' ? isUnanswered : undefined,
     filter === 'mine' ? eq(doubtPosts.authorId, viewer.id) : undefined,
-    ...searchWords.map((word) => like(doubtThreads.searchText, toContainsPattern(word))),
+    matchesSearch(doubtThreads.searchText, search),
   );
 }

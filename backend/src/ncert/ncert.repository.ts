@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { and, count, eq, like, min, type SQL, sql } from 'drizzle-orm';
+import { and, count, eq, min, type SQL, sql } from 'drizzle-orm';
 
 import { Database } from '../common/database/database.js';
-import { toContainsPattern } from '../common/database/like-pattern.js';
+import { matchesSearch } from '../common/database/like-pattern.js';
 import type { LocationKey } from './ncert-content.js';
 import type { NcertGroup, NcertSource, NcertSummary, SolutionQuery } from './ncert.schemas.js';
 import { type NcertRow, ncertSolutions, type NewNcertRow } from './ncert.tables.js';
@@ -112,12 +112,11 @@ export class NcertRepository {
 }
 
 function matchesFilter(filter: Omit<SolutionQuery, 'limit'>): SQL | undefined {
-  const words = filter.search?.toLowerCase().match(/\S+/g) ?? [];
   return and(
     filter.classLevel && eq(classLevel, filter.classLevel),
     filter.subject && eq(subject, filter.subject),
     filter.chapter ? eq(chapterKey, toSortKey(filter.chapter)) : undefined,
     filter.exercise ? eq(exerciseKey, toSortKey(filter.exercise)) : undefined,
-    ...words.map((word) => like(ncertSolutions.searchText, toContainsPattern(word))),
+    matchesSearch(ncertSolutions.searchText, filter.search),
   );
 }

@@ -1,7 +1,7 @@
-import { and, eq, like, not, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, not, type SQL, sql } from 'drizzle-orm';
 
 import { testQuestions, tests } from '../catalog/catalog.tables.js';
-import { toContainsPattern } from '../common/database/like-pattern.js';
+import { matchesSearch } from '../common/database/like-pattern.js';
 import type { QuestionFilter } from './question-bank.schemas.js';
 import { questions, topics } from './questions.tables.js';
 import { matchesTopicFilter, type TopicFilter } from './topics.repository.js';
@@ -23,27 +23,11 @@ function hasMatchingTopic(filter: TopicFilter): SQL | undefined {
   );
 }
 
-/**
- * The trigram index cannot find one or two letters inside a word, so a search that has only such
- * words matches at the start of words.
- */
-function matchesSearch(search: string): SQL | undefined {
-  const words = search.toLowerCase().match(/\S+/g) ?? [];
-  const hasOnlyShortWords = words.every((word) => /^[a-z]{1,2}$/.test(word));
-  const listPatterns = (word: string): string[] =>
-    hasOnlyShortWords ? [`${word}%`, `% ${word}%`, `%(${word}%`] : [toContainsPattern(word)];
-  return and(
-    ...words.map((word) =>
-      or(...listPatterns(word).map((pattern) => like(questions.searchText, pattern))),
-    ),
-  );
-}
-
 export function matchesQuestionFilter(filter: QuestionFilter): SQL | undefined {
   const { exam, subject, chapter, topicId, difficulty, type, status, sourceYear, importId } =
     filter;
   return and(
-    matchesSearch(filter.search ?? ''),
+    matchesSearch(questions.searchText, filter.search),
     hasMatchingTopic({ exam, subject, chapters: chapter ? [chapter] : [] }),
     topicId ? eq(questions.topicId, topicId) : undefined,
     difficulty && eq(questions.difficulty, difficulty),

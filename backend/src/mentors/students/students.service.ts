@@ -42,7 +42,10 @@ export class StudentsService {
 
   private async buildSummaries(rows: StudentRow[]): Promise<StudentSummary[]> {
     const studentIds = rows.map(({ id }) => id);
-    const weakTopics = await this.topicReportsService.listWeakestTopics(studentIds, WEAK_TOPIC_COUNT);
+    const weakTopics = await this.topicReportsService.listWeakestTopics(
+      studentIds,
+      WEAK_TOPIC_COUNT,
+    );
     return rows.map((row) => ({
       ...row,
       linkedAt: row.linkedAt.toISOString(),

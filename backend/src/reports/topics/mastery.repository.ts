@@ -19,7 +19,16 @@ const isWeak = sql<boolean>`(${attempted} >= ${WEAK_MIN_ANSWERED_COUNT}
 const weakestFirst = sql`${mastery}, ${attempted} desc, ${topics.name}`;
 
 const { id, name, chapter, subject } = topics;
-const masteryColumns = { id, name, chapter, subject, mastery, isWeak, answeredCount: attempted, timeSec };
+const masteryColumns = {
+  id,
+  name,
+  chapter,
+  subject,
+  mastery,
+  isWeak,
+  answeredCount: attempted,
+  timeSec,
+};
 
 /** Lists a user's answered topics, lowest mastery first and then most answered first. */
 @Injectable()
@@ -41,7 +50,9 @@ export class MasteryRepository {
       .select({
         userId,
         topicId: topicStats.topicId,
-        position: sql`row_number() over (partition by ${userId} order by ${weakestFirst})`.as('position'),
+        position: sql`row_number() over (partition by ${userId} order by ${weakestFirst})`.as(
+          'position',
+        ),
       })
       .from(topicStats)
       .innerJoin(topics, eq(topics.id, topicStats.topicId))

@@ -7,11 +7,7 @@ import { buildAccuracyTree, getCoverage, sumAccuracy } from './accuracy-tree.js'
 import { buildKnowledgeGraph } from './knowledge-graph.js';
 import { MasteryRepository, type UserTopicMastery } from './mastery.repository.js';
 import { TopicReportsRepository } from './topic-reports.repository.js';
-import type {
-  KnowledgeReport,
-  TopicMistakes,
-  TopicReport,
-} from './topic-reports.schemas.js';
+import type { KnowledgeReport, TopicMistakes, TopicReport } from './topic-reports.schemas.js';
 
 const MAX_MISTAKE_ATTEMPT_COUNT = 10;
 
