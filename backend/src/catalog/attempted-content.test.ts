@@ -234,6 +234,7 @@ describe('an attempted question', () => {
   it.each([
     ['regradeRequired', { correctOptions: [1] }],
     ['optionsReordered', { options: ['Second', 'First', 'Third', 'Fourth'] }],
+    ['optionsReordered', { options: ['The second', 'The first', 'Third', 'Fourth'] }],
   ])('answers %s to the change %j', async (expectedCode, changes) => {
     const { question } = await createAttemptedTest();
 

@@ -33,6 +33,7 @@ const seriesSummarySchema = z
     kind: testKindSchema,
     priceInr: z.int(),
     storeProductId: z.string().nullable(),
+    productId: z.string().describe('The id in the stores: storeProductId, or else the default'),
     published: z.boolean(),
     isOwned: z.boolean().describe('The user has a paid purchase'),
     isLocked: z.boolean().describe('The user must buy it before starting a test'),

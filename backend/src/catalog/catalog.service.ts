@@ -6,6 +6,7 @@ import { getFirstRow } from '../common/database/first-row.js';
 import { NotFoundError } from '../common/errors/api-error.js';
 import { decodeCursor, type Page, toPage } from '../common/pagination.js';
 import { EntitlementsService } from '../purchases/entitlements.service.js';
+import { getProductId } from '../purchases/product-ids.js';
 import { isSeriesLocked, isTestVisible, type Viewer } from './access-rules.js';
 import { CatalogRepository, type SeriesTotals } from './catalog.repository.js';
 import type { SeriesDetail, SeriesQuery, SeriesSummary, TestDetail } from './catalog.schemas.js';
@@ -112,6 +113,7 @@ export class CatalogService {
         kind: row.kind,
         priceInr: row.priceInr,
         storeProductId: row.storeProductId,
+        productId: getProductId(row),
         published: row.published,
         isOwned,
         isLocked: isSeriesLocked(viewer, row, isOwned),

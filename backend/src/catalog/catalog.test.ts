@@ -210,3 +210,17 @@ describe('GET /tests/:id', () => {
     expect(body).toMatchObject({ status: 'available', isNextAttemptRanked: false });
   });
 });
+
+describe('the productId of a series', () => {
+  it('is its storeProductId', async () => {
+    const series = await createSeries(editor, { priceInr: 199, storeProductId: 'rank_booster' });
+
+    expect(series.productId).toBe('rank_booster');
+  });
+
+  it('derives from its id when it has no storeProductId', async () => {
+    const series = await createSeries(editor, { priceInr: 199 });
+
+    expect(series.productId).toBe(`series_${series.id.replaceAll('-', '')}`);
+  });
+});

@@ -1,7 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { ApiError } from '../common/errors/api-error.js';
-import { listMissingFields, normalizeSource } from './question-content.js';
+import { mayReorderOptions } from './option-order.js';
+import { listMissingFields } from './question-content.js';
 import type { QuestionUsage } from './question-usage.repository.js';
 import type { MissingField, QuestionInput } from './questions.schemas.js';
 import type { QuestionRow } from './questions.tables.js';
@@ -36,11 +37,11 @@ export function assertPublishable(input: QuestionInput): void {
 
 /** Returns the refusal that applies if the question has been attempted, or undefined if none does. */
 export function findAttemptConflict(row: QuestionRow, input: QuestionInput): ApiError | undefined {
-  if (hasMovedOption(row.options, input.options)) {
+  if (mayReorderOptions(row.options, input.options)) {
     return new ApiError(
       409,
       'optionsReordered',
-      'options of an attempted question must keep their order',
+      'options of an attempted question must keep their order; rewrite one option per request',
     );
   }
   if (
@@ -88,12 +89,4 @@ export function assertFitsTests(
       `status must stay published while test ${publishedTest.id} is published`,
     );
   }
-}
-
-/** An option has moved when its new text is the old text of another option. */
-function hasMovedOption(oldSources: string[], newSources: string[]): boolean {
-  const oldOptions = oldSources.map(normalizeSource);
-  return newSources
-    .map(normalizeSource)
-    .some((option, index) => option !== oldOptions[index] && oldOptions.includes(option));
 }

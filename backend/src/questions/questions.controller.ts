@@ -18,11 +18,11 @@ import {
 } from './question-bank.schemas.js';
 import { QuestionBankService } from './question-bank.service.js';
 import {
+  type NewQuestion,
+  newQuestionSchema,
   type Question,
   type QuestionDetail,
   questionDetailSchema,
-  type QuestionInput,
-  questionInputSchema,
   type QuestionUpdate,
   questionUpdateSchema,
 } from './questions.schemas.js';
@@ -63,7 +63,7 @@ export class QuestionsController {
   @Post()
   @Returns(questionDetailSchema, HttpStatus.CREATED)
   createQuestion(
-    @Body({ schema: questionInputSchema }) input: QuestionInput,
+    @Body({ schema: newQuestionSchema }) input: NewQuestion,
   ): Promise<QuestionDetail> {
     return this.questionsService.createQuestion(input);
   }

@@ -94,9 +94,15 @@ function checkFieldsMatchType(input: QuestionInput, context: z.RefinementCtx): v
   }
 }
 
-export const questionInputSchema = questionFieldsSchema
+export const questionInputSchema = questionFieldsSchema.superRefine(checkFieldsMatchType);
+
+export const newQuestionSchema = questionFieldsSchema
+  .extend({
+    id: idSchema.optional().describe('A request that repeats an id returns the stored question'),
+  })
   .superRefine(checkFieldsMatchType)
   .meta({ id: 'QuestionInput' });
+export type NewQuestion = z.infer<typeof newQuestionSchema>;
 
 export const questionUpdateSchema = questionFieldsSchema
   .extend({ version: z.int32().describe('The version that the editor loaded') })

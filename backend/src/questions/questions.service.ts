@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 
 import { Clock } from '../common/clock.js';
+import { isConstraintViolation } from '../common/database/constraint-violation.js';
 import { Database, type Transaction } from '../common/database/database.js';
 import { getFirstRow } from '../common/database/first-row.js';
 import {
@@ -23,6 +24,7 @@ import { QuestionCountsRepository } from './question-counts.repository.js';
 import { QuestionUsageRepository } from './question-usage.repository.js';
 import { QuestionsRepository } from './questions.repository.js';
 import type {
+  NewQuestion,
   QuestionDetail,
   QuestionInput,
   QuestionPreview,
@@ -47,9 +49,20 @@ export class QuestionsService {
     private readonly clock: Clock,
   ) {}
 
-  async createQuestion(input: QuestionInput): Promise<QuestionDetail> {
+  /** Idempotent for one `id`, so that a client can retry after a timeout. */
+  async createQuestion({ id = randomUUID(), ...input }: NewQuestion): Promise<QuestionDetail> {
+    try {
+      await this.insertQuestion(id, input);
+    } catch (error) {
+      if (!isConstraintViolation(error, 'questions_pkey')) {
+        throw error;
+      }
+    }
+    return this.getQuestion(id);
+  }
+
+  private async insertQuestion(id: string, input: QuestionInput): Promise<void> {
     const columns = await this.prepareColumns(input);
-    const id = randomUUID();
     const now = this.clock.now();
     await this.contentLock.runInTransaction(async (transaction) => {
       await this.assertTopicExists(transaction, input.topicId);
@@ -58,7 +71,6 @@ export class QuestionsService {
       ]);
       await this.countsRepository.recountQuestions(transaction, [input.topicId]);
     });
-    return this.getQuestion(id);
   }
 
   async getQuestion(id: string): Promise<QuestionDetail> {

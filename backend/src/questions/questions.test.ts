@@ -21,6 +21,15 @@ describe('POST /editor/questions', () => {
     expect(Object.keys(question.glyphs)).toHaveLength(2);
   });
 
+  it('stores one question when a request with an id is repeated', async () => {
+    const input = { id: randomUUID(), type: 'numeric', text: 'Retransmitted' };
+
+    await Promise.all([1, 2].map(() => editor.post('/editor/questions', input).expect(201)));
+
+    const { body } = await editor.get('/editor/questions?search=Retransmitted').expect(200);
+    expect(body.items).toMatchObject([{ id: input.id }]);
+  });
+
   it('saves an incomplete draft and lists what it lacks', async () => {
     const { body } = await editor
       .post('/editor/questions', { type: 'singleMCQ', text: 'Why?', options: ['A', ''] })

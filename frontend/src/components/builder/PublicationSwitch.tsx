@@ -1,5 +1,5 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ConfirmDrawer } from '@/components/ui/ConfirmDrawer';
@@ -12,10 +12,12 @@ type Props = {
   noun: 'test' | 'series';
   isPublished: boolean;
   mutation: Pick<UseMutationResult<unknown, unknown, boolean>, 'mutate' | 'isPending' | 'error'>;
+  /** Shown in the confirmation. */
+  warning?: ReactNode;
 };
 
 /** Publishes at once, and unpublishes after a confirmation. */
-export function PublicationSwitch({ noun, isPublished, mutation }: Props): ReactElement {
+export function PublicationSwitch({ noun, isPublished, mutation, warning }: Props): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
 
   function unpublishItem(): void {
@@ -44,7 +46,9 @@ export function PublicationSwitch({ noun, isPublished, mutation }: Props): React
           isOpen={isConfirming}
           onClose={() => setIsConfirming(false)}
           onConfirm={unpublishItem}
-        />
+        >
+{warning}
+</ConfirmDrawer>
       </View>
       <ErrorBanner error={mutation.error} />
     </>

@@ -12,6 +12,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { useOwnAttempts } from '@/store/attempts/attemptHooks';
 import { radii } from '@/theme';
 
+import { EditorLockWarning } from './EditorLockWarning';
 import { InstructionsContent } from './InstructionsContent';
 import { StartControls } from './StartControls';
 
@@ -30,6 +31,7 @@ export function InstructionsScreen(): ReactElement {
         footer={(test || isOnDevice) && <StartControls testId={testId} test={test} />}
         onRefresh={query.refetch}
       >
+        {test && <EditorLockWarning test={test} />}
         <QueryView query={query} skeleton={<InstructionsSkeleton />}>
           {(loadedTest) => <InstructionsContent test={loadedTest} />}
         </QueryView>

@@ -7,12 +7,13 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { type ListParam, parseListParam } from '@/lib/listParam';
 import { radii } from '@/theme';
 
 import { DEFAULT_QUESTION_COUNT } from './practiceDraft';
 import { openPlayer, useStartPractice } from './useStartPractice';
 
-type Params = { testId: string; topicIds?: string; relatedQuestionIds?: string };
+type Params = { testId: string; topicIds?: ListParam; relatedQuestionIds?: ListParam };
 
 /** Creates the practice test that the route describes, and gives way to the player. */
 export function QuickPracticeScreen(): ReactElement {
@@ -22,8 +23,8 @@ export function QuickPracticeScreen(): ReactElement {
   const startPractice = useCallback(() => {
     const input = {
       id: testId,
-      topicIds: topicIds?.split(','),
-      relatedQuestionIds: relatedQuestionIds?.split(','),
+      topicIds: parseListParam(topicIds),
+      relatedQuestionIds: parseListParam(relatedQuestionIds),
       questionCount: DEFAULT_QUESTION_COUNT,
     };
     mutate(input, { onSuccess: openPlayer });

@@ -14,6 +14,7 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { SkeletonList } from '@/components/ui/SkeletonList';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useIsWideScreen } from '@/hooks/useIsWideScreen';
 import { layout, spacing } from '@/theme';
 
@@ -39,6 +40,7 @@ export function QuestionBank({ initialFilter, isTab }: Props): ReactElement {
   const loadedIds = listQuery.data?.pages.flatMap((page) => page.items.map(({ id }) => id)) ?? [];
   const selection = useQuestionSelection(filter, loadedIds);
   const bulkAction = useBulkAction(selection);
+  useAndroidBack(selection.isActive ? selection.endSelection : undefined);
 
   function openQuestion(id: string): void {
     if (selection.isActive) selection.toggleQuestion(id);

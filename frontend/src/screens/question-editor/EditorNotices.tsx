@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Scale from 'lucide-react-native/icons/scale';
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactElement, useState } from 'react';
 
 import type { Schemas } from '@/api/types';
 import { Banner } from '@/components/ui/Banner';
 import { ConfirmDrawer } from '@/components/ui/ConfirmDrawer';
+import { describeKeyChange } from '@/screens/regrade/regradeWording';
 
 import type { QuestionForm } from './useQuestionForm';
 
@@ -35,6 +37,13 @@ export function EditorNotices({ form, question }: Props): ReactElement {
           title="Students have attempted this"
           message="Correct its wording here, with the options in the same order. Tap for reports and to regrade."
           onPress={() => router.navigate(`/editor/questions/${question.id}/quality`)}
+        />
+      )}
+      {question?.gradingOverride && (
+        <Banner
+          icon={Scale}
+          title={describeKeyChange(question.gradingOverride)}
+          message="A regrade set this. It applies in place of the answer shown below."
         />
       )}
       <ConfirmDrawer

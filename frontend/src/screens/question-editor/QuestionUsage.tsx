@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
@@ -29,6 +30,7 @@ export function QuestionUsage({ question, onDeleted }: Props): ReactElement {
             icon={FileText}
             title={title}
             subtitle={published ? 'Published' : 'Draft'}
+            onPress={() => router.navigate(`/editor/tests/${id}`)}
           />
         ))}
       </RowGroup>

@@ -16,6 +16,8 @@ export interface QuestionDraft {
   baseValues: QuestionValues;
   /** The server's version of `baseValues`; 0 for a new question. */
   baseVersion: number;
+  /** The id sent by a request to create `values`. A retry repeats it, and so adds no duplicate. */
+  creationId?: string;
 }
 
 type DraftsByKey = Record<string, QuestionDraft>;

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -75,7 +76,7 @@ export function useQuestionForm({
   const [isDraftStartedHere, setIsDraftStartedHere] = useState(false);
   const storedDraft = useQuestionDrafts()[draftKey];
   const baseValues = question ? toQuestionValues(question) : initialValues;
-  const draft = storedDraft ?? {
+  const draft: QuestionDraft = storedDraft ?? {
     values: baseValues,
     baseValues,
     baseVersion: question?.version ?? 0,
@@ -85,7 +86,7 @@ export function useQuestionForm({
     mutationFn: ({ id, input }: { id: string | undefined; input: Schemas['QuestionInput'] }) =>
       id
         ? saveExistingQuestion(id, { ...input, version: draft.baseVersion })
-        : createQuestion(input),
+        : createQuestion({ ...input, id: ensureCreationId() }),
     onSuccess: (saved) => {
       queryClient.setQueryData(getQuestionQueryOptions(saved.id).queryKey, saved);
       storeQuestionDraft(userId, draftKey, null);
@@ -93,6 +94,12 @@ export function useQuestionForm({
     },
     onError: (error) => showFieldErrors(getServerFieldErrors(error)),
   });
+
+  function ensureCreationId(): string {
+    const creationId = draft.creationId ?? randomUUID();
+    storeQuestionDraft(userId, draftKey, { ...draft, creationId });
+    return creationId;
+  }
 
   function showFieldErrors(errors: FieldErrors): void {
     playHaptic('error');
@@ -121,7 +128,8 @@ export function useQuestionForm({
     isSaving: mutation.isPending,
     changeValues: (changes) => {
       if (!storedDraft) setIsDraftStartedHere(true);
-      storeQuestionDraft(userId, draftKey, { ...draft, values: { ...draft.values, ...changes } });
+      const values = { ...draft.values, ...changes };
+      storeQuestionDraft(userId, draftKey, { ...draft, values, creationId: undefined });
       setFieldErrors(removeFieldErrors(fieldErrors, Object.keys(changes)));
       if (mutation.isError) mutation.reset();
     },

@@ -121,7 +121,7 @@ function SeriesWizard({ draft, series }: Props): ReactElement {
       {step === 'details' && <SeriesDetailsStep draft={draft} errors={errors} />}
       {step === 'tests' && <SeriesTestsStep draft={draft} />}
       {step === 'price' && <SeriesPriceStep draft={draft} errors={errors} />}
-      {step === 'review' && <SeriesReviewStep draft={draft} />}
+      {step === 'review' && <SeriesReviewStep draft={draft} savedSeries={series} />}
     </BuilderWizard>
   );
 }

@@ -1,4 +1,3 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
 import type { Schemas } from '@/api/types';
@@ -7,21 +6,24 @@ import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { StatGrid } from '@/components/ui/StatGrid';
 import { StatTile } from '@/components/ui/StatTile';
-import { Text } from '@/components/ui/Text';
 import { formatNumber, formatPrice } from '@/lib/format';
 import type { Subject } from '@/lib/labels';
+
+import { StoreProductCard } from './StoreProductCard';
 
 type Props = {
   series: Pick<
     Schemas['SeriesSummary'],
-    'title' | 'exam' | 'kind' | 'priceInr' | 'storeProductId' | 'testCount'
+    'title' | 'exam' | 'kind' | 'priceInr' | 'testCount'
   >;
+  /** Null when the server has yet to assign it. */
+  productId: string | null;
   subject?: Subject | null;
 };
 
 /** The cover, size and price of a series. */
-export function SeriesFacts({ series, subject }: Props): ReactElement {
-  const { priceInr, storeProductId } = series;
+export function SeriesFacts({ series, productId, subject }: Props): ReactElement {
+  const { priceInr } = series;
   return (
     <>
       <Cover item={series} subject={subject} />
@@ -30,20 +32,16 @@ export function SeriesFacts({ series, subject }: Props): ReactElement {
           <StatTile label="Tests" value={formatNumber(series.testCount)} />
           <StatTile label="Price" value={formatPrice(priceInr)} />
         </StatGrid>
-        {storeProductId !== null && (
-          <Text variant="meta" color="textMuted">
-            Store product: {storeProductId}
-          </Text>
-        )}
       </Card>
-      {priceInr > 0 && storeProductId === null && (
-        <Banner
-          tone="warning"
-          icon={TriangleAlert}
-          title="Students can’t buy this series"
-          message="A paid series needs a store product id."
-        />
-      )}
+      {priceInr > 0 &&
+        (productId === null ? (
+          <Banner
+            title="Save to get the store product id"
+            message="You then create a product with that id in Google Play and the App Store."
+          />
+        ) : (
+          <StoreProductCard productId={productId} priceInr={priceInr} />
+        ))}
     </>
   );
 }

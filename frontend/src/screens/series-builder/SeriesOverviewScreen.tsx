@@ -28,6 +28,7 @@ import { EMPTY_TEST_DRAFT, testDraftStore } from '@/screens/test-builder/testDra
 import { NEW_DRAFT_ID, useDraft } from '@/store/draftStore';
 import { spacing } from '@/theme';
 
+import { BuyerWarning } from './BuyerWarning';
 import { EditorTestCard } from './CatalogCards';
 import { SERIES_STEPS, seriesDraftStore, toSeriesDraft, type SeriesStep } from './seriesDraft';
 import { SeriesFacts } from './SeriesFacts';
@@ -61,11 +62,12 @@ export function SeriesOverviewScreen(): ReactElement {
       <Columns
         start={
           <>
-            <SeriesFacts series={series} subject={series.mainSubject} />
+            <SeriesFacts series={series} productId={series.productId} subject={series.mainSubject} />
             <PublicationSwitch
               noun="series"
               isPublished={series.published}
               mutation={publication}
+              warning={series.priceInr > 0 && <BuyerWarning />}
             />
             <SeriesActions series={series} />
           </>

@@ -1,6 +1,7 @@
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import type { ReactElement } from 'react';
 
+import type { Schemas } from '@/api/types';
 import { Columns } from '@/components/builder/Columns';
 import { ChipGroup } from '@/components/questions/ChipGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -9,6 +10,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
 import { examLabels, kindLabels } from '@/lib/labels';
 
+import { BuyerWarning } from './BuyerWarning';
 import { priceSchema, type SeriesStepProps } from './seriesDraft';
 import { SeriesFacts } from './SeriesFacts';
 
@@ -68,7 +70,7 @@ export function SeriesPriceStep({ draft, errors }: SeriesStepProps): ReactElemen
       end={
         <TextField
           label="Store product id"
-          hint="For a paid series: the product that you created, at the same price, in Google Play and the App Store."
+          hint="For a paid series: its product in Google Play and the App Store. Leave it empty to be given an id."
           placeholder="full_mocks_2027"
           autoCapitalize="none"
           autoCorrect={false}
@@ -81,17 +83,23 @@ export function SeriesPriceStep({ draft, errors }: SeriesStepProps): ReactElemen
   );
 }
 
-export function SeriesReviewStep({ draft }: Pick<SeriesStepProps, 'draft'>): ReactElement {
+type ReviewProps = Pick<SeriesStepProps, 'draft'> & {
+  savedSeries: Schemas['SeriesDetail'] | undefined;
+};
+
+export function SeriesReviewStep({ draft, savedSeries }: ReviewProps): ReactElement {
   const { values, updateValues } = draft;
   const series = {
     ...values,
     priceInr: priceSchema.safeParse(values.priceInr).data ?? 0,
-    storeProductId: values.storeProductId.trim() || null,
     testCount: values.tests.length,
   };
+  const defaultProductId = savedSeries?.storeProductId === null ? savedSeries.productId : null;
+  const productId = values.storeProductId.trim() || defaultProductId;
+  const isOnSale = savedSeries?.published === true && savedSeries.priceInr > 0;
   return (
     <Columns
-      start={<SeriesFacts series={series} />}
+      start={<SeriesFacts series={series} productId={productId} />}
       end={
         <>
           <RowGroup>
@@ -102,6 +110,7 @@ export function SeriesReviewStep({ draft }: Pick<SeriesStepProps, 'draft'>): Rea
               onChange={(published) => updateValues({ published })}
             />
           </RowGroup>
+          {isOnSale && !values.published && <BuyerWarning />}
           {values.tests.length > 0 && (
             <RowGroup title="Tests">
               {values.tests.map(({ id, title }, index) => (

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import type { Schemas } from '@/api/types';
+import { type ListParam, parseListParam } from '@/lib/listParam';
 import type { SelectOption } from '@/components/ui/selectOption';
 
 import {
@@ -30,12 +31,12 @@ export type SolutionBrowser = {
  * question; `questionIds` (comma-separated) restricts the paper to those questions.
  */
 export function useSolutionBrowser(solutions: Schemas['Solutions'] | undefined): SolutionBrowser {
-  const params = useLocalSearchParams<{ questionId?: string; questionIds?: string }>();
+  const params = useLocalSearchParams<{ questionId?: string; questionIds?: ListParam }>();
   const [filter, setFilter] = useState<SolutionFilter>('all');
   const [selectedId, setSelectedId] = useState(params.questionId);
 
   const paperEntries = solutions ? listEntries(solutions) : [];
-  const restrictedEntries = restrictEntries(paperEntries, params.questionIds?.split(',') ?? []);
+  const restrictedEntries = restrictEntries(paperEntries, parseListParam(params.questionIds) ?? []);
   const entries = filterEntries(restrictedEntries, filter);
   const currentIndex = Math.max(
     0,

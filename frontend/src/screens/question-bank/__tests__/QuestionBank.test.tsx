@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { fillField, pressControl, renderEditorApp } from '@test/editorApp';
@@ -73,6 +74,16 @@ describe('the question bank', () => {
       sourceYear: '2021',
       topicId: 'topic-1',
     });
+  });
+
+  it('ends a selection at the back button, on Android only', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await selectFirstQuestion();
+
+    act(() => void addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
+
+    const checkbox = screen.queryByRole('checkbox', { name: /Find the range/ });
+    expect(checkbox === null).toBe(Platform.OS === 'android');
   });
 
   it('removes a filter by its chip', async () => {

@@ -24,6 +24,14 @@ function refuseAsIncomplete(): void {
   });
 }
 
+/** Returns the id in the failed request. */
+async function publishWithFailure(): Promise<string> {
+  fakeApi.fail('post', '/editor/questions', { status: 504, code: 'internalError' });
+  await pressControl('Publish');
+  await screen.findByText(/Not saved/);
+  return (await findSentQuestion())?.id ?? 'missing';
+}
+
 beforeEach(async () => {
   useQuestionDraftStore.setState({ draftsByUserId: {} });
   fakeApi.on('get', '/editor/overview', () => buildOverview());
@@ -63,6 +71,23 @@ describe('a new question', () => {
       { min: -2, max: -2 },
       { min: 1.9, max: 2.1 },
     ]);
+  });
+
+  it('repeats its id when a failed save is retried', async () => {
+    const firstId = await publishWithFailure();
+
+    await pressControl('Publish');
+
+    expect(await findSentQuestion(1)).toMatchObject({ id: firstId });
+  });
+
+  it('has a new id when it is edited after a failed save', async () => {
+    const firstId = await publishWithFailure();
+
+    await fillField('Question', 'Find the height.');
+    await pressControl('Publish');
+
+    expect((await findSentQuestion(1))?.id).not.toBe(firstId);
   });
 
   it('keeps its options through a change of type', async () => {

@@ -53,6 +53,12 @@ describe('a saved question', () => {
     expect(screen.queryByLabelText('Option A is correct')).toBeNull();
   });
 
+  it('shows the override that a regrade set', async () => {
+    await openQuestion({ gradingOverride: { kind: 'acceptedOptions', options: [1, 3] } });
+
+    expect(screen.getByText('Accepted: B or D')).toBeOnTheScreen();
+  });
+
   it('says why reordered options are refused', async () => {
     await openQuestion({ ...USED_QUESTION, isAttempted: true });
     fakeApi.fail('put', PATH, { status: 409, code: 'optionsReordered' });
@@ -67,6 +73,14 @@ describe('a saved question', () => {
 
     expect(screen.getByText('Mock 1')).toBeOnTheScreen();
     expect(screen.queryByText('Delete question')).toBeNull();
+  });
+
+  it('opens a test that uses it', async () => {
+    await openQuestion(USED_QUESTION);
+
+    await pressControl(/Mock 1/);
+
+    await waitFor(() => expect(fakeApi.getRequests('get', '/editor/tests/{id}')).not.toEqual([]));
   });
 
   it('is deleted after a confirmation', async () => {

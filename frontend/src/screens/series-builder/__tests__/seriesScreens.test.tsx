@@ -113,6 +113,13 @@ describe('Series builder', () => {
     });
   });
 
+  it('warns about buyers when its review unpublishes a paid series', async () => {
+    await openSeries({ priceInr: 199 });
+    await pressControls('button', 'Price', 'Continue');
+    await setSwitch('Published', false);
+    expect(await screen.findByText('Students who bought it lose access')).toBeOnTheScreen();
+  });
+
   it('moves a test in from another series', async () => {
     await openSeries({ tests: [firstTest] });
     await pressControls('button', 'Tests and their order', 'Move a test here');
@@ -141,9 +148,15 @@ describe('A saved series', () => {
     expect(await waitForBody('put', '/editor/series/{id}/published')).toEqual({ published: true });
   });
 
-  it('warns when it has a price but no store product', async () => {
+  it('shows the product id to create in the stores when it is paid', async () => {
+    await openSeries({ priceInr: 199, storeProductId: null, productId: 'series_77aa' });
+    expect(screen.getByText('series_77aa')).toBeOnTheScreen();
+  });
+
+  it('warns about its buyers before it is unpublished', async () => {
     await openSeries({ priceInr: 199 });
-    expect(screen.getByText('Students can’t buy this series')).toBeOnTheScreen();
+    await setSwitch('Published', false);
+    expect(await screen.findByText('Students who bought it lose access')).toBeOnTheScreen();
   });
 
   it('explains why a series with purchases cannot be deleted', async () => {
