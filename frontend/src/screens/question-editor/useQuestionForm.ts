@@ -86,7 +86,7 @@ export function useQuestionForm({
     mutationFn: ({ id, input }: { id: string | undefined; input: Schemas['QuestionInput'] }) =>
       id
         ? saveExistingQuestion(id, { ...input, version: draft.baseVersion })
-        : createQuestion({ ...input, id: ensureCreationId() }),
+        : createQuestion(input),
     onSuccess: (saved) => {
       queryClient.setQueryData(getQuestionQueryOptions(saved.id).queryKey, saved);
       storeQuestionDraft(userId, draftKey, null);
@@ -116,7 +116,8 @@ export function useQuestionForm({
     }
     setFieldErrors({});
     const id = isCopy ? undefined : question?.id;
-    mutation.mutate({ id, input: result.input }, { onSuccess: (saved) => onSaved(saved) });
+    const input = id ? result.input : { ...result.input, id: ensureCreationId() };
+    mutation.mutate({ id, input }, { onSuccess: (saved) => onSaved(saved) });
   }
 
   return {
