@@ -48,17 +48,15 @@ async function editDuringFirstStart(testId: string, edit: Test): Promise<Respons
     const pendingResponse = Promise.resolve(edit);
     await expect.poll(countBlockedQueries, { timeout: 20_000 }).toBe(1);
     const now = app.clock.now();
-    await transaction
-      .insert(attempts)
-      .values({
-        userId: student.id,
-        testId,
-        attemptNumber: 1,
-        status: 'inProgress',
-        isKeyKnown: false,
-        startedAt: now,
-        endsAt: now,
-      });
+    await transaction.insert(attempts).values({
+      userId: student.id,
+      testId,
+      attemptNumber: 1,
+      status: 'inProgress',
+      isKeyKnown: false,
+      startedAt: now,
+      endsAt: now,
+    });
     return { pendingResponse };
   });
   return pendingResponse;

@@ -62,9 +62,7 @@ export class QuestionsController {
 
   @Post()
   @Returns(questionDetailSchema, HttpStatus.CREATED)
-  createQuestion(
-    @Body({ schema: newQuestionSchema }) input: NewQuestion,
-  ): Promise<QuestionDetail> {
+  createQuestion(@Body({ schema: newQuestionSchema }) input: NewQuestion): Promise<QuestionDetail> {
     return this.questionsService.createQuestion(input);
   }
 

@@ -31,7 +31,13 @@ export function getEditorTestQueryOptions(id: string) {
 
 /** Marks stale every list and count that a change to a test or a series affects. */
 function invalidateLists(): void {
-  void invalidatePaths('/editor/series', '/editor/tests', '/editor/overview', '/editor/questions', '/editor/questions/count');
+  void invalidatePaths(
+    '/editor/series',
+    '/editor/tests',
+    '/editor/overview',
+    '/editor/questions',
+    '/editor/questions/count',
+  );
 }
 
 function cacheTest(test: Schemas['EditorTest']): Schemas['EditorTest'] {

@@ -40,7 +40,8 @@ export const WORDING_BY_CODE: Record<string, string> = {
   questionInTest: 'A test uses this question, so it cannot be deleted or change its type.',
   questionInPublishedTest: 'A published test uses this question, so it must stay published.',
   questionAttempted: 'Students have attempted this question, so none of its parts can be removed.',
-  optionsReordered: 'Students have attempted this question, so its options must keep their order. To rewrite them, save after each option.',
+  optionsReordered:
+    'Students have attempted this question, so its options must keep their order. To rewrite them, save after each option.',
   questionAlreadyReported: 'You have already reported this question. An editor will check it.',
   keyUnchanged: 'This is how the question is marked already. Go back to choose something else.',
   questionHasNoKey: 'This question has no answer yet. Add one in the question editor.',

@@ -16,6 +16,7 @@ export const deviceDocumentTransfer: DocumentTransfer = {
       headers,
       signal,
       uploadType: UploadType.MULTIPART,
+      fieldName: 'file',
       // A background session waits for a connection instead of failing.
       sessionType: 'foreground',
       onProgress: ({ bytesSent, totalBytes }) =>

@@ -47,8 +47,8 @@ export function PublicationSwitch({ noun, isPublished, mutation, warning }: Prop
           onClose={() => setIsConfirming(false)}
           onConfirm={unpublishItem}
         >
-{warning}
-</ConfirmDrawer>
+          {warning}
+        </ConfirmDrawer>
       </View>
       <ErrorBanner error={mutation.error} />
     </>

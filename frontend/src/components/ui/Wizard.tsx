@@ -1,8 +1,8 @@
-import { useFocusEffect } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useCallback, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { layout, radii, spacing, useTheme } from '@/theme';
 
 import { Button } from './Button';
@@ -45,7 +45,7 @@ export function Wizard({
   footer,
   children,
 }: Props): ReactElement {
-  useAndroidBackButton(onBack);
+  useAndroidBack(onBack);
   return (
     <Screen
       // Each step starts scrolled to the top.
@@ -78,19 +78,6 @@ export function Wizard({
       </View>
       {children}
     </Screen>
-  );
-}
-
-function useAndroidBackButton(onBack: (() => void) | undefined): void {
-  useFocusEffect(
-    useCallback(() => {
-      if (!onBack || Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onBack]),
   );
 }
 

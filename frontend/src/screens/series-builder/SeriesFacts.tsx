@@ -12,10 +12,7 @@ import type { Subject } from '@/lib/labels';
 import { StoreProductCard } from './StoreProductCard';
 
 type Props = {
-  series: Pick<
-    Schemas['SeriesSummary'],
-    'title' | 'exam' | 'kind' | 'priceInr' | 'testCount'
-  >;
+  series: Pick<Schemas['SeriesSummary'], 'title' | 'exam' | 'kind' | 'priceInr' | 'testCount'>;
   /** Null when the server has yet to assign it. */
   productId: string | null;
   subject?: Subject | null;

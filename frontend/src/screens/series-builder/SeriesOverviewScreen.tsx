@@ -62,7 +62,11 @@ export function SeriesOverviewScreen(): ReactElement {
       <Columns
         start={
           <>
-            <SeriesFacts series={series} productId={series.productId} subject={series.mainSubject} />
+            <SeriesFacts
+              series={series}
+              productId={series.productId}
+              subject={series.mainSubject}
+            />
             <PublicationSwitch
               noun="series"
               isPublished={series.published}

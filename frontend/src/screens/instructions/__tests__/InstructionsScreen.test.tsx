@@ -23,7 +23,10 @@ function buildScheme(overrides: Partial<Schemas['SectionScheme']> = {}): Schemas
   };
 }
 
-async function openInstructions(overrides: Partial<Schemas['TestDetail']> = {}, user?: Schemas['User']): Promise<void> {
+async function openInstructions(
+  overrides: Partial<Schemas['TestDetail']> = {},
+  user?: Schemas['User'],
+): Promise<void> {
   serveAttempt();
   fakeApi.on('get', '/tests/{id}', () => ({
     ...buildSeriesTest(),

@@ -76,11 +76,12 @@ describe('a saved question', () => {
   });
 
   it('opens a test that uses it', async () => {
-    await openQuestion(USED_QUESTION);
+    fakeApi.on('get', PATH, () => buildQuestionDetail(USED_QUESTION));
+    const app = await renderEditorApp('/editor/questions/question-1');
 
     await pressControl(/Mock 1/);
 
-    await waitFor(() => expect(fakeApi.getRequests('get', '/editor/tests/{id}')).not.toEqual([]));
+    expect(app.getPathname()).toBe('/editor/tests/test-1');
   });
 
   it('is deleted after a confirmation', async () => {
