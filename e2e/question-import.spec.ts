@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test, type Page } from '@playwright/test';
 
-import { getEditorAccount, signIn } from './support/accounts';
+import { createAccount, getEditorAccount, signIn } from './support/accounts';
+import { readData } from './support/api';
+import { pressButton } from './support/player';
 
 /** Two valid questions, and one whose first option a spreadsheet has turned into a date. */
 function buildQuestionFile(): string {
@@ -15,13 +17,15 @@ function buildQuestionFile(): string {
   ].join('\r\n');
 }
 
-async function chooseFile(page: Page, content: string): Promise<void> {
+async function chooseFile(
+  page: Page,
+  content: string,
+  name: string = 'equations.csv',
+): Promise<void> {
   await page.goto('/editor/imports');
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose a file' }).click();
-  await (
-    await chooser
-  ).setFiles({ name: 'equations.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+  await (await chooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
 }
 
 test('an editor previews a file, publishes it, downloads the report and finds it adds nothing twice', async ({
@@ -44,4 +48,39 @@ test('an editor previews a file, publishes it, downloads the report and finds it
 
   await chooseFile(page, content);
   await expect(page.getByText('Nothing new in this file')).toBeVisible();
+});
+
+test('an editor turns a file of drafts into a published test', async ({ page }) => {
+  const title = `Paper ${randomUUID()}`;
+  await signIn(page, await getEditorAccount());
+  await chooseFile(page, buildQuestionFile(), `${title}.csv`);
+  await page.getByRole('button', { name: /^Import \d drafts$/ }).click();
+  await expect(page.getByRole('button', { name: 'View questions' })).toBeVisible();
+
+  await page.goto('/editor/tests/new');
+  await page.getByRole('radio', { name: 'From scratch' }).click();
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Continue');
+  await page.getByRole('button', { name: 'Take an import' }).click();
+  await page.getByRole('radio', { name: title }).click();
+  await pressButton(page, 'Take these questions');
+  await expect(page.getByRole('heading', { name: '2 questions added' })).toBeVisible();
+  await pressButton(page, 'Continue');
+  await page.getByRole('textbox', { name: 'Title' }).fill(title);
+  await page.getByRole('button', { name: 'Choose a series' }).click();
+  await pressButton(page, 'Create a new series');
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Publish');
+  await pressButton(page, 'Publish 2 questions');
+  await expect(page.getByText('2 questions still in draft')).toBeHidden();
+  await pressButton(page, 'Publish');
+  await expect(page.getByText('Students can find this test')).toBeVisible();
+
+  const student = await createAccount();
+  const id = page.url().split('/').at(-1) ?? '';
+  const paper = await readData(student.api.GET('/tests/{id}', { params: { path: { id } } }));
+  expect(paper.sections).toMatchObject([
+    { questionType: 'singleMCQ' },
+    { questionType: 'numeric' },
+  ]);
 });
