@@ -41,6 +41,8 @@ function createProject(platform, testMatch) {
 module.exports = {
   // With a cold cache, a file's first test also transforms every module that it renders.
   testTimeout: 240_000,
+  // A worker keeps each finished file's modules, and would reach the heap limit.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createProject('android', ['<rootDir>/**/*.test.ts?(x)']),
     createProject('ios', ['<rootDir>/**/*.test.tsx']),

@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
 
 import { type BeforeApplicationShutdown, Injectable, Logger } from '@nestjs/common';
@@ -24,6 +25,8 @@ export class PeriodicTasks implements BeforeApplicationShutdown {
   }
 
   start(): void {
+    // Each task's delay listens to the signal, and Node.js warns above 10 listeners.
+    setMaxListeners(this.tasks.length, this.shutdownController.signal);
     this.loops = this.tasks.map((task) => this.runUntilShutdown(task));
   }
 
