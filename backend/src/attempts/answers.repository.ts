@@ -100,6 +100,12 @@ const mergeBatch = new PreparedStatement<MergeValues, { id: string }>(
     select id from attempt`,
 );
 
+/**
+ * The subquery hides the id from the planner. Otherwise its estimates for one id undercut those of
+ * the generic plan, and PostgreSQL plans the statement again on every call.
+ */
+const isOfAttempt = sql`attempt_id = (select ${sql.placeholder('attemptId')}::uuid)`;
+
 const selectSheet = new PreparedStatement<
   { attemptId: string },
   {
@@ -114,15 +120,15 @@ const selectSheet = new PreparedStatement<
       select json_agg(answer) from (
         select question_id as "questionId", value, value_changed_at_ms as "valueChangedAtMs",
           marked, marked_changed_at_ms as "markedChangedAtMs"
-        from attempt_answers where attempt_id = ${sql.placeholder('attemptId')}
+        from attempt_answers where ${isOfAttempt}
       ) as answer
     ) as answers, (
       select json_agg(
         json_build_array(question_id, start_ms, end_ms, exit_action) order by start_ms, question_id)
-      from attempt_visits where attempt_id = ${sql.placeholder('attemptId')}
+      from attempt_visits where ${isOfAttempt}
     ) as visits, (
       select json_agg(json_build_array(question_id, changed_at_ms, value) order by changed_at_ms)
-      from attempt_value_changes where attempt_id = ${sql.placeholder('attemptId')}
+      from attempt_value_changes where ${isOfAttempt}
     ) as changes`,
 );
 
