@@ -5,7 +5,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { countAnswered } from '@/components/attempt/paletteState';
 import { ImageZoomContext } from '@/components/rich-text/ImageZoomContext';
 import { getSpokenText } from '@/components/rich-text/richDocument';
-import { RichText } from '@/components/rich-text/RichText';
 import { Badge } from '@/components/ui/Badge';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { useAttempt } from '@/store/attempts/attemptHooks';
@@ -14,13 +13,14 @@ import { layout, spacing } from '@/theme';
 import { NumericAnswer } from './NumericAnswer';
 import type { PlayerQuestion } from '@/components/attempt/paperLayout';
 import { selectOption, type Player } from './playerActions';
+import { PreloadedText } from './PreloadedText';
 import { QuestionHeading } from './QuestionHeading';
 
 type Props = { player: Player; question: PlayerQuestion };
 
 /** Each part selects its own state, so an answer does not render the question's text again. */
 export const QuestionView = memo(function QuestionView({ player, question }: Props): ReactElement {
-  const { paper, questions } = player.layout;
+  const { questions } = player.layout;
   const scrollRef = useRef<ScrollView>(null);
   // The option rows and the keypad stay mounted between questions; only the rich text is keyed.
   useLayoutEffect(() => {
@@ -31,7 +31,7 @@ export const QuestionView = memo(function QuestionView({ player, question }: Pro
     <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
       <QuestionHeading question={question} questionCount={questions.length} />
       <QuestionNotes player={player} question={question} />
-      <RichText key={question.id} document={question.text} glyphs={paper.glyphs} />
+      <PreloadedText player={player} question={question} />
       {question.type === 'numeric' ? (
         <NumericAnswer player={player} question={question} />
       ) : (
@@ -78,7 +78,7 @@ function Option({ player, question, document, index }: OptionProps): ReactElemen
       onPress={() => selectOption(player, question, index)}
     >
       <ImageZoomContext value={false}>
-        <RichText key={question.id} document={document} glyphs={player.layout.paper.glyphs} />
+        <PreloadedText player={player} question={question} optionIndex={index} />
       </ImageZoomContext>
     </OptionRow>
   );
