@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
@@ -69,7 +69,7 @@ export function PagedList<Item>({
     );
   }
   return (
-    <FlashList
+    <DeferredList
       data={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => (
@@ -87,6 +87,13 @@ export function PagedList<Item>({
       contentContainerStyle={styles.content}
     />
   );
+}
+
+/** Renders changed rows in interruptible slices, so that a new page does not block scrolling. */
+function DeferredList<Item>({ data, renderItem, ...listProps }: FlashListProps<Item>): ReactElement {
+  const deferredData = useDeferredValue(data);
+  const deferredRenderItem = useDeferredValue(renderItem);
+  return <FlashList {...listProps} data={deferredData} renderItem={deferredRenderItem} />;
 }
 
 function PagingFooter<Item>({ query }: { query: PagedQuery<Item> }): ReactElement | null {
