@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
@@ -8,6 +7,7 @@ import { getErrorMessage, hasErrorCode } from '@/api/errors';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { playHaptic } from '@/lib/haptics';
+import { zodResolver } from '@/lib/zodResolver';
 import { radii } from '@/theme';
 
 const codeFormSchema = z.object({

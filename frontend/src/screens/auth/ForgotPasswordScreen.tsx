@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
@@ -13,6 +12,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
 import { useResetMailRequest } from '@/hooks/useResetMailRequest';
 import { emailSchema } from '@/lib/accountFields';
+import { zodResolver } from '@/lib/zodResolver';
 
 import { clearCredentialsDraft, useCredentialsDraftStore } from './credentialsDraftStore';
 

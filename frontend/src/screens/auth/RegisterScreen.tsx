@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
@@ -18,6 +17,7 @@ import {
   NEW_PASSWORD_HINT,
   newPasswordSchema,
 } from '@/lib/accountFields';
+import { zodResolver } from '@/lib/zodResolver';
 
 import { clearCredentialsDraft, useCredentialsDraftStore } from './credentialsDraftStore';
 import { PrivacyPolicyLink } from './PrivacyPolicyLink';

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -15,6 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';
 import { emailSchema } from '@/lib/accountFields';
 import { playHaptic } from '@/lib/haptics';
+import { zodResolver } from '@/lib/zodResolver';
 import { getServices } from '@/services';
 import { spacing } from '@/theme';
 

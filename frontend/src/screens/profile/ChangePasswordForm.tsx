@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -13,6 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { ACCOUNT_FIELD_WORDING, NEW_PASSWORD_HINT, newPasswordSchema } from '@/lib/accountFields';
 import { showToast } from '@/lib/toast';
+import { zodResolver } from '@/lib/zodResolver';
 
 const passwordChangeSchema = z.object({
   currentPassword: z.string().min(1, 'Enter your current password.'),

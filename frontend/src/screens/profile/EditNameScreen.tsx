@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -13,6 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ACCOUNT_FIELD_WORDING, displayNameSchema } from '@/lib/accountFields';
 import { showToast } from '@/lib/toast';
+import { zodResolver } from '@/lib/zodResolver';
 import { useCurrentUser } from '@/store/authStore';
 
 const nameFormSchema = z.object({ displayName: displayNameSchema });

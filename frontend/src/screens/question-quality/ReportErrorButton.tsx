@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -17,6 +16,7 @@ import { formatNumber } from '@/lib/format';
 import { playHaptic } from '@/lib/haptics';
 import { toSelectOptions } from '@/lib/labels';
 import { showToast } from '@/lib/toast';
+import { zodResolver } from '@/lib/zodResolver';
 
 import { reportReasonLabels } from './qualityWording';
 

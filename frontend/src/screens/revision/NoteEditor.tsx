@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -11,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { Drawer } from '@/components/ui/Drawer';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { formatNumber } from '@/lib/format';
+import { zodResolver } from '@/lib/zodResolver';
 
 import type { AnnotationProps } from './useAnnotationChange';
 

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -19,6 +18,7 @@ import type { SelectOption } from '@/components/ui/selectOption';
 import { Text } from '@/components/ui/Text';
 import { formatCount, formatDate } from '@/lib/format';
 import { showToast } from '@/lib/toast';
+import { zodResolver } from '@/lib/zodResolver';
 
 import { MAX_QUESTION_COUNT } from './draftProblems';
 import { arrangeInOrder } from './sectionEdits';

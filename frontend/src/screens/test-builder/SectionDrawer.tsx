@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -7,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmDrawer } from '@/components/ui/ConfirmDrawer';
 import { Drawer } from '@/components/ui/Drawer';
 import { formatCount } from '@/lib/format';
+import { zodResolver } from '@/lib/zodResolver';
 
 import { saveSection } from './sectionEdits';
 import { SectionFields } from './SectionFields';

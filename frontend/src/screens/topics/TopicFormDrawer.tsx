@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -9,6 +8,7 @@ import type { Schemas } from '@/api/types';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Drawer } from '@/components/ui/Drawer';
+import { zodResolver } from '@/lib/zodResolver';
 
 import { TopicFields } from './TopicFields';
 import { EMPTY_TOPIC, topicFormSchema } from './topicForm';
