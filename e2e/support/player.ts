@@ -2,48 +2,26 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, type Page } from '@playwright/test';
 
-import { createAccount, getEditorAccount, signIn } from './accounts';
-import { readData } from './api';
+import { createAccount, signIn } from './accounts';
+import { createQuestions, publishTest } from './content';
 
 /** Publishes a 3-minute JEE Main test in one new topic at +4/−1. Option A is always the key. */
 export async function createShortTest(
   questionCount: number = 4,
   priceInr: number = 0,
 ): Promise<string> {
-  const { api } = await getEditorAccount();
-  const name = `Kinematics ${randomUUID()}`;
-  const topic = await readData(
-    api.POST('/editor/topics', {
-      body: { exams: ['jeeMain'], subject: 'Physics', chapter: 'Kinematics', name },
-    }),
-  );
-  const questionIds: string[] = [];
-  for (let timeSec = 3; questionIds.length < questionCount; timeSec += 1) {
-    const question = await readData(
-      api.POST('/editor/questions', {
-        body: {
-          type: 'singleMCQ',
-          text: `${name}: how far does a body at $2\\,\\text{m/s}$ move in ${timeSec} s?`,
-          options: [2, 3, 4, 5].map((speed) => `${speed * timeSec} m`),
-          correctOptions: [0],
-          explanation: 'Distance is $vt$.',
-          topicId: topic.id,
-          difficulty: 'simple',
-          status: 'published',
-        },
-      }),
-    );
-    questionIds.push(question.id);
-  }
-  const facts = { title: name, exam: 'jeeMain', kind: 'chapter', published: true } as const;
-  const series = await readData(api.POST('/editor/series', { body: { ...facts, priceInr } }));
+  const title = `Kinematics ${randomUUID()}`;
+  const contents = Array.from({ length: questionCount }, (_item, index) => {
+    const timeSec = index + 3;
+    return {
+      text: `${title}: how far does a body at $2\\,\\text{m/s}$ move in ${timeSec} s?`,
+      options: [2, 3, 4, 5].map((speed) => `${speed * timeSec} m`),
+      explanation: 'Distance is $vt$.',
+    };
+  });
+  const questionIds = await createQuestions(contents, title);
   const sections = [{ name: 'Physics', questionIds, marksCorrect: 4, marksWrong: -1 }];
-  const test = await readData(
-    api.POST('/editor/tests', {
-      body: { ...facts, seriesId: series.id, durationMin: 3, sections },
-    }),
-  );
-  return test.id;
+  return publishTest({ durationMin: 3, sections }, { title, priceInr });
 }
 
 export function pressButton(page: Page, name: string): Promise<void> {
