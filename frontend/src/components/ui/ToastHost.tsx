@@ -14,6 +14,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const VISIBLE_MS = 4000;
+const HEADER_HEIGHT = layout.touchTarget + 2 * spacing.sm;
 const toneIcons = { success: CircleCheck, error: CircleAlert, info: Info };
 
 const useModalHostStore = create(() => ({ hostCount: 0 }));
@@ -46,7 +47,7 @@ export function ModalToastHost(): ReactElement {
   return <ToastView />;
 }
 
-/** At the top of the window, clear of the keyboard and pinned buttons. */
+/** Below the header, clear of a test's timer, the keyboard and pinned buttons. */
 function ToastView(): ReactElement | null {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -58,7 +59,7 @@ function ToastView(): ReactElement | null {
       entering={FadeInUp.duration(durations.base)}
       exiting={FadeOut.duration(durations.fast)}
       pointerEvents="box-none"
-      style={[styles.host, { top: insets.top + spacing.sm }]}
+      style={[styles.host, { top: insets.top + HEADER_HEIGHT }]}
     >
       <Pressable
         role="alert"
