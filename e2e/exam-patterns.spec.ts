@@ -72,7 +72,10 @@ test('an optional question can be answered once another is cleared', async ({ pa
 test('a figure that was never viewed is shown after an offline restart', async ({ page }) => {
   const imageUrl = await uploadImage();
   const questionIds = await createPlainQuestions(['No figure', `![A pulley](${imageUrl})`]);
-  const testId = await publishTest({ durationMin: 10, sections: [{ name: 'Physics', questionIds }] });
+  const testId = await publishTest({
+    durationMin: 10,
+    sections: [{ name: 'Physics', questionIds }],
+  });
   const download = page.waitForResponse(API_URL + imageUrl);
   await startAsNewStudent(page, testId);
   await download;

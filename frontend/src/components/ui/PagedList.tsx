@@ -90,7 +90,11 @@ export function PagedList<Item>({
 }
 
 /** Renders changed rows in interruptible slices, so that a new page does not block scrolling. */
-function DeferredList<Item>({ data, renderItem, ...listProps }: FlashListProps<Item>): ReactElement {
+function DeferredList<Item>({
+  data,
+  renderItem,
+  ...listProps
+}: FlashListProps<Item>): ReactElement {
   const deferredData = useDeferredValue(data);
   const deferredRenderItem = useDeferredValue(renderItem);
   return <FlashList {...listProps} data={deferredData} renderItem={deferredRenderItem} />;

@@ -17,7 +17,11 @@ type Props = {
  * Shows a text of `question`. React renders the same text of the previous and the next question
  * hidden, at low priority, so that a step to either only has to lay it out.
  */
-export const PreloadedText = memo(function PreloadedText({ player, question, optionIndex }: Props): ReactElement[] {
+export const PreloadedText = memo(function PreloadedText({
+  player,
+  question,
+  optionIndex,
+}: Props): ReactElement[] {
   const { questions, paper } = player.layout;
   const index = questions.indexOf(question);
   return questions.slice(Math.max(0, index - 1), index + 2).flatMap((candidate) => {
