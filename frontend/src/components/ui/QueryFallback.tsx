@@ -31,22 +31,13 @@ export function QueryFallback({ query: { error, refetch }, skeleton }: Props): R
     );
   }
   // A read has no form: its request is invalid only when a link holds a malformed parameter.
-  if (hasErrorCode(error, 'validationFailed')) {
-    return (
-      <EmptyState
-        illustration="search"
-        title="Not available"
-        message="The link may be old or mistyped."
-        action={{ label: 'Go back', onPress: navigateBack }}
-      />
-    );
-  }
+  const isMalformedLink = hasErrorCode(error, 'validationFailed');
   const isOffline = isOfflineError(error);
   return (
     <EmptyState
       illustration={isOffline ? 'offline' : 'error'}
       title={isOffline ? 'No connection' : 'This didn’t load'}
-      message={getErrorMessage(error)}
+      message={isMalformedLink ? 'The link may be old or mistyped.' : getErrorMessage(error)}
       action={{ label: 'Retry', onPress: refetch }}
     />
   );

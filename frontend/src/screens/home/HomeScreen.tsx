@@ -19,6 +19,7 @@ import { DueRevisionCard } from './DueRevisionCard';
 import { ExamCards } from './ExamCards';
 import { HomeHeader } from './HomeHeader';
 import { LastScoreCard } from './LastScoreCard';
+import { NextSeriesCard } from './NextSeriesCard';
 import { QuickLinks } from './QuickLinks';
 import { RunningAttempts } from './RunningAttempts';
 import { WeakTopics } from './WeakTopics';
@@ -66,6 +67,7 @@ export function HomeScreen(): ReactElement {
       <QueryView query={homeQuery} skeleton={<HomeSkeleton />}>
         {({ runningAttempts, lastScore, dueMistakeCount, weakTopics, exams }) => (
           <>
+            {lastScore && runningAttempts.length === 0 && <NextSeriesCard />}
             {lastScore && (
               <View style={[styles.tiles, isLargeText && styles.stackedTiles]}>
                 <View style={tileStyle}>

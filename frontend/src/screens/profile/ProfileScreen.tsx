@@ -35,7 +35,7 @@ function ProfileHero(): ReactElement {
         >
           {displayName}
         </Text>
-        <Text variant="meta" color="onHeroMuted" numberOfLines={1}>
+        <Text variant="meta" color="onHeroMuted">
           {email}
         </Text>
       </View>

@@ -1,17 +1,12 @@
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { CardScope } from '@/api/revision';
 import type { Schemas } from '@/api/types';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import { HeroCard } from '@/components/ui/HeroCard';
-import { ProgressBar } from '@/components/ui/ProgressBar';
-import { Text } from '@/components/ui/Text';
+import { ProgressHero } from '@/components/ui/ProgressHero';
 import { formatCount, formatDate, formatNumber } from '@/lib/format';
-import { spacing } from '@/theme';
 
 type Props = { summary: Schemas['RevisionSummary']; scope: CardScope };
 
@@ -19,33 +14,21 @@ export function NotebookSummary({ summary, scope }: Props): ReactElement {
   const { dueCount, scheduledCount, fixedCount, reservedCount, nextDueAt } = summary;
   const mistakeCount = dueCount + scheduledCount + fixedCount;
   const idleTitle = nextDueAt ? `Next on ${formatDate(nextDueAt)}` : 'All fixed';
+  const reviseAction = {
+    label: 'Revise',
+    onPress: () => router.push({ pathname: '/revision/review', params: scope }),
+  };
   return (
     <>
       {mistakeCount > 0 && (
-        <HeroCard hasMotif>
-          <Text variant="label" color="gold">
-            {dueCount > 0 ? 'Due for revision' : 'Nothing due'}
-          </Text>
-          <Text role="heading" variant="heroTitle" color="onHero">
-            {dueCount > 0 ? formatCount(dueCount, 'mistake') : idleTitle}
-          </Text>
-          <View style={styles.footer}>
-            <View style={styles.progress}>
-              <Text variant="meta" color="onHeroMuted">
-                {formatNumber(fixedCount)} of {formatNumber(mistakeCount)} fixed
-              </Text>
-              <ProgressBar progress={fixedCount / mistakeCount} label="Mistakes fixed" isOnHero />
-            </View>
-            {dueCount > 0 && (
-              <Button
-                label="Revise"
-                variant="onHero"
-                size="small"
-                onPress={() => router.push({ pathname: '/revision/review', params: scope })}
-              />
-            )}
-          </View>
-        </HeroCard>
+        <ProgressHero
+          overline={dueCount > 0 ? 'Due for revision' : 'Nothing due'}
+          title={dueCount > 0 ? formatCount(dueCount, 'mistake') : idleTitle}
+          status={`${formatNumber(fixedCount)} of ${formatNumber(mistakeCount)} fixed`}
+          progress={fixedCount / mistakeCount}
+          progressLabel="Mistakes fixed"
+          action={dueCount > 0 ? reviseAction : undefined}
+        />
       )}
       {reservedCount > 0 && (
         <Banner
@@ -58,8 +41,3 @@ export function NotebookSummary({ summary, scope }: Props): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, marginTop: spacing.xs },
-  progress: { flex: 1, gap: spacing.sm },
-});

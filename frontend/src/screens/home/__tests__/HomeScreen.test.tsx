@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fakeApi } from '@test/fakeApi';
 import { buildHome, buildLastScore, buildRunningAttempt } from '@test/fixtures/home';
 import { buildTopicMastery } from '@test/fixtures/reports';
+import { buildSeries } from '@test/fixtures/series';
 import { renderApp } from '@test/renderApp';
 
 const EMPTY_STATE = 'No tests taken yet – start a chapter test.';
@@ -23,6 +24,20 @@ describe('Home', () => {
 
     expect(await screen.findByText('187 / 300')).toBeOnTheScreen();
     expect(screen.getByLabelText('+8% on the test before')).toBeOnTheScreen();
+  });
+
+  it('suggests a started series before an untouched, finished or locked one', async () => {
+    const items = [
+      buildSeries({ id: 'a', title: 'Untouched', completedCount: 0, testCount: 2 }),
+      buildSeries({ id: 'b', title: 'Finished', completedCount: 2, testCount: 2 }),
+      buildSeries({ id: 'c', title: 'Locked', completedCount: 1, testCount: 2, isLocked: true }),
+      buildSeries({ id: 'd', title: 'Started', completedCount: 1, testCount: 2 }),
+    ];
+    fakeApi.on('get', '/home', () => buildHome({ lastScore: buildLastScore() }));
+    fakeApi.on('get', '/series', () => ({ items, nextCursor: null }));
+    await renderApp();
+
+    expect(await screen.findByRole('button', { name: 'Up next: Started' })).toBeOnTheScreen();
   });
 
   it('shows the streak', async () => {
