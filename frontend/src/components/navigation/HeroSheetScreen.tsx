@@ -28,16 +28,14 @@ export function HeroSheetScreen({
   const paddingBottom = spacing.xxl + (hasTabBar ? 0 : insets.bottom);
 
   return (
-    <View style={[styles.screen, { backgroundColor: colors.background, paddingTop: insets.top }]}>
+    <View style={[styles.screen, { backgroundColor: colors.heroInk, paddingTop: insets.top }]}>
       <HeroStatusBar />
       {/* The band stays behind the status bar while the sheet scrolls over it. */}
-      <View
-        style={[
-          styles.band,
-          { backgroundColor: colors.heroInk, height: insets.top + heroHeight + radii.drawer },
-        ]}
-      >
-        <GradientFill />
+      <View style={StyleSheet.absoluteFill}>
+        <View style={{ height: insets.top + heroHeight + radii.drawer }}>
+          <GradientFill />
+        </View>
+        <View style={[styles.page, { backgroundColor: colors.background }]} />
       </View>
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_CLEARANCE}
@@ -60,7 +58,7 @@ export function HeroSheetScreen({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
-  band: { position: 'absolute', top: 0, left: 0, right: 0 },
+  page: { flex: 1 },
   sheet: {
     paddingTop: spacing.xxl,
     borderTopLeftRadius: radii.drawer,
