@@ -11,7 +11,6 @@ export const subjectSchema = z
 export type Subject = z.infer<typeof subjectSchema>;
 
 export const classLevelSchema = z.enum(['XI', 'XII', 'dropper']).meta({ id: 'ClassLevel' });
-export type ClassLevel = z.infer<typeof classLevelSchema>;
 
 export const roleSchema = z.enum(['student', 'mentor', 'editor']).meta({ id: 'Role' });
 export type Role = z.infer<typeof roleSchema>;

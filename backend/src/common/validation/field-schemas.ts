@@ -8,7 +8,7 @@ export const dateTimeSchema = z.iso
   .datetime('must be an ISO 8601 time in UTC')
   .refine((text) => !text.startsWith('0000'), 'must be after the year 0000');
 
-export function countCodePoints(text: string): number {
+function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
