@@ -72,6 +72,8 @@ test('the player is accessible', async ({ page }) => {
   await startShortTest(page);
 
   await expectAccessibleScreen(page, 'Question 1');
+  await pressButton(page, 'Question palette');
+  await expectAccessibleScreen(page, 'Submit test');
 });
 
 test('a result, its leaderboard and its solutions are accessible', async ({ page }) => {

@@ -50,7 +50,12 @@ function FlowParagraph({ paragraph, appearance }: Props): ReactElement {
   }
 
   return (
-    <View accessible aria-label={getParagraphLabel(paragraph)} onLayout={updateLineWidth}>
+    <View
+      accessible
+      role="group"
+      aria-label={getParagraphLabel(paragraph)}
+      onLayout={updateLineWidth}
+    >
       {lines.map((words, lineIndex) => (
         <View
           key={lineIndex}

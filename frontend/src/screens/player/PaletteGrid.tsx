@@ -76,7 +76,7 @@ function PaletteCell({ attemptId, question, isCurrent, onSelect }: CellProps): R
   return (
     <PressableScale
       aria-label={`Question ${question.number}, ${paletteStateLabels[state].toLowerCase()}`}
-      aria-selected={isCurrent}
+      accessibilityState={{ selected: isCurrent }}
       haptic
       onPress={() => onSelect(question)}
       style={[styles.cell, isCurrent && { borderColor: colors.accentText }]}

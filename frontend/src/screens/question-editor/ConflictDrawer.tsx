@@ -22,15 +22,15 @@ type Props = {
 
 export function ConflictDrawer({ isOpen, form, question, onSaveCopy }: Props): ReactElement {
   const [sidesByLabel, setSidesByLabel] = useState<Partial<Record<string, ConflictSide>>>({});
-  const theirs = toQuestionValues(question);
-  const versions = { base: form.draft.baseValues, mine: form.draft.values, theirs };
+  const remote = toQuestionValues(question);
+  const versions = { base: form.draft.baseValues, local: form.draft.values, remote };
   const changes = listRemoteChanges(versions);
   const conflicts = changes.filter((change) => change.isConflicting);
   const keptLabels = changes.filter((change) => !change.isConflicting).map(({ label }) => label);
 
   function combineVersions(): void {
     const values = mergeVersions(versions, sidesByLabel);
-    form.replaceDraft({ values, baseValues: theirs, baseVersion: question.version });
+    form.replaceDraft({ values, baseValues: remote, baseVersion: question.version });
     showToast('Changes combined. Check them, then save.');
   }
 
@@ -55,12 +55,12 @@ export function ConflictDrawer({ isOpen, form, question, onSaveCopy }: Props): R
           ? 'You both changed the parts below. Choose which to keep.'
           : 'You changed different parts, so both sets of changes can be kept.'}
       </Text>
-      {conflicts.map(({ label, myText, theirText }) => (
+      {conflicts.map(({ label, localText, remoteText }) => (
         <FieldFrame key={label} label={label}>
           <RadioList
             options={[
-              { value: 'mine', label: 'Yours', description: myText || 'Empty' },
-              { value: 'theirs', label: 'Theirs', description: theirText || 'Empty' },
+              { value: 'local', label: 'Yours', description: localText || 'Empty' },
+              { value: 'remote', label: 'Theirs', description: remoteText || 'Empty' },
             ]}
             value={sidesByLabel[label]}
             onChange={(side) => setSidesByLabel({ ...sidesByLabel, [label]: side })}

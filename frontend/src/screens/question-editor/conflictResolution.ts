@@ -3,12 +3,12 @@ import { difficultyLabels, getOptionLetter } from '@/lib/labels';
 
 import { EMPTY_VALUES, formatAnswer, type QuestionValues } from './questionValues';
 
-export type ConflictSide = 'mine' | 'theirs';
+export type ConflictSide = 'local' | 'remote';
 
 export interface ConflictVersions {
   base: QuestionValues;
-  mine: QuestionValues;
-  theirs: QuestionValues;
+  local: QuestionValues;
+  remote: QuestionValues;
 }
 
 /** A part of a question that is merged as a whole. Two parts are equal when their text is. */
@@ -65,18 +65,18 @@ const MERGE_FIELDS: MergeField[] = [
 
 export interface RemoteChange {
   label: string;
-  myText: string;
-  theirText: string;
+  localText: string;
+  remoteText: string;
   /** Both editors changed the field, to different values. */
   isConflicting: boolean;
 }
 
 /** Lists the fields that the other editor changed to a value that the draft does not have. */
-export function listRemoteChanges({ base, mine, theirs }: ConflictVersions): RemoteChange[] {
+export function listRemoteChanges({ base, local, remote }: ConflictVersions): RemoteChange[] {
   return MERGE_FIELDS.flatMap(({ label, getText }) => {
-    const [baseText, myText, theirText] = [getText(base), getText(mine), getText(theirs)];
-    if (theirText === baseText || theirText === myText) return [];
-    return [{ label, myText, theirText, isConflicting: myText !== baseText }];
+    const [baseText, localText, remoteText] = [getText(base), getText(local), getText(remote)];
+    if (remoteText === baseText || remoteText === localText) return [];
+    return [{ label, localText, remoteText, isConflicting: localText !== baseText }];
   });
 }
 
@@ -86,10 +86,10 @@ export function mergeVersions(
   sidesByLabel: Partial<Record<string, ConflictSide>>,
 ): QuestionValues {
   const acceptedLabels = listRemoteChanges(versions)
-    .filter(({ label, isConflicting }) => !isConflicting || sidesByLabel[label] === 'theirs')
+    .filter(({ label, isConflicting }) => !isConflicting || sidesByLabel[label] === 'remote')
     .map(({ label }) => label);
   return MERGE_FIELDS.filter(({ label }) => acceptedLabels.includes(label)).reduce(
-    (values, field) => field.copyValue(versions.theirs, values),
-    versions.mine,
+    (values, field) => field.copyValue(versions.remote, values),
+    versions.local,
   );
 }

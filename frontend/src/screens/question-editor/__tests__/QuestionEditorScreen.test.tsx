@@ -17,11 +17,11 @@ async function openQuestion(overrides: Partial<Schemas['QuestionDetail']> = {}):
   await screen.findByLabelText('Question');
 }
 
-/** Saves "My wording" after another editor has saved `theirChanges` as version 2. */
-async function causeConflict(theirChanges: Partial<Schemas['QuestionDetail']>): Promise<void> {
+/** Saves "My wording" after another editor has saved `remoteChanges` as version 2. */
+async function causeConflict(remoteChanges: Partial<Schemas['QuestionDetail']>): Promise<void> {
   await openQuestion();
   await fillField('Question', 'My wording');
-  fakeApi.on('get', PATH, () => buildQuestionDetail({ ...theirChanges, version: 2 }));
+  fakeApi.on('get', PATH, () => buildQuestionDetail({ ...remoteChanges, version: 2 }));
   fakeApi.fail('put', PATH, { status: 409, code: 'versionConflict' });
   await pressControl('Save');
   await screen.findByText('Another editor saved this question');
