@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, sql, sum } from 'drizzle-orm';
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import {
@@ -8,7 +8,7 @@ import {
   stageFile,
 } from '../../test/question-import-factories.js';
 import { type TestUser, useTestApp } from '../../test/test-app.js';
-import { questions } from '../questions/questions.tables.js';
+import { questionCounts, questions } from '../questions/questions.tables.js';
 import { BATCH_SIZE, ImportRunner, LEASE_MS } from './import-runner.js';
 
 const ROW_COUNT = 2 * BATCH_SIZE + 1;
@@ -79,6 +79,17 @@ describe('ImportRunner', () => {
 
     expect(await getImport(editor, id)).toMatchObject(COMPLETED);
     expect(await app.database.$count(questions, eq(questions.importId, id))).toBe(ROW_COUNT);
+  });
+
+  it("adds every batch to the bank's counts", async () => {
+    await app.nest.get(ImportRunner).runImport(await startOrphanedImport());
+
+    const [counts] = await app.database
+      .select({ publishedCount: sum(questionCounts.publishedCount).mapWith(Number) })
+      .from(questionCounts);
+
+    const publishedCount = await app.database.$count(questions, eq(questions.status, 'published'));
+    expect(counts).toEqual({ publishedCount });
   });
 
   it('marks the import as failed after three failed runs', async () => {

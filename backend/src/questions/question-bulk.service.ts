@@ -73,8 +73,8 @@ export class QuestionBulkService {
       return { id: row.id, isDuplicate: false };
     });
     await this.repository.insertQuestions(transaction, newRows);
-    const topicIds = newRows.map(({ topicId }) => topicId ?? null);
-    await this.countsRepository.recountQuestions(transaction, topicIds);
+    const newIds = results.filter(({ isDuplicate }) => !isDuplicate).map(({ id }) => id);
+    await this.countsRepository.addNewQuestions(transaction, newIds);
     return results;
   }
 }

@@ -125,7 +125,7 @@ export const questions = pgTable(
   ],
 );
 
-/** Written by `recountQuestions`. A topic that never had a question may have no row. */
+/** Written by QuestionCountsRepository. A topic that never had a question may have no row. */
 export const questionCounts = pgTable('question_counts', {
   topicId: uuid()
     .primaryKey()
