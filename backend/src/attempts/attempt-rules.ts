@@ -26,6 +26,14 @@ export function isWithinGrace(
   return now <= addMs(endsAt, RANKED_GRACE_MS) && (keyServedAt === null || now < keyServedAt);
 }
 
+/** The outcome of each question implies the key, and a late submit could still use it to rank. */
+export function areOutcomesWithheld(
+  attempt: Pick<AttemptRow, 'submissionKind' | 'endsAt' | 'keyServedAt'>,
+  now: Date,
+): boolean {
+  return attempt.submissionKind === 'server' && isWithinGrace(attempt, now);
+}
+
 export function assertSubmittable(attempt: AttemptRow, now: Date): void {
   if (attempt.status === 'abandoned') {
     throw createClosedError(attempt);

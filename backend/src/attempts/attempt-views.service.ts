@@ -9,6 +9,7 @@ import type { AttemptResult } from '../results/results.schemas.js';
 import { ResultsService } from '../results/results.service.js';
 import type { AnswerSheet } from './answer-sheet.js';
 import { AnswersRepository } from './answers.repository.js';
+import { areOutcomesWithheld } from './attempt-rules.js';
 import { AttemptsRepository, type VersionedAttempt } from './attempts.repository.js';
 import type { Attempt, AttemptAnswer } from './attempts.schemas.js';
 import type { TestDefinition } from './test-definition.js';
@@ -51,13 +52,16 @@ export class AttemptViewsService {
   }
 
   private async findResult(
-    { id, submissionKind, unrankedReason, regradeVersion }: VersionedAttempt,
+    attempt: VersionedAttempt,
     definition: TestDefinition,
   ): Promise<AttemptResult | null> {
+    const { id, submissionKind, unrankedReason, regradeVersion } = attempt;
     if (submissionKind === null) {
       return null;
     }
-    const questions = definition.questions.filter(({ difficulty }) => difficulty === 'difficult');
+    const questions = areOutcomesWithheld(attempt, this.clock.now())
+      ? []
+      : definition.questions.filter(({ difficulty }) => difficulty === 'difficult');
     const { grades, ...result } = await this.resultsService.getResult(
       id,
       questions.map((question) => question.id),

@@ -11,6 +11,7 @@ import {
   submitAttempt,
   WRONG,
 } from '../../test/attempt-factories.js';
+import { createQuestion, createTest } from '../../test/content-factories.js';
 import { useTestApp } from '../../test/test-app.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../common/durations.js';
 import { attempts } from './attempts.tables.js';
@@ -28,6 +29,26 @@ async function setUp(overdueMs: number) {
   const submit = (body: object) => submitAttempt(fixture.student, fixture.attempt.id, body);
   return { ...fixture, savedAnswers, unsentAnswers, submit };
 }
+
+describe('the difficult questions of an expired attempt', () => {
+  async function listDifficultQuestions(overdueMs: number) {
+    const editor = await app.createUser('editor');
+    const question = await createQuestion(editor, { difficulty: 'difficult' });
+    const test = await createTest(editor, { sections: [{ questionIds: [question.id] }] });
+    const student = await app.createUser('student');
+    const attempt = await startAttempt(student, test.id);
+    app.clock.advance(HOUR_MS + overdueMs);
+    return (await getAttempt(student, attempt.id)).result?.difficultQuestions;
+  }
+
+  it('are withheld while a late submit could still rank', async () => {
+    expect(await listDifficultQuestions(GRACE_MS)).toEqual([]);
+  });
+
+  it('are listed after the grace period', async () => {
+    expect(await listDifficultQuestions(GRACE_MS + 1)).toHaveLength(1);
+  });
+});
 
 describe('expiry', () => {
   it('leaves the attempt running until its deadline', async () => {

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 
-import { isWithinGrace } from '../../attempts/attempt-rules.js';
+import { areOutcomesWithheld } from '../../attempts/attempt-rules.js';
 import { Clock } from '../../common/clock.js';
 import { NotFoundError } from '../../common/errors/api-error.js';
 import type { AuthUser } from '../../common/http/access.js';
@@ -40,7 +40,9 @@ export class StrategyService {
     const attempts = await this.repository.listTracedAttempts(scope);
     const latestIds = attempts.slice(0, ACTION_ATTEMPT_COUNT).map(({ attemptId }) => attemptId);
     const latestAttempts = await this.repository.listDetailedAttempts(scope.userId, latestIds);
-    const actionAttempts = latestAttempts.filter((attempt) => !this.isKeyWithheld(attempt));
+    const actionAttempts = latestAttempts.filter(
+      (attempt) => !areOutcomesWithheld(attempt, this.clock.now()),
+    );
     const actions = chooseActions(actionAttempts);
     return {
       attemptCount: attempts.length,
@@ -60,7 +62,7 @@ export class StrategyService {
       submittedAt: attempt.submittedAt.toISOString(),
       figures: computeFigures([attempt]),
     };
-    if (this.isKeyWithheld(attempt)) {
+    if (areOutcomesWithheld(attempt, this.clock.now())) {
       return { ...summary, actions: [], timeline: null };
     }
     const actions = chooseActions([attempt]);
@@ -101,11 +103,6 @@ export class StrategyService {
         return topper ? [{ average: getAverage(section), topper }] : [];
       }),
     };
-  }
-
-  /** The outcome of each question implies the key, and a late submit could still use it to rank. */
-  private isKeyWithheld(attempt: DetailedAttempt): boolean {
-    return attempt.submissionKind === 'server' && isWithinGrace(attempt, this.clock.now());
   }
 }
 
