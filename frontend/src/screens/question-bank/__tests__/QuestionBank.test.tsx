@@ -77,8 +77,11 @@ describe('the question bank', () => {
   });
 
   it('ends a selection at the back button, on Android only', async () => {
+    await renderEditorApp('/questions');
+    // Spies after the render, so that the router's own listener is not recorded.
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
-    await selectFirstQuestion();
+    await pressControl('Select');
+    await pressControl(/Find the range/, 'checkbox');
 
     act(() => void addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
 
