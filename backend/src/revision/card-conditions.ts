@@ -1,6 +1,6 @@
 import { and, eq, gt, inArray, isNull, lte, not, type SQL, sql } from 'drizzle-orm';
 
-import { isReservedFor } from '../catalog/reserved-questions.js';
+import { isReservedFor, selectReservedIds } from '../catalog/reserved-questions.js';
 import { questions, topics } from '../questions/questions.tables.js';
 import type { CardQuery, CardScope, CardStatus } from './revision.schemas.js';
 import { revisionCards as cards } from './revision.tables.js';
@@ -22,6 +22,13 @@ export function isReserved({ userId, now }: Reader): SQL {
 
 export function isReadableBy(reader: Reader): SQL | undefined {
   return and(eq(cards.userId, reader.userId), not(isReserved(reader)));
+}
+
+/** Matches the same cards as `isReadableBy`, and is cheaper for a query that reads all of them. */
+export function isReadableInBulkBy({ userId, now }: Reader): SQL | undefined {
+  const questionIdsQuery = sql`select question_id from revision_cards where user_id = ${userId}`;
+  const reservedIds = selectReservedIds(userId, questionIdsQuery, now);
+  return and(eq(cards.userId, userId), sql`${cards.questionId} not in ${reservedIds}`);
 }
 
 export function hasStatus(status: CardStatus, now: Date): SQL | undefined {

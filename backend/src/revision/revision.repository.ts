@@ -19,6 +19,7 @@ import {
   hasStatus,
   isInNotebook,
   isReadableBy,
+  isReadableInBulkBy,
   isReserved,
   matchesQuery,
   matchesScope,
@@ -84,7 +85,7 @@ export class RevisionRepository {
         nextDueAt: sql`min(${cards.dueAt}) filter (where ${isScheduled})`.mapWith(cards.dueAt),
       })
       .from(cards)
-      .where(and(isReadableBy(reader), matchesScope(scope)));
+      .where(and(isReadableInBulkBy(reader), matchesScope(scope)));
     return getFirstRow(rows);
   }
 
