@@ -528,6 +528,7 @@ CREATE TABLE "graded_responses" (
 	"marked" boolean NOT NULL,
 	"visited" boolean NOT NULL,
 	"marks" numeric(10, 4) NOT NULL,
+	"marks_correct" numeric(10, 4) NOT NULL,
 	"value" jsonb,
 	CONSTRAINT "graded_responses_attempt_id_question_id_pk" PRIMARY KEY("attempt_id","question_id")
 );

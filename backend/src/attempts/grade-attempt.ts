@@ -66,6 +66,7 @@ function gradeSections(definition: TestDefinition, sheet: AnswerSheet): GradedSe
         value,
         outcome,
         marks,
+        marksCorrect: section.marksCorrect,
         timeMs: entry?.timeMs ?? 0,
         marked: entry?.marked ?? false,
         visited: entry !== undefined,

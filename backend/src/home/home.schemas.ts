@@ -41,7 +41,7 @@ export const homeSchema = z
     runningAttempts: z.array(runningAttemptSchema).describe('Soonest deadline first'),
     lastScore: lastScoreSchema.nullable(),
     weakTopics: z.array(topicMasterySchema).describe('Up to 3, lowest mastery first'),
-    dueMistakeCount: z.int(),
+    dueMistakeCount: z.int().describe('Counted up to 1,000'),
     streakDayCount: z.int().describe('In India Standard Time'),
     exams: z
       .array(z.object({ exam: examSchema, testCount: z.int() }))

@@ -11,6 +11,7 @@ import { countStreakDays } from './streak.js';
 
 const RECENT_SCORE_COUNT = 8;
 const WEAK_TOPIC_COUNT = 3;
+const MAX_DUE_MISTAKE_COUNT = 1000;
 
 @Injectable()
 export class HomeService {
@@ -30,7 +31,7 @@ export class HomeService {
       this.repository.countTestsByExam(userId),
       this.topicReportsService.listWeakestTopics([userId], WEAK_TOPIC_COUNT),
       this.repository.listSubmissionTimes(userId),
-      this.notebookService.countDueCards(userId),
+      this.notebookService.countDueCards(userId, MAX_DUE_MISTAKE_COUNT),
     ]);
     const now = this.clock.now();
     return {

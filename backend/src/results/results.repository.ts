@@ -71,7 +71,9 @@ export class ResultsRepository {
     return row;
   }
 
-  listResponses(attemptId: string): Promise<Omit<GradedResponse, 'topicId' | 'difficulty'>[]> {
+  listResponses(
+    attemptId: string,
+  ): Promise<Omit<GradedResponse, 'topicId' | 'difficulty' | 'marksCorrect'>[]> {
     return this.listResponsesQuery.execute({ attemptId });
   }
 

@@ -89,7 +89,9 @@ export class ResultsService {
     return { ...row.result, ...toStanding(row.cohort), grades: row.grades };
   }
 
-  listResponses(attemptId: string): Promise<Omit<GradedResponse, 'topicId' | 'difficulty'>[]> {
+  listResponses(
+    attemptId: string,
+  ): Promise<Omit<GradedResponse, 'topicId' | 'difficulty' | 'marksCorrect'>[]> {
     return this.repository.listResponses(attemptId);
   }
 }

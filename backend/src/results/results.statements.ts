@@ -49,10 +49,10 @@ export const applyResultDeltas = new PreparedStatement<{ deltas: string }>(
       select sign, "attemptId" as attempt_id, "userId" as user_id, "isCounted" as is_counted,
         "masteryWeight" as weight, "questionId" as question_id, "topicId" as topic_id,
         "timeMs" as time_ms, difficulty, outcome, marked, visited, marks, value,
-        "submittedAt" as submitted_at
+        "marksCorrect" as marks_correct, "submittedAt" as submitted_at
       from result_deltas, jsonb_to_recordset(responses) as response(
         "questionId" uuid, "topicId" uuid, outcome outcome, "timeMs" int, marked boolean,
-        visited boolean, marks numeric, value jsonb, difficulty difficulty)
+        visited boolean, marks numeric, value jsonb, difficulty difficulty, "marksCorrect" numeric)
     ), histogram_upsert as (
       insert into score_histograms as stored (test_id, score, ranked_count, attempt_count)
       select "testId", score, sum(sign * "isRanked"::int), sum(sign)
@@ -72,9 +72,9 @@ export const applyResultDeltas = new PreparedStatement<{ deltas: string }>(
     ), ${weeklyScoreUpserts}, response_insert as (
       insert into graded_responses
         (attempt_id, question_id, topic_id, outcome, time_ms, marked, visited, marks, value,
-        difficulty)
+        difficulty, marks_correct)
       select attempt_id, question_id, topic_id, outcome, time_ms, marked, visited, marks, value,
-        difficulty
+        difficulty, marks_correct
       from response_deltas where sign = 1
     )
     insert into attempt_results (

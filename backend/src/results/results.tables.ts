@@ -88,6 +88,8 @@ export const gradedResponses = pgTable(
     marked: boolean().notNull(),
     visited: boolean().notNull(),
     marks: numeric(MARKS).notNull(),
+    /** A copy from the section, whose marks cannot change once the test has an attempt. */
+    marksCorrect: numeric(MARKS).notNull(),
     value: answerValue(),
   },
   (table) => [

@@ -45,9 +45,9 @@ export class NotebookService {
     return { ...counts, reservedCount, nextDueAt: counts.nextDueAt?.toISOString() ?? null };
   }
 
-  async countDueCards(userId: string): Promise<number> {
-    const { dueCount } = await this.repository.countCards({ userId, now: this.clock.now() }, {});
-    return dueCount;
+  /** Stops at `maxCount`, so that the cost does not grow with the notebook. */
+  countDueCards(userId: string, maxCount: number): Promise<number> {
+    return this.repository.countDueCards({ userId, now: this.clock.now() }, maxCount);
   }
 
   async listCards(userId: string, query: CardQuery): Promise<CardPage> {

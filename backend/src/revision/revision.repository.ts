@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 
 import { Database } from '../common/database/database.js';
 import { getFirstRow } from '../common/database/first-row.js';
@@ -87,6 +87,16 @@ export class RevisionRepository {
       .from(cards)
       .where(and(isReadableInBulkBy(reader), matchesScope(scope)));
     return getFirstRow(rows);
+  }
+
+  async countDueCards(reader: Reader, maxCount: number): Promise<number> {
+    const dueCards = this.database
+      .select({ questionId: cards.questionId })
+      .from(cards)
+      .where(and(isReadableBy(reader), hasStatus('due', reader.now)))
+      .limit(maxCount)
+      .as('due_cards');
+    return getFirstRow(await this.database.select({ dueCount: count() }).from(dueCards)).dueCount;
   }
 
   countReservedCards(reader: Reader, scope: CardScope): Promise<number> {

@@ -1,12 +1,12 @@
 import { Injectable } from '@nestjs/common';
-import { and, arrayOverlaps, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, arrayOverlaps, desc, eq, inArray, sql } from 'drizzle-orm';
 
 import { tests } from '../../catalog/catalog.tables.js';
 import { Database } from '../../common/database/database.js';
 import { ASSESSED_OUTCOMES, CORRECT_OUTCOMES } from '../../grading/score-summary.js';
 import { topics } from '../../questions/questions.tables.js';
 import { attemptResults, gradedResponses } from '../../results/results.tables.js';
-import { matchesReportScope, type ReportScope } from '../report-scope.js';
+import { isResponseInScope, matchesReportScope, type ReportScope } from '../report-scope.js';
 import type { AnswerCount, SyllabusTopic } from './accuracy-tree.js';
 
 interface MistakesRow {
@@ -36,7 +36,7 @@ export class TopicReportsRepository {
       select topic_id as "topicId", difficulty, count(*)::int as "answeredCount",
         count(*) filter (where ${inArray(outcome, CORRECT_OUTCOMES)})::int as "correctCount"
       from graded_responses
-      where ${this.isResponseInScope(scope)} and ${isAnswered}
+      where ${isResponseInScope(scope)} and ${isAnswered}
       group by topic_id, difficulty`);
     return rows;
   }
@@ -45,7 +45,7 @@ export class TopicReportsRepository {
     const rows = await this.database
       .selectDistinct({ topicId })
       .from(gradedResponses)
-      .where(and(this.isResponseInScope(scope), isAnswered));
+      .where(and(isResponseInScope(scope), isAnswered));
     return rows.map((row) => row.topicId);
   }
 
@@ -75,20 +75,9 @@ export class TopicReportsRepository {
       .from(gradedResponses)
       .innerJoin(attemptResults, eq(attemptId, gradedResponses.attemptId))
       .innerJoin(tests, eq(tests.id, attemptResults.testId))
-      .where(
-        and(this.isResponseInScope({ userId }), eq(topicId, mistakeTopicId), eq(outcome, 'wrong')),
-      )
+      .where(and(isResponseInScope({ userId }), eq(topicId, mistakeTopicId), eq(outcome, 'wrong')))
       .groupBy(attemptId, tests.id)
       .orderBy(desc(submittedAt), desc(attemptId))
       .limit(limit);
-  }
-
-  /** With a join in place of the array, the planner can choose to scan every user's responses. */
-  private isResponseInScope(scope: ReportScope): SQL {
-    const attemptIds = this.database
-      .select({ id: attemptResults.attemptId })
-      .from(attemptResults)
-      .where(matchesReportScope(scope));
-    return sql`${gradedResponses.attemptId} = any(array${attemptIds})`;
   }
 }

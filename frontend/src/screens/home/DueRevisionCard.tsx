@@ -6,13 +6,17 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { formatCount, formatNumber } from '@/lib/format';
 import { spacing } from '@/theme';
 
+/** The server counts one past this and stops. */
+const MAX_EXACT_COUNT = 999;
+
 export function DueRevisionCard({ dueCount }: { dueCount: number }): ReactElement {
+  const countText = dueCount > MAX_EXACT_COUNT ? `${MAX_EXACT_COUNT}+` : String(dueCount);
+  const unit = dueCount === 1 ? 'mistake' : 'mistakes';
   return (
     <Card
-      accessibilityLabel={`Due for revision: ${formatCount(dueCount, 'mistake')}`}
+      accessibilityLabel={`Due for revision: ${countText} ${unit}`}
       style={styles.card}
       onPress={() => router.push('/revision')}
     >
@@ -20,9 +24,9 @@ export function DueRevisionCard({ dueCount }: { dueCount: number }): ReactElemen
         Due for revision
       </Text>
       <Text variant="stat" isTabular>
-        {formatNumber(dueCount)}
+        {countText}
         <Text variant="meta" color="textMuted">
-          {dueCount === 1 ? ' mistake' : ' mistakes'}
+          {` ${unit}`}
         </Text>
       </Text>
       <View style={styles.link}>

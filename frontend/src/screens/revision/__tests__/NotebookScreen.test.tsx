@@ -28,6 +28,14 @@ describe('the notebook', () => {
     expect(await screen.findByText('3 of 20 fixed')).toBeOnTheScreen();
   });
 
+  it('shows on Home that the count of due mistakes has stopped', async () => {
+    fakeApi.on('get', '/home', () =>
+      buildHome({ lastScore: buildLastScore(), dueMistakeCount: 1000 }),
+    );
+    await renderApp();
+    expect(await screen.findByText('999+ mistakes')).toBeOnTheScreen();
+  });
+
   it('opens the solution of a card', async () => {
     fakeApi.on('get', '/revision/cards/{questionId}', () => buildRevisionSolution());
     await renderApp({ url: '/revision' });
